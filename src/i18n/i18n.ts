@@ -1,0 +1,26 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plural keys.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { FALLBACK_LANGUAGE, LANGUAGES } from './languages';
+import { en } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { en },
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
+  supportedLngs: LANGUAGES,
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native renders text, not HTML, so escaping would show entities.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,102 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BoundingBox, Coordinates } from '../services/geo';
+
+/** The action that prompted sign-in. It selects the text of the sign-in sheet. */
+export type SignInReason =
+  | 'general'
+  | 'rate'
+  | 'comment'
+  | 'submit'
+  | 'addPhotos'
+  | 'suggestUpdate'
+  | 'save'
+  | 'tour'
+  | 'report'
+  | 'feed'
+  | 'notifications'
+  | 'achievements'
+  | 'pro';
+
+/** The locked feature that opened the paywall. Its benefit is listed first. */
+export type PaywallTrigger = 'general' | 'lockedPlace' | 'satellite' | 'filters' | 'offlineRegions' | 'tours';
+
+export type LegalDocument = 'terms' | 'privacy' | 'contact';
+
+/** The camera target of the map. With `placeId`, that place is selected. */
+export interface MapFocus extends Coordinates {
+  zoom?: number;
+  placeId?: string;
+}
+
+/** A rectangle in window coordinates, in points. */
+export interface WindowRectangle {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export type TabParamList = {
+  Map: { focus?: MapFocus } | undefined;
+  Discover: undefined;
+  Feed: undefined;
+  Tours: undefined;
+};
+
+export type DrawerParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  SignIn: { reason: SignInReason };
+  Main: NavigatorScreenParams<DrawerParamList> | undefined;
+  Search: undefined;
+  SavedPlaces: undefined;
+  PlaceDetail: { placeId: string };
+  PhotoViewer: { placeId: string; photoId: string; origin?: WindowRectangle };
+  ThenAndNow: { placeId: string };
+  Comments: { placeId: string; commentId?: string };
+  SubmitPlace: { placeId?: string; queueEntryId?: string } | undefined;
+  AddPhotos: { placeId: string };
+  SuggestUpdate: { placeId: string };
+  MySubmissions: undefined;
+  Report: { targetType: 'place' | 'photo' | 'comment' | 'user'; targetId: string };
+  AddToTour: { placeId: string };
+  TourDetail: { tourId: string };
+  JoinTour: { code?: string } | undefined;
+  Paywall: { trigger: PaywallTrigger };
+  Subscription: undefined;
+  OfflineRegions: undefined;
+  DrawRegion: { bbox?: BoundingBox; name?: string } | undefined;
+  Notifications: undefined;
+  NotificationSettings: undefined;
+  Achievements: undefined;
+  Profile: undefined;
+  EditProfile: undefined;
+  MemberProfile: { userId: string };
+  ReviewQueue: undefined;
+  ReviewDetail: { itemType: 'place' | 'photo' | 'update' | 'report'; itemId: string };
+  SharedPlace: { placeId: string };
+  SafetyNotice: undefined;
+  Legal: { document: LegalDocument };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootScreenProps<'Main'>
+>;
+
+// Types `useNavigation()` in every component.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
