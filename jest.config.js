@@ -1,3 +1,23 @@
+// Packages whose react-native entry is ESM or TypeScript source. Each entry is a package-name prefix.
+const transformedPackages = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'react-freeze',
+  'supercluster',
+  'kdbush',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: './dev/testing/jestResolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
+  testTimeout: 120_000,
 };

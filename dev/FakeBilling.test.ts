@@ -1,0 +1,23 @@
+import { FakeBilling } from './FakeBilling';
+import { FakeStorage } from './fakes/FakeStorage';
+
+it('reports an unfinished purchase after a restart', async () => {
+  const storage = new FakeStorage();
+  await new FakeBilling(storage).purchasePlan('pro_yearly', 'user-1');
+
+  const { unfinishedPurchases } = await new FakeBilling(storage).getStatus();
+
+  expect(unfinishedPurchases).toMatchObject([{ planId: 'pro_yearly' }]);
+});
+
+it('delivers a pending purchase to the listener once it is approved', async () => {
+  const billing = new FakeBilling(new FakeStorage());
+  const listener = jest.fn();
+  billing.onPurchase(listener);
+  billing.outcome = 'pending';
+  await billing.purchasePlan('pro_monthly', 'user-1');
+
+  await billing.approvePendingPurchases();
+
+  expect(listener.mock.calls).toMatchObject([[{ planId: 'pro_monthly' }]]);
+});
