@@ -1,0 +1,15 @@
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** The `infiniteQueryOptions` of every cursor-paged list. */
+export const CURSOR_PAGING = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.nextCursor,
+};
+
+/** Joins the loaded pages of an infinite query. */
+export function flattenPages<Item>(data: { pages: Page<Item>[] } | undefined): Item[] {
+  return data?.pages.flatMap(page => page.items) ?? [];
+}

@@ -1,0 +1,74 @@
+import { formatDistanceStrict, type Locale } from 'date-fns';
+import { cs } from 'date-fns/locale/cs';
+import { de } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import { it } from 'date-fns/locale/it';
+import { ja } from 'date-fns/locale/ja';
+import { nl } from 'date-fns/locale/nl';
+import { pl } from 'date-fns/locale/pl';
+import { pt } from 'date-fns/locale/pt';
+import { ru } from 'date-fns/locale/ru';
+import type { Language } from './languages';
+
+/** An ISO 8601 string, or milliseconds since the epoch. */
+type Instant = string | number;
+
+export interface Formatters {
+  /** `2,140`; with `fractionDigits` 1, `4.0`. */
+  formatNumber(value: number, fractionDigits?: number): string;
+  /** `850 m`, `3.2 km`, or `2 mi` where road distances are in miles. */
+  formatDistance(meters: number): string;
+  /** `Jan 10, 2027` */
+  formatDate(instant: Instant): string;
+  /** `5 minutes ago` */
+  formatRelativeTime(instant: Instant, now?: number): string;
+}
+
+const DATE_LOCALES: Record<Language, Locale> = { en: enUS, de, fr, es, it, pt, nl, pl, cs, ru, ja };
+const MILE_REGION_PATTERN = /-(US|GB|LR|MM)\b/;
+const METERS_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
+
+function roundToTens(value: number): number {
+  return Math.round(value / 10) * 10;
+}
+
+function getDistance(meters: number, usesMiles: boolean): { value: number; unit: string } {
+  if (usesMiles) {
+    return meters < METERS_PER_MILE / 10
+      ? { value: roundToTens(meters / METERS_PER_FOOT), unit: 'ft' }
+      : { value: meters / METERS_PER_MILE, unit: 'mi' };
+  }
+  return roundToTens(meters) < 1000
+    ? { value: roundToTens(meters), unit: 'm' }
+    : { value: meters / 1000, unit: 'km' };
+}
+
+/** Words follow `language`. Units follow the region of `deviceLocale`. */
+export function createFormatters(language: Language, deviceLocale: string): Formatters {
+  const locale = deviceLocale.startsWith(language) ? deviceLocale : language;
+  const dateFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' });
+  const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+
+  return {
+    formatNumber: (value, fractionDigits = 0) =>
+      value.toLocaleString(locale, {
+        minimumFractionDigits: fractionDigits,
+        maximumFractionDigits: fractionDigits,
+      }),
+    formatDistance: meters => {
+      const { value, unit } = getDistance(meters, MILE_REGION_PATTERN.test(deviceLocale));
+      return `${decimalFormat.format(value < 10 ? value : Math.round(value))} ${unit}`;
+    },
+    formatDate: instant => dateFormat.format(new Date(instant)),
+    // A server clock that runs ahead must not give "in 2 seconds" for a past event.
+    formatRelativeTime: (instant, now = Date.now()) =>
+      formatDistanceStrict(Math.min(new Date(instant).getTime(), now - 1000), now, {
+        addSuffix: true,
+        roundingMethod: 'floor',
+        locale: DATE_LOCALES[language],
+      }),
+  };
+}

@@ -1,0 +1,10 @@
+import { registerLanguageListeners } from './languageListeners';
+import { registerLocationListeners } from './locationListeners';
+import { registerSessionListeners } from './sessionListeners';
+import type { StartAppListening } from './types';
+
+export function registerListeners(startListening: StartAppListening): void {
+  registerLanguageListeners(startListening);
+  registerLocationListeners(startListening);
+  registerSessionListeners(startListening);
+}

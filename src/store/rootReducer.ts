@@ -1,0 +1,21 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { baseApi } from '../api/baseApi';
+import { deviceSlice } from './deviceSlice';
+import { locationSlice } from './locationSlice';
+import { sessionSlice, sessionTokenSlice } from './sessionSlice';
+import { settingsSlice } from './settingsSlice';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  deviceSlice,
+  locationSlice,
+  sessionSlice,
+  sessionTokenSlice,
+  settingsSlice,
+);
+
+/** The slices that survive a restart. */
+export const PERSISTED_KEYS: (keyof ReturnType<typeof rootReducer>)[] = [
+  sessionSlice.reducerPath,
+  settingsSlice.reducerPath,
+];

@@ -1,0 +1,74 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { GetMeApiResponse } from '../api/generatedApi';
+import { signedIn, signedOut, userRefreshed } from './actions';
+
+export type SessionUser = GetMeApiResponse;
+
+/** How long Pro outlasts `proUntil` while the server cannot confirm a renewal. */
+const OFFLINE_GRACE_MS = 14 * 24 * 60 * 60 * 1000;
+
+/** `anonymousProToken` is valid for at least an hour after it is received. */
+const USER_MAX_AGE_MS = 30 * 60 * 1000;
+
+interface SessionState {
+  user: SessionUser | null;
+  receivedAt: number;
+}
+
+const initialState: SessionState = { user: null, receivedAt: 0 };
+
+/** Persisted, so that the app starts signed in without a connection. */
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    entitlementChecked({ user }, { payload: { now } }: PayloadAction<{ now: number }>) {
+      if (user?.isPro && user.proUntil && now > Date.parse(user.proUntil) + OFFLINE_GRACE_MS) {
+        user.isPro = false;
+      }
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(signedOut, () => initialState)
+      .addMatcher(isAnyOf(signedIn, userRefreshed), (_state, { payload: { user, receivedAt } }) => ({
+        user,
+        receivedAt,
+      }));
+  },
+  selectors: {
+    selectUser: state => state.user,
+    selectUserId: state => state.user?.id ?? null,
+    selectIsSignedIn: state => state.user !== null,
+    selectIsPro: state => state.user?.isPro ?? false,
+    selectIsReviewer: state => state.user?.role === 'reviewer',
+    selectAnonymousProToken: state => state.user?.anonymousProToken ?? null,
+    selectIsUserStale: (state, now: number) => now - state.receivedAt >= USER_MAX_AGE_MS,
+  },
+});
+
+/** Apart from `sessionSlice`, because the token is persisted only in `TokenStorage`. */
+export const sessionTokenSlice = createSlice({
+  name: 'sessionToken',
+  initialState: null as string | null,
+  reducers: {
+    tokenRestored: (_state, action: PayloadAction<string>) => action.payload,
+  },
+  extraReducers: builder => {
+    builder.addCase(signedIn, (_state, action) => action.payload.token).addCase(signedOut, () => null);
+  },
+  selectors: { selectSessionToken: state => state },
+});
+
+export const { entitlementChecked } = sessionSlice.actions;
+export const {
+  selectUser,
+  selectUserId,
+  selectIsSignedIn,
+  selectIsPro,
+  selectIsReviewer,
+  selectAnonymousProToken,
+  selectIsUserStale,
+} = sessionSlice.selectors;
+export const { tokenRestored } = sessionTokenSlice.actions;
+export const { selectSessionToken } = sessionTokenSlice.selectors;

@@ -1,0 +1,12 @@
+import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
+import type { Services } from '../services/services';
+import type { rootReducer } from './rootReducer';
+
+export interface ThunkExtra {
+  services: Services;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+export type StartAppListening = TypedStartListening<RootState, AppDispatch, ThunkExtra>;
