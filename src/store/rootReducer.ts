@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
+import { queueSlice } from '../offline/queue/queueSlice';
 import { deviceSlice } from './deviceSlice';
 import { locationSlice } from './locationSlice';
 import { sessionSlice, sessionTokenSlice } from './sessionSlice';
@@ -9,6 +10,7 @@ export const rootReducer = combineSlices(
   baseApi,
   deviceSlice,
   locationSlice,
+  queueSlice,
   sessionSlice,
   sessionTokenSlice,
   settingsSlice,

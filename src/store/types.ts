@@ -1,9 +1,12 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
+import type { OfflineAccount } from '../offline/offlineAccount';
 import type { Services } from '../services/services';
 import type { rootReducer } from './rootReducer';
 
 export interface ThunkExtra {
   services: Services;
+  /** `registerOfflineListeners` replaces `account` whenever the signed-in user changes. */
+  offline: { account: OfflineAccount | null };
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,5 @@
+export const PLACE_KEY_PREFIX = 'place/';
+
+export function getPlaceCacheKey(placeId: string): string {
+  return PLACE_KEY_PREFIX + placeId;
+}

@@ -1,0 +1,28 @@
+/** A picked photo that was copied into the app's files. */
+export interface LocalPhoto {
+  /** A `FileStore` path. */
+  path: string;
+  mimeType: string;
+  takenYear: number;
+}
+
+/** A photo that the server already holds, in a submission that is being edited. */
+export interface RemotePhoto {
+  mediaId: string;
+  thumbnailUrl: string;
+  takenYear: number;
+}
+
+export type FormPhoto = LocalPhoto | RemotePhoto;
+
+export function isLocalPhoto(photo: FormPhoto): photo is LocalPhoto {
+  return 'path' in photo;
+}
+
+export function getPhotoKey(photo: FormPhoto): string {
+  return isLocalPhoto(photo) ? photo.path : photo.mediaId;
+}
+
+export function getLocalPaths(photos: FormPhoto[]): string[] {
+  return photos.filter(isLocalPhoto).map(photo => photo.path);
+}

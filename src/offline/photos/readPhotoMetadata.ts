@@ -1,0 +1,35 @@
+import { DOMParser } from '@xmldom/xmldom';
+import { load } from 'exifreader';
+
+const MIME_TYPES: Partial<Record<string, string>> = {
+  heic: 'image/heic',
+  jpeg: 'image/jpeg',
+  png: 'image/png',
+};
+const GPS_POSITION_PATTERN = /GPS(Dest)?(Latitude|Longitude|Coordinates)\b/i;
+
+export interface PhotoMetadata {
+  /** Detected from the bytes, because pickers mislabel converted files. */
+  mimeType: string;
+  hasGpsData: boolean;
+  takenYear: number | null;
+}
+
+/** Returns `null` unless `bytes` is a JPEG, HEIC or PNG file. */
+export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata | null {
+  let tags;
+  try {
+    tags = load(bytes, { expanded: true, async: false, domParser: new DOMParser() });
+  } catch {
+    return null;
+  }
+  const mimeType = MIME_TYPES[tags.file?.FileType?.value ?? ''];
+  if (!mimeType) {
+    return null;
+  }
+  // The raw XMP packet also covers positions in nested structures.
+  const metadataText = [...Object.keys(tags.exif ?? {}), tags.xmp?._raw].join(' ');
+  // EXIF dates are the camera's local time; parsing one as a Date would apply the device's time zone.
+  const takenYear = Number(tags.exif?.DateTimeOriginal?.description.slice(0, 4));
+  return { mimeType, hasGpsData: GPS_POSITION_PATTERN.test(metadataText), takenYear: takenYear || null };
+}

@@ -1,0 +1,19 @@
+import type { PlaceMarkWrite } from './placeMark';
+import type { RatingWrite } from './rating';
+
+/** To add a type, write its file and list it here and in `sendQueuedWrite`. */
+export type QueuedWrite = PlaceMarkWrite | RatingWrite;
+
+export type WriteOfType<Type extends QueuedWrite['type']> = Extract<QueuedWrite, { type: Type }>;
+
+/** Writes with equal keys set the same value, so a later one makes an earlier one obsolete. */
+export function getSupersedeKey(write: QueuedWrite): string | null {
+  switch (write.type) {
+    case 'rating':
+      return `rating/${write.placeId}`;
+    case 'placeMark':
+      return `${write.mark}/${write.placeId}`;
+    default:
+      return null;
+  }
+}
