@@ -1,0 +1,17 @@
+import type { Config } from '../config.js';
+import { createDirectoryStorage } from './directoryStorage.js';
+import { createSmtpMailer, type Mailer } from './mailer.js';
+import type { MediaStorage } from './mediaStorage.js';
+
+/** The systems outside the server and its database. */
+export interface Adapters {
+  mailer: Mailer;
+  mediaStorage: MediaStorage;
+}
+
+export function createAdapters(config: Config): Adapters {
+  return {
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    mediaStorage: createDirectoryStorage(config.MEDIA_DIRECTORY),
+  };
+}

@@ -1,0 +1,15 @@
+import { Command } from 'commander';
+import { createGrantProCommand } from './commands/grantPro.js';
+import { createMigrateCommand } from './commands/migrate.js';
+import { createSetRoleCommand } from './commands/setRole.js';
+
+const program = new Command('vestige')
+  .description('Operator commands. They act on the database at DATABASE_URL.')
+  .addCommand(createMigrateCommand())
+  .addCommand(createSetRoleCommand())
+  .addCommand(createGrantProCommand());
+
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  console.error(`error: ${error.message || error.code}`);
+  process.exitCode = 1;
+});

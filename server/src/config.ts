@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(3),
+  TOKEN_SECRET: z.string().min(16),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  MEDIA_DIRECTORY: z.string().default('data/media'),
+});
+
+export type Config = z.infer<typeof environmentSchema>;
+export type Environment = Record<string, string | undefined>;
+
+function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment,
+): z.infer<Schema> {
+  // Deployment tools often write an unset variable as an empty string.
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (!result.success) {
+    const problems = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(`Invalid environment. ${problems.join('; ')}`);
+  }
+  return result.data;
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(environmentSchema, environment);
+}
+
+/** Operator commands need the database and no other setting. */
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}

@@ -1,0 +1,58 @@
+import type { Context } from '../../context.js';
+import { ApiError } from '../../http/apiError.js';
+import {
+  createPage,
+  decodeCursor,
+  timeCursorSchema,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.js';
+import type { Member } from '../auth/viewer.js';
+import type { ListedPlace } from '../places/places.schemas.js';
+import { getListedPlaces, requireApprovedPlace } from '../visibility/visibility.service.js';
+import { countOtherMarks, deleteMark, findMarks, insertMark } from './marks.repository.js';
+import type { MarkType } from './marks.schemas.js';
+
+// The ids of all visited places must fit in the body of one map request.
+export const MAX_MARK_COUNT = 5000;
+
+export async function setPlaceMark(
+  { database }: Context,
+  member: Member,
+  placeId: string,
+  type: MarkType,
+  isMarked: boolean,
+): Promise<void> {
+  const mark = { userId: member.userId, type, placeId };
+  if (!isMarked) {
+    return deleteMark(database, mark);
+  }
+  await requireApprovedPlace(database, member, placeId);
+  if ((await countOtherMarks(database, mark)) >= MAX_MARK_COUNT) {
+    throw new ApiError('conflict', `A member can have at most ${MAX_MARK_COUNT} ${type} places`);
+  }
+  await insertMark(database, mark);
+}
+
+export async function listMarkedPlaces(
+  context: Context,
+  member: Member,
+  type: MarkType,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ListedPlace>> {
+  const marks = await findMarks(
+    context.database,
+    member.userId,
+    type,
+    limit + 1,
+    decodeCursor(timeCursorSchema, cursor),
+  );
+  const { items, nextCursor } = createPage(marks, limit, mark => [mark.createdAt, mark.placeId]);
+  const placeIds = items.map(mark => mark.placeId);
+  return { items: await getListedPlaces(context, member, placeIds), nextCursor };
+}
+
+export async function listVisitedPlaceIds(context: Context, member: Member): Promise<string[]> {
+  const marks = await findMarks(context.database, member.userId, 'visited', MAX_MARK_COUNT);
+  return marks.map(mark => mark.placeId);
+}

@@ -1,0 +1,53 @@
+import type { Server, Socket } from 'socket.io';
+import type { Context } from '../context.js';
+import { ApiError } from '../http/apiError.js';
+import { idSchema } from '../http/schemas.js';
+import { authorizeViewer } from '../modules/auth/authorization.service.js';
+import type { Member, Viewer } from '../modules/auth/viewer.js';
+import { requireVisiblePlace } from '../modules/visibility/visibility.service.js';
+import type { Room } from './realtime.js';
+
+const MAX_ROOM_COUNT = 20;
+
+function getViewerRooms(viewer: Viewer | Member): Room[] {
+  const memberRooms: Room[] =
+    'sessionId' in viewer ? [`user:${viewer.userId}`, `session:${viewer.sessionId}`] : [];
+  const tierRooms: Room[] = viewer.hasFullAccess ? ['fullAccess'] : [];
+  return ['everyone', ...memberRooms, ...tierRooms];
+}
+
+function authorizeSocket(context: Context, socket: Socket): Promise<Viewer | Member> {
+  const token: unknown = socket.handshake.auth.token;
+  return authorizeViewer(context, 'public', typeof token === 'string' ? token : undefined);
+}
+
+async function subscribeToPlace(context: Context, socket: Socket, placeId: unknown): Promise<void> {
+  const viewer = await authorizeSocket(context, socket);
+  const place = await requireVisiblePlace(context.database, viewer, idSchema.parse(placeId));
+  if (socket.connected && socket.rooms.size < MAX_ROOM_COUNT) {
+    await socket.join(`place:${place.id}`);
+  }
+}
+
+export function acceptSockets(io: Server, context: Context): void {
+  io.use((socket, next) => {
+    authorizeSocket(context, socket).then(
+      viewer => {
+        socket.data.rooms = getViewerRooms(viewer);
+        next();
+      },
+      (error: Error) => next(new Error(error instanceof ApiError ? error.code : 'unavailable')),
+    );
+  });
+  io.on('connection', socket => {
+    socket.join(socket.data.rooms);
+    socket.on('place:subscribe', (placeId: unknown, acknowledge?: unknown) => {
+      subscribeToPlace(context, socket, placeId)
+        .catch((error: Error) => context.logger.debug({ err: error }, 'Place subscription refused'))
+        .finally(() => typeof acknowledge === 'function' && acknowledge());
+    });
+    socket.on('place:unsubscribe', (placeId: unknown) => {
+      socket.leave(`place:${idSchema.safeParse(placeId).data}`);
+    });
+  });
+}

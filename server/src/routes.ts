@@ -1,0 +1,16 @@
+import type { Route } from './http/route.js';
+import { authRoutes } from './modules/auth/auth.routes.js';
+import { healthRoutes } from './modules/health/health.routes.js';
+import { markRoutes } from './modules/marks/marks.routes.js';
+import { placeRoutes } from './modules/places/places.routes.js';
+import { ratingRoutes } from './modules/ratings/ratings.routes.js';
+import { userRoutes } from './modules/users/users.routes.js';
+
+export const routes: Route[] = [
+  authRoutes,
+  healthRoutes,
+  markRoutes,
+  placeRoutes,
+  ratingRoutes,
+  userRoutes,
+].flat();

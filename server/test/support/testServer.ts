@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import supertest from 'supertest';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { dropDatabase, ensureDatabase, getDatabaseUrl } from '../../dev/databaseAdmin.js';
+import { createAdapters, type Adapters } from '../../src/adapters/adapters.js';
+import type { Mail } from '../../src/adapters/mailer.js';
+import { parseConfig } from '../../src/config.js';
+import type { Context } from '../../src/context.js';
+import { createLogger } from '../../src/logger.js';
+import { startServer, type RunningServer } from '../../src/startServer.js';
+
+// The replica role skips triggers and foreign keys, so the order of the tables does not matter.
+const DELETE_ALL_ROWS = `
+  DO $$ DECLARE table_name text; BEGIN
+    SET LOCAL session_replication_role = replica;
+    FOR table_name IN SELECT tablename FROM pg_tables
+      WHERE schemaname = 'public' AND tablename NOT IN ('migration', 'spatial_ref_sys')
+    LOOP EXECUTE format('DELETE FROM %I', table_name); END LOOP;
+  END $$`;
+
+/** The server of the current test file. */
+export const testServer = {} as { url: string; context: Context; mails: Mail[]; logLines: string[] };
+
+interface TestServerOptions {
+  environment?: Record<string, string>;
+  adapters?: Partial<Adapters>;
+}
+
+/** Gives the test file a real server on a database of its own, emptied before each test. */
+export function setUpTestServer(
+  getOptions: () => TestServerOptions | Promise<TestServerOptions> = () => ({}),
+) {
+  const databaseUrl = getDatabaseUrl(`vestige_test_${randomUUID().slice(0, 8)}`);
+  let server: RunningServer | undefined;
+  let dataDirectory: string;
+
+  beforeAll(async () => {
+    const options = await getOptions();
+    await ensureDatabase(databaseUrl, inject('templateUrl'));
+    dataDirectory = await mkdtemp(join(tmpdir(), 'vestige-test-'));
+    const config = parseConfig({
+      DATABASE_URL: databaseUrl,
+      PUBLIC_URL: 'https://vestige.test',
+      SMTP_URL: 'smtp://127.0.0.1:2525',
+      MAIL_FROM: 'Vestige <hello@vestige.test>',
+      TOKEN_SECRET: randomUUID(),
+      PORT: '0',
+      MEDIA_DIRECTORY: join(dataDirectory, 'media'),
+      ...options.environment,
+    });
+    const mailer = { sendMail: async mail => void testServer.mails.push(mail) };
+    const adapters = { ...createAdapters(config), mailer, ...options.adapters };
+    Object.assign(testServer, { mails: [], logLines: [] });
+    server = await startServer({
+      config,
+      adapters,
+      logger: createLogger('info', { write: recordLogLine }),
+      host: '127.0.0.1',
+    });
+    Object.assign(testServer, { url: `http://127.0.0.1:${server.port}`, context: server.context });
+  });
+
+  beforeEach(async () => {
+    await testServer.context.database.queryRows({ text: DELETE_ALL_ROWS, values: [] });
+    Object.assign(testServer, { mails: [], logLines: [] });
+  });
+
+  afterAll(async () => {
+    await server?.stopServer();
+    await dropDatabase(databaseUrl);
+    await rm(dataDirectory, { recursive: true, force: true });
+  });
+}
+
+function recordLogLine(line: string) {
+  testServer.logLines.push(line);
+  if (line.includes('Unexpected server error')) {
+    console.error(line);
+  }
+}
+
+/** An HTTP client for `user`, or for a visitor. */
+export function createClient(user?: { token: string }) {
+  const client = supertest.agent(testServer.url);
+  return user ? client.auth(user.token, { type: 'bearer' }) : client;
+}
+
+export function queryRows(statement) {
+  return testServer.context.database.queryRows<Record<string, unknown>>(statement);
+}
