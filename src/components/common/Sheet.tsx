@@ -1,0 +1,38 @@
+import { Portal } from '@gorhom/portal';
+import React, { useState } from 'react';
+import { SheetPanel, type SheetContentProps } from './sheet/SheetPanel';
+import { useBackButton } from './useBackButton';
+
+interface SheetProps extends SheetContentProps {
+  /** Setting it to `false` slides the sheet out; unmounting removes it at once. */
+  isOpen?: boolean;
+}
+
+/**
+ * A sheet over the current screen and its tab bar. Its children render in `ScreenOverlays` one commit
+ * later, so keep context providers and the state of text inputs inside them.
+ */
+export function Sheet({ isOpen = true, ...contentProps }: SheetProps): React.JSX.Element | null {
+  const [isMounted, setIsMounted] = useState(isOpen);
+  useBackButton(isOpen, contentProps.onClose);
+
+  if (isOpen && !isMounted) {
+    setIsMounted(true);
+  }
+  if (!isMounted) {
+    return null;
+  }
+
+  function handleHidden(): void {
+    setIsMounted(false);
+    if (isOpen) {
+      contentProps.onClose();
+    }
+  }
+
+  return (
+    <Portal>
+      <SheetPanel {...contentProps} isOpen={isOpen} onHidden={handleHidden} />
+    </Portal>
+  );
+}

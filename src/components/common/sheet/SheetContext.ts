@@ -1,0 +1,20 @@
+import { createContext, type ReactNode } from 'react';
+
+export interface SheetChrome {
+  /** Without a title the sheet shows only its handle, and no close button. */
+  title?: string;
+  subtitle?: string;
+  /** Rendered before the close button. */
+  headerAction?: ReactNode;
+  /** Stays visible while the content scrolls. */
+  footer?: ReactNode;
+  /** Called by the close button, the backdrop, Android's back button and a drag down. */
+  onClose: () => void;
+}
+
+// The library takes these parts as component types. Context keeps the types stable between renders.
+export const SheetContext = createContext<SheetChrome>({
+  onClose: () => {
+    throw new Error('SheetContext was used outside SheetPanel');
+  },
+});

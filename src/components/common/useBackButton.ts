@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Makes Android's back button call `onBack` instead of leaving the focused screen. */
+export function useBackButton(isEnabled: boolean, onBack: () => void): void {
+  const isFocused = useIsFocused();
+  const handleBackPress = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled || !isFocused) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isEnabled, isFocused]);
+}

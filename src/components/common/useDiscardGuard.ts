@@ -1,0 +1,23 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from './useConfirm';
+
+/** Asks for confirmation before the screen is removed while `hasUnsavedChanges` is true. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+  const { t } = useTranslation('common');
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirm();
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+}

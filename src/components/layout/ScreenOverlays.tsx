@@ -1,0 +1,43 @@
+import { PortalProvider } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import React, { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { OverlayStateContext } from '../common/overlayContexts';
+import { Snackbar } from '../common/Snackbar';
+
+/** Keeps the snackbar above a tab bar or a footer. */
+const SNACKBAR_BOTTOM_OFFSET = 76;
+
+interface ScreenOverlaysProps {
+  children: ReactNode;
+}
+
+/**
+ * Wraps each stack screen and hosts its sheets, confirmation and snackbar. A single host at the root
+ * would be covered by iOS's native modals, and would keep a sheet above the next screen.
+ */
+export function ScreenOverlays({ children }: ScreenOverlaysProps): React.JSX.Element {
+  const { confirmation, snackbar } = useContext(OverlayStateContext);
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <PortalProvider>
+        {children}
+        {isFocused && confirmation && <ConfirmSheet {...confirmation} />}
+      </PortalProvider>
+      {isFocused && snackbar && (
+        <View style={[styles.snackbar, { bottom: insets.bottom + SNACKBAR_BOTTOM_OFFSET }]}>
+          <Snackbar key={snackbar.expiresAt} {...snackbar} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  snackbar: { position: 'absolute', left: 16, right: 16 },
+});

@@ -1,0 +1,3 @@
+export const CONDITIONS = ['intact', 'decaying', 'ruined', 'demolished'] as const;
+
+export type Condition = (typeof CONDITIONS)[number];
