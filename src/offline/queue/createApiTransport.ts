@@ -1,4 +1,5 @@
-import { type ApiError, isApiError, isTransientError } from '../../api/apiError';
+import { type ApiError, isTransientError } from '../../api/apiError';
+import { type ApiRequest, sendApiRequest } from '../../api/baseQuery';
 import type { FileStore } from '../../services/fileStore';
 import type { AppDispatch } from '../../store/types';
 import { uploadPhoto } from '../photos/uploadPhoto';
@@ -40,23 +41,16 @@ export function createApiTransport(dispatch: AppDispatch, files: FileStore): Tra
       return data.id;
     },
 
-    async sendWrite(write, photos, { idempotencyKey, signal }) {
-      if (signal.aborted) {
-        throw new SendError('temporary', { code: 'cancelled' });
+    sendWrite(write, photos, { idempotencyKey, signal }) {
+      async function sendRequest<Response>(request: ApiRequest): Promise<Response> {
+        const headers = { 'Idempotency-Key': idempotencyKey };
+        const result = await dispatch(sendApiRequest<Response>({ ...request, headers }, signal));
+        if (result.error) {
+          throw toSendError(result.error);
+        }
+        return result.data;
       }
-      try {
-        await sendQueuedWrite(write, {
-          dispatch,
-          photos,
-          idempotencyKey,
-          awaitResponse(request) {
-            signal.addEventListener('abort', () => request.abort());
-            return request.unwrap().finally(() => request.reset());
-          },
-        });
-      } catch (error) {
-        throw isApiError(error) ? toSendError(error) : error;
-      }
+      return sendQueuedWrite(write, { dispatch, photos, sendRequest });
     },
   };
 }

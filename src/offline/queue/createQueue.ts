@@ -40,7 +40,7 @@ export function createQueue({ accountId, services, onEntriesChange, ...senderOpt
     ...senderOptions,
     entryStore,
     createUuid,
-    removeEntry,
+    completeEntry,
     isEntryHeld: entryId => heldEntryIds.has(entryId),
     reportError: error => crashReporter.reportError(error),
   });
@@ -74,13 +74,13 @@ export function createQueue({ accountId, services, onEntriesChange, ...senderOpt
     });
   }
 
-  /** Without this, retrying an older, failed rating would overwrite a newer one. */
-  async function removeSupersededEntries(write: QueuedWrite): Promise<void> {
-    const key = getSupersedeKey(write);
-    const entries = entryStore
+  /** Also removes the entries that `sentEntry` supersedes, so that retrying one cannot restore an old value. */
+  async function completeEntry(sentEntry: QueueEntry): Promise<void> {
+    const key = getSupersedeKey(sentEntry.write);
+    const supersededEntries = entryStore
       .getEntries()
-      .filter(entry => key && entry.error && getSupersedeKey(entry.write) === key);
-    await Promise.all(entries.map(removeEntry));
+      .filter(entry => key && entry.sequence < sentEntry.sequence && getSupersedeKey(entry.write) === key);
+    await Promise.all([...supersededEntries, sentEntry].map(removeEntry));
   }
 
   return {
@@ -101,7 +101,6 @@ export function createQueue({ accountId, services, onEntriesChange, ...senderOpt
         isUnconfirmed: false,
         error: null,
       });
-      await removeSupersededEntries(write);
       sender.sendNextEntry();
       return id;
     },

@@ -11,7 +11,7 @@ export interface SenderOptions extends Omit<SendContext, 'signal'> {
   /** `false` while the device is offline or the session is not this account's. */
   canSend(): boolean;
   isEntryHeld(entryId: string): boolean;
-  removeEntry(entry: QueueEntry): Promise<void>;
+  completeEntry(entry: QueueEntry): Promise<void>;
   onActiveEntryChange(entryId: string | null): void;
   reportError(error: unknown): void;
 }
@@ -58,7 +58,7 @@ export function createSender(options: SenderOptions): Sender {
     try {
       await sendEntry({ ...options, signal }, entry);
       backoffMs = FIRST_BACKOFF_MS;
-      await options.removeEntry(entry);
+      await options.completeEntry(entry);
     } catch (error) {
       if (signal.aborted) {
         return;

@@ -1,20 +1,19 @@
-import { api } from '../../../api/generatedApi';
+import { api, type MarkInput, type MarkType } from '../../../api/generatedApi';
 import type { WriteContext } from './writeContext';
 
-export interface PlaceMarkWrite {
+export interface PlaceMarkWrite extends MarkInput {
   type: 'placeMark';
   placeId: string;
-  mark: 'saved' | 'visited';
-  isMarked: boolean;
+  mark: MarkType;
 }
 
-export async function sendPlaceMark(write: PlaceMarkWrite, context: WriteContext): Promise<void> {
-  const { awaitResponse, dispatch, idempotencyKey } = context;
-  const request = api.endpoints.setPlaceMark.initiate({
-    id: write.placeId,
-    mark: write.mark,
-    'Idempotency-Key': idempotencyKey,
-    setPlaceMarkRequest: { isMarked: write.isMarked },
-  });
-  await awaitResponse(dispatch(request));
+export async function sendPlaceMark(
+  { placeId, mark, isMarked }: PlaceMarkWrite,
+  { dispatch, sendRequest }: WriteContext,
+): Promise<void> {
+  const body: MarkInput = { isMarked };
+  await sendRequest({ method: 'PUT', url: `/places/${placeId}/marks/${mark}`, body });
+  const changes = mark === 'saved' ? { isSaved: isMarked } : { isVisited: isMarked };
+  dispatch(api.util.updateQueryData('getPlace', { id: placeId }, place => ({ ...place, ...changes })));
+  dispatch(api.util.invalidateTags([{ type: 'Place', id: placeId }, 'PlaceMarks']));
 }

@@ -1,18 +1,27 @@
-import { api } from '../../../api/generatedApi';
+import { api, type RatingInput, type RatingSummary } from '../../../api/generatedApi';
 import type { WriteContext } from './writeContext';
 
-export interface RatingWrite {
+export interface RatingWrite extends RatingInput {
   type: 'rating';
   placeId: string;
-  stars: number;
 }
 
-export async function sendRating({ placeId, stars }: RatingWrite, context: WriteContext): Promise<void> {
-  const { awaitResponse, dispatch, idempotencyKey } = context;
-  const request = api.endpoints.ratePlace.initiate({
-    id: placeId,
-    'Idempotency-Key': idempotencyKey,
-    ratePlaceRequest: { stars },
+export async function sendRating(
+  { placeId, stars }: RatingWrite,
+  { dispatch, sendRequest }: WriteContext,
+): Promise<void> {
+  const body: RatingInput = { stars };
+  const summary = await sendRequest<RatingSummary>({
+    method: 'POST',
+    url: `/places/${placeId}/ratings`,
+    body,
   });
-  await awaitResponse(dispatch(request));
+  dispatch(
+    api.util.updateQueryData('getPlace', { id: placeId }, place => ({
+      ...place,
+      ...summary,
+      ownStars: stars,
+    })),
+  );
+  dispatch(api.util.invalidateTags([{ type: 'Place', id: placeId }, 'PlaceLists']));
 }
