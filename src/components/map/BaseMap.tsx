@@ -1,0 +1,106 @@
+import React, { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import type { MapViewProps, TileLayer } from '../../services/mapView';
+import { useServices } from '../../services/ServicesContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectAnonymousProToken } from '../../store/sessionSlice';
+import { useStyles, useTheme, type Theme } from '../../styles';
+import { AppText } from '../common/AppText';
+import {
+  BUNDLED_NATIVE_ZOOM,
+  createTileLayer,
+  getSatelliteLayer,
+  getServerLayers,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from './tileLayers';
+import { useBundledTiles } from './useBundledTiles';
+import { useTileStyles } from './useTileStyles';
+
+type ForwardedProps = Pick<
+  MapViewProps,
+  'ref' | 'initialCamera' | 'onViewportChange' | 'onPress' | 'children'
+>;
+
+interface BaseMapProps extends ForwardedProps {
+  maxZoom?: number;
+  isInteractive?: boolean;
+  /** Has no effect without Pro. */
+  isSatellite?: boolean;
+  /** Drawn above the bundled tiles and below the server's, such as the tiles of a downloaded region. */
+  extraLayers?: TileLayer[];
+  /** Lifts the attribution above a panel that covers the bottom of the map. */
+  attributionInset?: number;
+  onLayout?: ViewProps['onLayout'];
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A map in the current colour scheme. It fills its parent unless `style` gives it a size. */
+export function BaseMap({
+  maxZoom = MAX_ZOOM,
+  isInteractive = true,
+  isSatellite = false,
+  extraLayers,
+  attributionInset = 0,
+  onLayout,
+  style,
+  ...mapViewProps
+}: BaseMapProps): React.JSX.Element {
+  const { t } = useTranslation('map');
+  const { apiUrl, map } = useServices();
+  const { colors, scheme } = useTheme();
+  const styles = useStyles(createStyles);
+  const tileStyles = useTileStyles();
+  const bundledSource = useBundledTiles()?.[scheme];
+  const satelliteToken = useAppSelector(state => (isSatellite ? selectAnonymousProToken(state) : null));
+
+  const tileLayers = useMemo(
+    () => [
+      ...(bundledSource ? [createTileLayer(`bundled-${scheme}`, bundledSource, 0, BUNDLED_NATIVE_ZOOM)] : []),
+      ...(extraLayers ?? []),
+      ...(satelliteToken
+        ? [getSatelliteLayer(apiUrl, satelliteToken, tileStyles)]
+        : getServerLayers(apiUrl, scheme, tileStyles)),
+    ],
+    [apiUrl, bundledSource, extraLayers, satelliteToken, scheme, tileStyles],
+  );
+
+  return (
+    <View style={[styles.container, style]} onLayout={onLayout}>
+      <map.MapView
+        {...mapViewProps}
+        minZoom={MIN_ZOOM}
+        maxZoom={maxZoom}
+        tileLayers={tileLayers}
+        backgroundColor={colors.controlBackground}
+        isInteractive={isInteractive}
+      />
+      <View style={[styles.attribution, { bottom: attributionInset }]}>
+        <AppText
+          color={satelliteToken ? 'onOverlay' : 'foreground'}
+          maxFontSizeMultiplier={1.2}
+          style={[
+            styles.attributionText,
+            { textShadowColor: satelliteToken ? colors.scrim : colors.screenBackground },
+          ]}
+        >
+          {tileStyles?.[satelliteToken ? 'satellite' : scheme].attribution ?? t('attribution')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    container: { flexGrow: 1, overflow: 'hidden' },
+    attribution: {
+      position: 'absolute',
+      left: spacing.space16,
+      right: spacing.space8,
+      paddingBottom: spacing.space2,
+      pointerEvents: 'none',
+    },
+    attributionText: { fontSize: 10, lineHeight: 13, fontWeight: '500', textShadowRadius: 3 },
+  });
