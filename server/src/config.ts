@@ -10,6 +10,11 @@ const environmentSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   MEDIA_DIRECTORY: z.string().default('data/media'),
+  TILE_CACHE_DIRECTORY: z.string().default('data/tiles'),
+  TILE_CACHE_MEGABYTES: z.coerce.number().int().min(1).default(512),
+  TILE_WORKER_COUNT: z.coerce.number().int().min(1).default(1),
+  STREET_ARCHIVE_PATH: z.string().optional(),
+  SATELLITE_ARCHIVE_PATH: z.string().optional(),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

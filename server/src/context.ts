@@ -4,6 +4,7 @@ import type { Config } from './config.js';
 import type { Database } from './database/database.js';
 import type { RateLimiter } from './http/rateLimiter.js';
 import type { JobQueue } from './jobs/jobQueue.js';
+import type { TileProvider } from './modules/tiles/tileProvider.js';
 import type { Realtime } from './realtime/realtime.js';
 
 /** What a service can use. Inside `runTransaction`, `database` is the open transaction. */
@@ -14,6 +15,7 @@ export interface Context extends Adapters {
   logger: Logger;
   rateLimiter: RateLimiter;
   realtime: Realtime;
+  tiles: TileProvider;
 }
 
 /** Runs `work` atomically. A call inside an open transaction joins that transaction. */

@@ -4,6 +4,7 @@ import { healthRoutes } from './modules/health/health.routes.js';
 import { markRoutes } from './modules/marks/marks.routes.js';
 import { placeRoutes } from './modules/places/places.routes.js';
 import { ratingRoutes } from './modules/ratings/ratings.routes.js';
+import { tileRoutes } from './modules/tiles/tiles.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
 
 export const routes: Route[] = [
@@ -12,5 +13,6 @@ export const routes: Route[] = [
   markRoutes,
   placeRoutes,
   ratingRoutes,
+  tileRoutes,
   userRoutes,
 ].flat();

@@ -12,6 +12,7 @@ import { createApp } from './http/createApp.js';
 import { createRateLimiter } from './http/rateLimiter.js';
 import { jobs } from './jobs.js';
 import { createJobRunner } from './jobs/jobQueue.js';
+import { createTileProvider } from './modules/tiles/tileProvider.js';
 import { acceptSockets } from './realtime/acceptSockets.js';
 import { createSocketServer } from './realtime/socketServer.js';
 import { routes } from './routes.js';
@@ -38,6 +39,7 @@ export interface RunningServer {
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { config, adapters, logger, host, middleware = [] } = options;
+  const tiles = await createTileProvider(config, logger);
   const requestPool = createPool(config.DATABASE_URL, REQUEST_CONNECTION_COUNT, logger);
   const rateLimitPool = createPool(config.DATABASE_URL, RATE_LIMIT_CONNECTION_COUNT, logger);
   const jobRunner = createJobRunner(config.DATABASE_URL, logger);
@@ -50,6 +52,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     jobs: jobRunner,
     rateLimiter: createRateLimiter(rateLimitPool),
     realtime: socketServer,
+    tiles,
   };
 
   await jobRunner.startWorkers(jobs.map(job => ({ ...job, runJob: data => job.runJob(context, data) })));
@@ -64,7 +67,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     async stopServer() {
       await socketServer.closeServer();
       await jobRunner.stopWorkers();
-      await Promise.all([requestPool.end(), rateLimitPool.end()]);
+      await Promise.all([requestPool.end(), rateLimitPool.end(), tiles.close()]);
     },
   };
 }

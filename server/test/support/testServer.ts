@@ -49,6 +49,7 @@ export function setUpTestServer(
       TOKEN_SECRET: randomUUID(),
       PORT: '0',
       MEDIA_DIRECTORY: join(dataDirectory, 'media'),
+      TILE_CACHE_DIRECTORY: join(dataDirectory, 'tiles'),
       ...options.environment,
     });
     const mailer = { sendMail: async mail => void testServer.mails.push(mail) };
