@@ -18,6 +18,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   resolver: './dev/testing/jestResolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./dev/testing/jestSetup.ts'],
   transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
   testTimeout: 120_000,
 };

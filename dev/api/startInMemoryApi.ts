@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express, { type Request, type Router } from 'express';
+import type { User } from '../../src/api/generatedApi';
 
 export interface InMemoryApi {
   url: string;
@@ -12,6 +13,8 @@ export interface InMemoryApi {
   requests: Request[];
   /** Routes added here take precedence over the built-in routes. */
   overrides: Router;
+  /** The signed-in users by session token. */
+  sessions: Map<string, User>;
   close(): Promise<void>;
 }
 
@@ -26,6 +29,7 @@ export async function startInMemoryApi(): Promise<InMemoryApi> {
     isReachable: true,
     requests: [],
     overrides: express.Router(),
+    sessions: new Map(),
     async close() {
       server.close();
       server.closeAllConnections();
@@ -43,6 +47,12 @@ export async function startInMemoryApi(): Promise<InMemoryApi> {
     response.on('close', () => clearTimeout(timer));
   });
   app.use(api.overrides);
+  app.get('/me', (request, response) => {
+    const user = api.sessions.get(request.get('Authorization')?.replace('Bearer ', '') ?? '');
+    response
+      .status(user ? 200 : 401)
+      .json(user ?? { error: { code: 'unauthorized', message: 'no session' } });
+  });
   app.use((request, response) => {
     response.status(404).json({ error: { code: 'not_found', message: `${request.path} is not a route` } });
   });

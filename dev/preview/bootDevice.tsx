@@ -1,0 +1,44 @@
+import ioniconsUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import { CommonActions } from '@react-navigation/native';
+import { clear } from 'idb-keyval';
+import { App } from '../../App';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { presetApp } from '../presetApp';
+import { DeviceScreen } from './DeviceScreen';
+import { createBrowserServices } from './services/createBrowserServices';
+import { failRequestsWhileOffline } from './services/failRequestsWhileOffline';
+import { incomingUrls, systemActions } from './services/system';
+import { getSettings, updateSettings } from './settings';
+
+/** Builds the browser stand-ins, publishes `window.device` and returns the app's root element. */
+export async function bootDevice(): Promise<React.JSX.Element> {
+  failRequestsWhileOffline();
+  document.fonts.add(new FontFace('Ionicons', `url(${ioniconsUrl})`));
+  const services = await createBrowserServices();
+  const { preset } = getSettings();
+  if (preset) {
+    await presetApp(services, preset);
+    updateSettings({ preset: null });
+  }
+
+  window.device = {
+    updateSettings,
+    openLink: path => incomingUrls.emit(services.apiUrl + path),
+    isNavigationReady: () => navigationRef.isReady(),
+    navigate: (routeName, params) =>
+      navigationRef.dispatch(CommonActions.navigate(routeName, params, { pop: routeName === 'Main' })),
+    deliverPushMessage: message => services.push.messages.emit(message),
+    approvePendingPurchases: () => services.billing.approvePendingPurchases(),
+    async eraseData() {
+      localStorage.clear();
+      await Promise.all([clear(), services.files.removeAllFiles()]);
+    },
+    systemActions,
+  };
+
+  return (
+    <DeviceScreen>
+      <App services={services} />
+    </DeviceScreen>
+  );
+}

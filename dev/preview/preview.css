@@ -1,0 +1,97 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+}
+
+:root {
+  color-scheme: light dark;
+}
+
+#root {
+  display: flex;
+}
+
+/* Inter replaces the phone's system font. react-native-web sets dir="auto" on each Text and TextInput. */
+body,
+body [dir='auto'],
+body svg text,
+body .leaflet-container {
+  font-family: 'Inter Variable', sans-serif;
+}
+
+/* A phone draws no scrollbar track, focus ring on an input or tap highlight. */
+* {
+  scrollbar-width: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+[dir='auto']:is(input, textarea) {
+  min-width: 0;
+  outline: none;
+}
+
+.status-bar,
+.clock,
+.home-indicator {
+  position: fixed;
+  z-index: 10000;
+  color: white;
+  fill: white;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.status-bar {
+  top: 0;
+  right: 0;
+  width: 390px;
+}
+
+.clock {
+  top: 16px;
+  left: 40px;
+  font-size: 16px;
+  font-weight: 600;
+}
+
+.clock::before {
+  content: '9:41';
+}
+
+.home-indicator {
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
+  background: white;
+}
+
+.system-banner {
+  position: fixed;
+  z-index: 10001;
+  top: 6px;
+  right: 8px;
+  left: 8px;
+  display: grid;
+  gap: 2px;
+  padding: 8px 16px;
+  border-radius: 18px;
+  background: light-dark(#f4f4f6, #3a3a3c);
+  box-shadow: 0 8px 28px rgb(0 0 0 / 28%);
+  font-size: 14px;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+
+.system-banner strong {
+  font-size: 12px;
+}
+
+.leaflet-container[data-interactive='false'] {
+  pointer-events: none;
+}

@@ -1,0 +1,81 @@
+import { del, get, keys, set } from 'idb-keyval';
+import { createSocketRealtime } from '../../../src/realtime/createSocketRealtime';
+import type { Location } from '../../../src/services/location';
+import type { Services } from '../../../src/services/services';
+import type { KeyValueStorage, TokenStorage } from '../../../src/services/storage';
+import { FakeBilling } from '../../FakeBilling';
+import type { FakePush } from '../../FakePush';
+import { FakeNetwork } from '../../fakes/FakeNetwork';
+import { createLeafletMap } from '../map/createLeafletMap';
+import { getSettings, updateSettings, watchSettings } from '../settings';
+import { BlurhashCanvas } from './BlurhashCanvas';
+import { BrowserFileStore } from './BrowserFileStore';
+import { disconnectWhileOffline } from './disconnectWhileOffline';
+import { fileInputPicker } from './fileInputPicker';
+import { BannerPush, browserLinks, createBrowserSharing } from './system';
+
+interface BrowserServices extends Services {
+  billing: FakeBilling;
+  files: BrowserFileStore;
+  push: FakePush;
+}
+
+const storage: KeyValueStorage = {
+  getItem: async key => (await get<string>(key)) ?? null,
+  setItem: (key, value) => set(key, value),
+  removeItem: key => del(key),
+  getAllKeys: () => keys<string>(),
+};
+
+const tokenStorage: TokenStorage = {
+  getToken: async () => getSettings().sessionToken,
+  setToken: async sessionToken => updateSettings({ sessionToken }),
+  removeToken: async () => updateSettings({ sessionToken: null }),
+};
+
+const simulatedLocation: Location = {
+  getPermission: async () => getSettings().locationPermission,
+  async requestPermission() {
+    const { locationPermission, locationPromptResult } = getSettings();
+    if (locationPermission === 'undetermined') {
+      updateSettings({ locationPermission: locationPromptResult });
+    }
+    return getSettings().locationPermission;
+  },
+  async getPosition() {
+    const { locationPermission, position } = getSettings();
+    return locationPermission === 'granted' ? position : null;
+  },
+};
+
+export async function createBrowserServices(): Promise<BrowserServices> {
+  const billing = new FakeBilling(storage);
+  const network = new FakeNetwork();
+  watchSettings(({ billingOutcome, isOnline }) => {
+    billing.outcome = billingOutcome;
+    network.setOnline(isOnline);
+  });
+  const files = new BrowserFileStore();
+  await files.loadFiles();
+
+  return {
+    apiUrl: import.meta.env.API_URL,
+    billing,
+    BlurhashView: BlurhashCanvas,
+    crashReporter: { reportError: console.error },
+    createUuid: () => crypto.randomUUID(),
+    files,
+    haptics: { triggerHaptic: () => undefined },
+    links: browserLinks,
+    location: simulatedLocation,
+    map: createLeafletMap(files),
+    network,
+    photoPicker: fileInputPicker,
+    push: new BannerPush(),
+    realtime: disconnectWhileOffline(createSocketRealtime(import.meta.env.API_URL), network),
+    sharing: createBrowserSharing(files),
+    storage,
+    systemPreferences: { getLocale: () => navigator.language },
+    tokenStorage,
+  };
+}

@@ -1,0 +1,18 @@
+import { CommonActions } from '@react-navigation/native';
+import { act } from '@testing-library/react-native';
+import { App } from '../../App';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import type { RootStackParamList } from '../../src/navigation/routes';
+import { renderRoot, type RenderedApp, type RenderOptions } from './renderWithProviders';
+
+/** Renders the whole app, past onboarding unless `settings.isOnboarded` is `false`. */
+export function renderApp(options: RenderOptions = {}): Promise<RenderedApp> {
+  return renderRoot(services => <App services={services} />, options);
+}
+
+export function navigateTo<Name extends keyof RootStackParamList>(
+  name: Name,
+  params?: RootStackParamList[Name],
+): void {
+  act(() => navigationRef.dispatch(CommonActions.navigate(name, params)));
+}

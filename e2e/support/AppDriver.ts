@@ -1,0 +1,137 @@
+import path from 'node:path';
+import type { Locator, Page, Request } from '@playwright/test';
+import { getPorts } from '../../dev/ports';
+import type { AppPreset, Session } from '../../dev/presetApp';
+import type { SystemAction } from '../../dev/preview/deviceControls';
+import { SETTINGS_KEY, type DeviceSettings } from '../../dev/preview/settings';
+import type { RootStackParamList } from '../../src/navigation/routes';
+import type { MapCamera } from '../../src/services/mapView';
+import { ROOT_DIRECTORY } from './processes';
+import { Touchscreen } from './Touchscreen';
+
+export interface OpenOptions {
+  /** Without it the app opens as a visitor. */
+  session?: Session;
+  /** `false` opens a fresh install, which has no location permission either. */
+  isOnboarded?: boolean;
+  /** The link that launches the app, such as `/p/<placeId>`. */
+  link?: string;
+  /** The last viewed area of the map. */
+  camera?: MapCamera;
+  settings?: AppPreset['settings'];
+  device?: Partial<DeviceSettings>;
+}
+
+const MAX_SCREENSHOT_ATTEMPTS = 8;
+const SCREENSHOT_INTERVAL_MS = 250;
+
+/** Operates the app on one simulated device. */
+export class AppDriver {
+  readonly touch: Touchscreen;
+  readonly consoleErrors: string[] = [];
+  private readonly pendingRequests = new Set<Request>();
+  private readonly previewUrl = `http://localhost:${getPorts().preview}`;
+
+  constructor(readonly page: Page) {
+    this.touch = new Touchscreen(page);
+    page.on('pageerror', error => this.consoleErrors.push(error.stack ?? error.message));
+    page.on('console', message => {
+      // Chromium logs each refused or failed request, which the app handles.
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+        this.consoleErrors.push(message.text());
+      }
+    });
+    page.on('request', request => this.pendingRequests.add(request));
+    page.on('requestfinished', request => this.pendingRequests.delete(request));
+    page.on('requestfailed', request => this.pendingRequests.delete(request));
+  }
+
+  /** Launches the app. A second call keeps the stored data and changes the account. */
+  async open({
+    session,
+    isOnboarded = true,
+    link = '/',
+    camera,
+    settings,
+    device,
+  }: OpenOptions = {}): Promise<void> {
+    const deviceSettings: Partial<DeviceSettings> = {
+      preset: { session: session ?? null, settings: { isOnboarded, lastViewedArea: camera, ...settings } },
+      locationPermission: isOnboarded ? 'granted' : 'undetermined',
+      showsBanners: false,
+      ...device,
+    };
+    await this.page.goto(`${this.previewUrl}/blank`);
+    await this.page.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [SETTINGS_KEY, JSON.stringify(deviceSettings)],
+    );
+    await this.restart(link);
+  }
+
+  /** A cold start that keeps the stored data and the device settings, including offline. */
+  async restart(link = '/'): Promise<void> {
+    await this.page.goto(this.previewUrl + link);
+    await this.page.waitForFunction(() => window.device?.isNavigationReady());
+  }
+
+  async navigate<Name extends keyof RootStackParamList>(
+    name: Name,
+    params?: RootStackParamList[Name],
+  ): Promise<void> {
+    await this.page.evaluate(route => window.device.navigate(route.name, route.params), {
+      name,
+      params: params as object,
+    });
+  }
+
+  /** Delivers a link to the running app. */
+  async openLink(link: string): Promise<void> {
+    await this.page.evaluate(linkPath => window.device.openLink(linkPath), link);
+  }
+
+  async updateDevice(update: Partial<DeviceSettings>): Promise<void> {
+    await this.page.evaluate(settings => window.device.updateSettings(settings), update);
+  }
+
+  async setOnline(isOnline: boolean): Promise<void> {
+    await this.updateDevice({ isOnline });
+  }
+
+  async setTheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    await this.page.emulateMedia({ colorScheme });
+  }
+
+  /** Taps `control`, and answers the photo picker that it opens with `filePaths`. */
+  async pickPhotos(control: Locator, filePaths: string[]): Promise<void> {
+    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), control.tap()]);
+    await fileChooser.setFiles(filePaths);
+  }
+
+  getSystemActions(): Promise<SystemAction[]> {
+    return this.page.evaluate(() => window.device.systemActions);
+  }
+
+  /** Writes `screenshots/<name>-light.png` and `screenshots/<name>-dark.png`. */
+  async captureScreenshots(name: string): Promise<void> {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await this.setTheme(colorScheme);
+      await this.captureWhenStable(path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`));
+    }
+    await this.setTheme('light');
+  }
+
+  // A loading state never becomes stable, so the last attempt is kept.
+  private async captureWhenStable(filePath: string): Promise<void> {
+    let previousImage: Buffer | null = null;
+    for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt++) {
+      await this.page.waitForTimeout(SCREENSHOT_INTERVAL_MS);
+      const image = await this.page.screenshot({ type: 'jpeg', scale: 'css' });
+      if (this.pendingRequests.size === 0 && previousImage?.equals(image)) {
+        break;
+      }
+      previousImage = image;
+    }
+    await this.page.screenshot({ path: filePath });
+  }
+}

@@ -1,0 +1,85 @@
+import type { Locator, Page } from '@playwright/test';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+type Target = Locator | Point;
+type Stroke = [start: Point, end: Point];
+
+const STEP_COUNT = 12;
+const LONG_PRESS_MS = 700;
+
+async function getCenter(target: Target): Promise<Point> {
+  if ('x' in target) {
+    return target;
+  }
+  await target.scrollIntoViewIfNeeded();
+  const box = await target.boundingBox();
+  if (!box) {
+    throw new Error(`${target} is not visible`);
+  }
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Multi-step touch gestures, which Playwright has only through the DevTools protocol. */
+export class Touchscreen {
+  constructor(private readonly page: Page) {}
+
+  async swipe(target: Target, { x = 0, y = 0 }: Partial<Point>): Promise<void> {
+    const start = await getCenter(target);
+    await this.performStrokes([[start, { x: start.x + x, y: start.y + y }]], 0);
+  }
+
+  /** Holds before it moves and before it releases, as a reorder gesture needs. */
+  async drag(from: Target, to: Target): Promise<void> {
+    await this.performStrokes([[await getCenter(from), await getCenter(to)]], LONG_PRESS_MS);
+  }
+
+  async longPress(target: Target): Promise<void> {
+    await this.drag(target, target);
+  }
+
+  /** A `scale` above 1 zooms in. */
+  async pinch(target: Target, scale: number): Promise<void> {
+    const { x, y } = await getCenter(target);
+    const startRadius = 140 / Math.max(scale, 1);
+    const strokes = [-startRadius, startRadius].map((offset): Stroke => [
+      { x: x + offset, y },
+      { x: x + offset * scale, y },
+    ]);
+    await this.performStrokes(strokes, 0);
+  }
+
+  private async performStrokes(strokes: Stroke[], holdMs: number): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    const getTouchPoints = (progress: number): Point[] =>
+      strokes.map(([start, end], id) => ({
+        id,
+        x: start.x + (end.x - start.x) * progress,
+        y: start.y + (end.y - start.y) * progress,
+      }));
+
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) });
+    await this.waitInPage(holdMs);
+    for (let step = 1; step <= STEP_COUNT; step++) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: getTouchPoints(step / STEP_COUNT),
+      });
+      await this.waitInPage(0);
+    }
+    await this.waitInPage(holdMs);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await session.detach();
+  }
+
+  // The page's own timers keep their order on a slow machine, so a long-press timer always fires first.
+  private async waitInPage(durationMs: number): Promise<void> {
+    await this.page.evaluate(
+      delay => new Promise(resolve => setTimeout(() => requestAnimationFrame(resolve), delay)),
+      durationMs,
+    );
+  }
+}

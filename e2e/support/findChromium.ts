@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : COMMAND_NAMES.flatMap(name => directories.map(directory => path.join(directory, name)));
+  const executablePath = candidates.find(existsSync);
+  if (!executablePath) {
+    console.error('Chromium was not found. Install it on PATH, or set CHROMIUM_PATH to its executable.');
+    process.exit(1);
+  }
+  return executablePath;
+}

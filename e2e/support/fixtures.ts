@@ -1,0 +1,30 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { ApiClient } from './ApiClient';
+import { AppDriver } from './AppDriver';
+
+interface Fixtures {
+  /** The device that shows `page`. A console error on it fails the test. */
+  app: AppDriver;
+  /** Another device, with storage of its own. */
+  secondApp: AppDriver;
+  api: ApiClient;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  app: async ({ page }, provide) => {
+    const app = new AppDriver(page);
+    await provide(app);
+    expect(app.consoleErrors).toEqual([]);
+  },
+  secondApp: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    const app = new AppDriver(await context.newPage());
+    await provide(app);
+    await context.close();
+    expect(app.consoleErrors).toEqual([]);
+  },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  api: ({}, provide) => provide(new ApiClient()),
+});
+
+export { expect };
