@@ -15,6 +15,11 @@ const environmentSchema = z.object({
   TILE_WORKER_COUNT: z.coerce.number().int().min(1).default(1),
   STREET_ARCHIVE_PATH: z.string().optional(),
   SATELLITE_ARCHIVE_PATH: z.string().optional(),
+  S3_BUCKET_URL: z.url({ protocol: /^https?$/ }).optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_TIMEOUT_MS: z.coerce.number().int().min(1).default(10_000),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

@@ -2,6 +2,7 @@ import type { Route } from './http/route.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { markRoutes } from './modules/marks/marks.routes.js';
+import { mediaRoutes } from './modules/media/media.routes.js';
 import { placeRoutes } from './modules/places/places.routes.js';
 import { ratingRoutes } from './modules/ratings/ratings.routes.js';
 import { tileRoutes } from './modules/tiles/tiles.routes.js';
@@ -11,6 +12,7 @@ export const routes: Route[] = [
   authRoutes,
   healthRoutes,
   markRoutes,
+  mediaRoutes,
   placeRoutes,
   ratingRoutes,
   tileRoutes,

@@ -1,5 +1,5 @@
 import type { Config } from '../config.js';
-import { createDirectoryStorage } from './directoryStorage.js';
+import { createMediaStorage } from './createMediaStorage.js';
 import { createSmtpMailer, type Mailer } from './mailer.js';
 import type { MediaStorage } from './mediaStorage.js';
 
@@ -12,6 +12,6 @@ export interface Adapters {
 export function createAdapters(config: Config): Adapters {
   return {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    mediaStorage: createDirectoryStorage(config.MEDIA_DIRECTORY),
+    mediaStorage: createMediaStorage(config),
   };
 }

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { queryOneRow, type Database } from '../database/database.js';
+import { queryFirstRow, type Database } from '../database/database.js';
 
 /** Returns `false` if the key already exists. */
 export async function insertIdempotencyKey(
@@ -24,12 +24,12 @@ export async function updateIdempotencyResult(
     UPDATE idempotency_record SET result = ${JSON.stringify(result)} WHERE user_id = ${userId} AND key = ${key}`);
 }
 
-export function getIdempotencyRecord<Result>(
+export function findIdempotencyRecord<Result>(
   database: Database,
   userId: string,
   key: string,
-): Promise<{ operation: string; result: Result }> {
-  return queryOneRow(
+): Promise<{ operation: string; result: Result } | undefined> {
+  return queryFirstRow(
     database,
     sql`SELECT operation, result FROM idempotency_record WHERE user_id = ${userId} AND key = ${key}`,
   );

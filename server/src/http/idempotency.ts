@@ -2,12 +2,22 @@ import type { Request } from 'express';
 import { runTransaction, type Context } from '../context.js';
 import { createFieldError } from './apiError.js';
 import {
-  getIdempotencyRecord,
+  findIdempotencyRecord,
   insertIdempotencyKey,
   updateIdempotencyResult,
 } from './idempotency.repository.js';
 
 const MAX_KEY_LENGTH = 128;
+
+/** Lets a repeated request skip slow preparation. It must still call `runIdempotently`. */
+export async function findIdempotentResult<Result>(
+  context: Context,
+  userId: string,
+  request: Request,
+): Promise<Result | undefined> {
+  const key = request.get('Idempotency-Key');
+  return key ? (await findIdempotencyRecord<Result>(context.database, userId, key))?.result : undefined;
+}
 
 /** Runs `write` once per user and `Idempotency-Key`; a repeat returns the first result. */
 export async function runIdempotently<Result>(
@@ -32,9 +42,9 @@ export async function runIdempotently<Result>(
       await updateIdempotencyResult(database, userId, key, result);
       return result;
     }
-    const record = await getIdempotencyRecord<Result>(database, userId, key);
-    if (record.operation !== operation) {
-      throw createFieldError('Idempotency-Key', `was used for ${record.operation}`, 'conflict');
+    const record = await findIdempotencyRecord<Result>(database, userId, key);
+    if (record?.operation !== operation) {
+      throw createFieldError('Idempotency-Key', `was used for ${record?.operation}`, 'conflict');
     }
     return record.result;
   });

@@ -1,0 +1,278 @@
+import { getSeedId } from '../seedIds.js';
+import type { FeaturedPlace } from './featuredPlaceType.js';
+
+/** The other featured places, each more than 100 km from the simulated position. */
+export const DISTANT_PLACES = {
+  halskerry: {
+    id: getSeedId('place:halskerry'),
+    name: 'Halskerry Light',
+    categoryId: 'civic',
+    scene: 'civic-lighthouse',
+    condition: 'decaying',
+    lat: 54.6772,
+    lng: 13.4105,
+    yearAbandoned: 1981,
+    proOnly: false,
+    targetRating: 4.2,
+    photographers: ['sanne', 'ines', 'mara'],
+    description:
+      'A red and white tower on a bare rock, with the keepers’ cottage slowly losing its roof. The coast path passes within half a kilometre.',
+    history:
+      'First lit in 1859 after three wrecks in one winter, Halskerry was tended by the same family for four generations. A buoy replaced it in 1981. The lens, which weighs two tonnes, now turns in the harbour museum.',
+  },
+  ansa: {
+    id: getSeedId('place:ansa'),
+    name: 'Wreck of the Ansa',
+    categoryId: 'transport',
+    scene: 'transport-shipwreck',
+    condition: 'ruined',
+    lat: 57.6105,
+    lng: 21.9712,
+    yearAbandoned: 1979,
+    proOnly: false,
+    targetRating: 4.6,
+    photographers: ['tomek', 'vera', 'sanne'],
+    description:
+      'A coastal freighter sits upright on the sand, far from today’s waterline. Her green paint has given way to rust, and daylight shows through the bow.',
+    history:
+      'The Ansa was carrying salt when her engine failed in a November gale in 1979. All nine crew walked ashore at low tide. Two salvage attempts only drove her higher, and the beach has since grown around her.',
+  },
+  greyholt: {
+    id: getSeedId('place:greyholt'),
+    name: 'Greyholt Radar Post',
+    categoryId: 'military',
+    scene: 'military-radar-domes',
+    condition: 'decaying',
+    lat: 51.7712,
+    lng: 10.6341,
+    yearAbandoned: 1992,
+    proOnly: false,
+    targetRating: 4.5,
+    photographers: ['tomek', 'jonas', 'ruben'],
+    description:
+      'Three white radomes crown a bare ridge, their torn panels humming in the wind. The summit trail follows the outside of the old fence.',
+    history:
+      'From 1963 the station watched the air corridors day and night, and it appeared on no map. Its crew of 140 left within a single week in 1992. Winter storms have since stripped the domes to their frames.',
+  },
+  zorvany: {
+    id: getSeedId('place:zorvany'),
+    name: 'Zorvany Estate',
+    categoryId: 'residential',
+    scene: 'residential-tower-blocks',
+    condition: 'decaying',
+    lat: 51.1934,
+    lng: 23.1175,
+    yearAbandoned: 1996,
+    proOnly: false,
+    targetRating: 4.5,
+    photographers: ['vera', 'pavel', 'tomek'],
+    description:
+      'An avenue of sixteen-storey blocks with poplars growing through the tarmac. One black saloon car has been parked at the kerb since the last family left.',
+    history:
+      'Zorvany was built in the 1970s for 11,000 sulphur workers and had two schools and a cinema. When the ground began to sink over the old workings, the town was rehoused street by street. The last bus ran in 1996.',
+  },
+  tessling: {
+    id: getSeedId('place:tessling'),
+    name: 'Tessling Baths',
+    categoryId: 'leisure',
+    scene: 'leisure-swimming-pool',
+    condition: 'decaying',
+    lat: 50.2214,
+    lng: 12.8463,
+    yearAbandoned: 1989,
+    proOnly: false,
+    targetRating: 4.7,
+    photographers: ['elise', 'pavel', 'matteo'],
+    description:
+      'A vaulted pool hall in turquoise tile, where rain has refilled the deep end and lilies have moved in. The photos come from the town’s yearly heritage day.',
+    history:
+      'The baths opened in 1911, heated by the brewery next door. Nearly every child in town learned to swim here. When the brewery closed in 1989 the water went cold, and a new boiler was never funded.',
+  },
+  wrenhollow: {
+    id: getSeedId('place:wrenhollow'),
+    name: 'Wrenhollow Abbey',
+    categoryId: 'religious',
+    scene: 'religious-abbey',
+    condition: 'ruined',
+    lat: 54.2718,
+    lng: -1.1452,
+    yearAbandoned: 1539,
+    proOnly: false,
+    targetRating: 4.8,
+    photographers: ['ruben', 'nadia', 'elise'],
+    description:
+      'A roofless nave with a floor of meadow grass, and an east window that has kept all its tracery. A bridleway runs along the north wall.',
+    history:
+      'Twelve monks founded Wrenhollow in 1147 and grew rich on wool. After the abbey was dissolved in 1539, its lead was melted on the spot and its stone went into half the barns in the dale. The south arcade fell in 2020.',
+  },
+  corvane: {
+    id: getSeedId('place:corvane'),
+    name: 'Corvane Turbine Hall',
+    categoryId: 'industrial',
+    scene: 'industrial-turbine-hall',
+    condition: 'decaying',
+    lat: 50.4312,
+    lng: 4.4021,
+    yearAbandoned: 1983,
+    proOnly: false,
+    targetRating: 4.4,
+    photographers: ['sanne', 'elise', 'jonas'],
+    description:
+      'Sea-green generators lie in a row on a chequered floor, under a roof that lets in more sky each year. Photographed on visits led by the owner.',
+    history:
+      'The hall powered the city’s trams from 1921, and its engineers wore felt slippers to spare the tiles. It was kept on standby until 1983. A trust bought it for one franc and is still raising money for the roof.',
+  },
+  belisande: {
+    id: getSeedId('place:belisande'),
+    name: 'Théâtre Belisande',
+    categoryId: 'leisure',
+    scene: 'leisure-theatre',
+    condition: 'decaying',
+    lat: 45.7621,
+    lng: 3.1102,
+    yearAbandoned: 1971,
+    proOnly: false,
+    targetRating: 4.9,
+    photographers: ['elise', 'lucia', 'ines'],
+    description:
+      'Six hundred red seats face a gilded arch, and a tree now stands at centre stage. The town archive records the auditorium every few years.',
+    history:
+      'A spa hotel built the theatre in 1896 for guests with nothing to do after dinner. It became a cinema in 1934 and closed in 1971, halfway through a week’s run. The fly tower lost its roof in 2018.',
+  },
+  quillon: {
+    id: getSeedId('place:quillon'),
+    name: 'Quillon Library',
+    categoryId: 'civic',
+    scene: 'civic-library',
+    condition: 'ruined',
+    lat: 40.2215,
+    lng: -8.4412,
+    yearAbandoned: 1978,
+    proOnly: false,
+    targetRating: 4.6,
+    photographers: ['ines', 'lucia', 'matteo'],
+    description:
+      'A barrel-vaulted reading room lined with two storeys of walnut shelves. Ivy has come in through the great window. Recorded during conservation surveys.',
+    history:
+      'A returning sea captain left his fortune and 30,000 books to the town in 1884. The rare volumes moved to the university after the earthquake damage of 1978. The rest were to follow the next spring, and are still here.',
+  },
+  dunmarrow: {
+    id: getSeedId('place:dunmarrow'),
+    name: 'Dunmarrow Gaol',
+    categoryId: 'civic',
+    scene: 'civic-prison',
+    condition: 'decaying',
+    lat: 53.2871,
+    lng: -7.5124,
+    yearAbandoned: 1962,
+    proOnly: true,
+    targetRating: 4.3,
+    photographers: ['ruben', 'sanne', 'nadia'],
+    description:
+      'Two galleries of green cell doors run beneath a single long skylight, and ferns hang from the railings. The county opens the wing for one guided day a year.',
+    history:
+      'Built in 1842 so that one warder could see all 120 doors, the gaol held its last prisoner in 1962. It later stored road signs and ballot boxes. Names and dates scratched into the whitewash have been catalogued by the local school.',
+  },
+  sanTelmo: {
+    id: getSeedId('place:sanTelmo'),
+    name: 'San Telmo Infirmary',
+    categoryId: 'medical',
+    scene: 'medical-hospital-ward',
+    condition: 'ruined',
+    lat: 43.3312,
+    lng: -5.8814,
+    yearAbandoned: 1985,
+    proOnly: false,
+    targetRating: 4.1,
+    photographers: ['lucia', 'ines', 'vera'],
+    description:
+      'A long ward of iron beds and tall windows, where a cherry tree blossoms under the broken ceiling each April. The photos were taken with the caretaker.',
+    history:
+      'Nuns opened the infirmary in 1908 for injured quarrymen and ran it for seventy years. A regional hospital replaced it in 1985. The tree is said to have grown from a stone dropped by the last night porter.',
+  },
+  valdombra: {
+    id: getSeedId('place:valdombra'),
+    name: 'Valdombra Clinic',
+    categoryId: 'medical',
+    scene: 'medical-sanatorium-corridor',
+    condition: 'decaying',
+    lat: 46.1412,
+    lng: 10.1725,
+    yearAbandoned: 1979,
+    proOnly: true,
+    targetRating: 4.5,
+    photographers: ['matteo', 'elise', 'aiko'],
+    description:
+      'An arched corridor, ninety metres long and tiled in teal, is turning into a tunnel of ivy. Documented for the province’s building inventory.',
+    history:
+      'Patients came to Valdombra by its own cable car from 1929 to take the mountain sun. The corridor was made wide enough for two beds to pass. When the cable car lost its licence in 1979, the clinic closed with it.',
+  },
+  kestrava: {
+    id: getSeedId('place:kestrava'),
+    name: 'Kestrava Airfield',
+    categoryId: 'military',
+    scene: 'military-hangar',
+    condition: 'decaying',
+    lat: 47.0412,
+    lng: 19.2231,
+    yearAbandoned: 1991,
+    proOnly: true,
+    targetRating: 4.6,
+    photographers: ['pavel', 'tomek', 'vera'],
+    description:
+      'A silver jet trainer with a red nose rests under a concrete arch full of holes. The hangar stands open toward the farm road.',
+    history:
+      'Kestrava trained fighter pilots from 1952 until the regiment withdrew in 1991. One aircraft was waiting for a spare part and stayed behind. The runway is now used for drying maize.',
+  },
+  gannetSands: {
+    id: getSeedId('place:gannetSands'),
+    name: 'Gannet Sands Forts',
+    categoryId: 'military',
+    scene: 'military-sea-forts',
+    condition: 'ruined',
+    lat: 51.3712,
+    lng: 1.1034,
+    yearAbandoned: 1958,
+    proOnly: false,
+    targetRating: 4.7,
+    photographers: ['ruben', 'sanne', 'aiko'],
+    description:
+      'Steel towers stand on splayed legs above the tide, like a herd wading out to sea. They show from the sea wall on clear days.',
+    history:
+      'The forts were floated out and sunk into place in 1943 to guard the estuary. The army left in 1958, and a pirate radio station broadcast from the gun deck for two summers. The walkways between the towers fell long ago.',
+  },
+  stAvel: {
+    id: getSeedId('place:stAvel'),
+    name: 'St. Avel’s Chapel',
+    categoryId: 'religious',
+    scene: 'religious-chapel',
+    condition: 'decaying',
+    lat: 48.3921,
+    lng: -3.7412,
+    yearAbandoned: 1967,
+    proOnly: false,
+    targetRating: 4.4,
+    photographers: ['elise', 'mara', 'matteo'],
+    description:
+      'Light falls across oak pews and a chequered aisle, much as the last congregation left them. The parish opens the door for the saint’s day in June.',
+    history:
+      'Flax weavers raised the chapel in 1721 and paid for its window in cloth. The hamlet dwindled with the trade, and the final wedding was held in 1967. Volunteers clear the gutters every autumn.',
+  },
+  kirinoya: {
+    id: getSeedId('place:kirinoya'),
+    name: 'Kirinoya House',
+    categoryId: 'residential',
+    scene: 'residential-spiral-staircase',
+    condition: 'decaying',
+    lat: 34.7412,
+    lng: 135.2214,
+    yearAbandoned: 1995,
+    proOnly: false,
+    targetRating: 4.8,
+    photographers: ['aiko', 'nadia', 'ines'],
+    description:
+      'A red-carpeted staircase sweeps up through a rotunda of tall windows and peeling jade plaster. Photographed with the permission of the family.',
+    history:
+      'A silk exporter built the house in 1924 and had the staircase made by shipwrights, without a central post. The 1995 earthquake cracked the foundations. The stair did not move, and engineers still come to study why.',
+  },
+} satisfies Record<string, FeaturedPlace>;

@@ -1,0 +1,37 @@
+import sql from 'sql-template-tag';
+import { runTransaction, type Context } from '../../src/context.js';
+import { SEED_MEMBERS } from './data/members.js';
+import { seedFeaturedPlaces } from './seedFeaturedPlaces.js';
+import { seedGeneratedPlaces } from './seedGeneratedPlaces.js';
+import { seedImages } from './seedImages.js';
+import { seedMembers } from './seedMembers.js';
+import { seedRatings } from './seedRatings.js';
+import { seedSubmissions } from './seedSubmissions.js';
+
+type SeedStep = (context: Context) => Promise<void>;
+
+const SEED_STEPS: SeedStep[] = [
+  seedMembers,
+  seedImages,
+  seedFeaturedPlaces,
+  seedGeneratedPlaces,
+  seedRatings,
+  seedSubmissions,
+];
+
+/** Fills the database in one transaction, unless it is already seeded. */
+export async function seedDatabase(context: Context): Promise<void> {
+  const seededRows = await context.database.queryRows(
+    sql`SELECT FROM app_user WHERE id = ${SEED_MEMBERS.archive.id}`,
+  );
+  if (seededRows.length > 0) {
+    return;
+  }
+  await runTransaction(context, async transaction => {
+    for (const runStep of SEED_STEPS) {
+      await runStep(transaction);
+    }
+  });
+  // The map's index-only scans need a visibility map.
+  await context.database.queryRows(sql`VACUUM ANALYZE`);
+}
