@@ -1,20 +1,24 @@
 import type { Route } from './http/route.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
+import { mapRoutes } from './modules/map/map.routes.js';
 import { markRoutes } from './modules/marks/marks.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
 import { placeRoutes } from './modules/places/places.routes.js';
 import { ratingRoutes } from './modules/ratings/ratings.routes.js';
 import { tileRoutes } from './modules/tiles/tiles.routes.js';
+import { searchRoutes } from './modules/search/search.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
 
 export const routes: Route[] = [
   authRoutes,
   healthRoutes,
+  mapRoutes,
   markRoutes,
   mediaRoutes,
   placeRoutes,
   ratingRoutes,
   tileRoutes,
+  searchRoutes,
   userRoutes,
 ].flat();

@@ -16,6 +16,8 @@ export function createPool(databaseUrl: string, connectionCount: number, logger:
     max: connectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
+    // Compiling takes longer than any query here runs, and the planner's estimates for key ranges trigger it.
+    options: '-c jit=off',
   });
   // An `error` event without a listener ends the process. The pool emits it for idle connections only.
   pool.on('error', error => logger.warn({ err: error }, 'Idle database connection failed'));

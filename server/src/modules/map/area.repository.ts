@@ -1,0 +1,56 @@
+import sql, { empty, type Sql } from 'sql-template-tag';
+import type { Database } from '../../database/database.js';
+import type { Viewer } from '../auth/viewer.js';
+import type { BoundingBox, KeyRange } from './grid.js';
+import type { MapCursor, PlaceFilters } from './map.schemas.js';
+import { getLocationColumns, isInBoundingBox, matchesFilters } from './placeConditions.repository.js';
+
+export interface AreaSelection {
+  bbox: BoundingBox;
+  /** Cover `bbox`, and may extend beyond it. */
+  ranges: KeyRange[];
+  filters: PlaceFilters;
+}
+
+function selectRanges(ranges: KeyRange[]): Sql {
+  return sql`json_to_recordset(${JSON.stringify(ranges)}) AS range (start bigint, "end" bigint)`;
+}
+
+function isSelected(viewer: Viewer, { bbox, filters }: AreaSelection): Sql {
+  const location = getLocationColumns(viewer);
+  return sql`${location.mapKey} >= range.start AND ${location.mapKey} < range.end
+    AND ${isInBoundingBox(location, bbox)} AND ${matchesFilters(filters)}`;
+}
+
+export function findAreaPlaces(
+  database: Database,
+  viewer: Viewer,
+  area: AreaSelection,
+  rowCount: number,
+  cursor?: MapCursor,
+): Promise<{ mapKey: number; id: string }[]> {
+  const { mapKey } = getLocationColumns(viewer);
+  // Starting the ranges at the cursor keeps the index scan from passing over the earlier pages.
+  const ranges = area.ranges.map(({ start, end }) => ({ start: Math.max(start, cursor?.[0] ?? 0), end }));
+  return database.queryRows(sql`
+    SELECT member.* FROM ${selectRanges(ranges)}, LATERAL (
+      SELECT ${mapKey} AS map_key, id FROM place
+      WHERE ${isSelected(viewer, area)} ${cursor ? sql`AND (${mapKey} > ${cursor[0]} OR id > ${cursor[1]})` : empty}
+      ORDER BY 1, 2 LIMIT ${rowCount}
+    ) AS member
+    ORDER BY map_key, id LIMIT ${rowCount}`);
+}
+
+export function countPlacesByYear(
+  database: Database,
+  viewer: Viewer,
+  area: AreaSelection,
+): Promise<{ year: number; placeCount: number }[]> {
+  return database.queryRows(sql`
+    SELECT year, sum(place_count) AS place_count FROM ${selectRanges(area.ranges)}, LATERAL (
+      SELECT year_abandoned AS year, count(*) AS place_count FROM place
+      WHERE ${isSelected(viewer, area)} AND year_abandoned IS NOT NULL
+      GROUP BY year_abandoned
+    ) AS total
+    GROUP BY year`);
+}

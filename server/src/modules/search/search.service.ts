@@ -1,0 +1,48 @@
+import type { Context } from '../../context.js';
+import type { Viewer } from '../auth/viewer.js';
+import type { PlaceSummary } from '../places/places.schemas.js';
+import { getListedPlaces } from '../visibility/visibility.service.js';
+import { findMatchingPlaceIds, findSimilarWords, normalizeSearchText } from './search.repository.js';
+
+export const MAX_RESULT_COUNT = 20;
+
+const MAX_TERM_COUNT = 8;
+/** A shorter term has too many neighbours for a correction to be useful. */
+const MIN_CORRECTED_LENGTH = 4;
+/** A shorter term matches only the start of a word, because it has no trigram of its own. */
+const MIN_SUBSTRING_LENGTH = 3;
+
+/** Normalisation separates kana and kanji by spaces. A run of them is one term, so that their order counts. */
+const TERM_PATTERN = /[\u3040-\u9fff](?: [\u3040-\u9fff])*|\S+/g;
+
+function toSubstring(term: string): string {
+  return term.length < MIN_SUBSTRING_LENGTH || term.includes(' ') ? ` ${term}` : term;
+}
+
+async function listCorrectedSubstrings({ database }: Context, term: string): Promise<string[]> {
+  const words = term.length < MIN_CORRECTED_LENGTH ? [] : await findSimilarWords(database, term);
+  return [toSubstring(term), ...words.map(word => ` ${word} `)];
+}
+
+/**
+ * Every term must occur in the name. If no name matches, each term may also be a word with one typo.
+ * Locked places are not counted: a count for each prefix would spell out their names.
+ */
+export async function searchPlaces(context: Context, viewer: Viewer, query: string): Promise<PlaceSummary[]> {
+  const text = await normalizeSearchText(context.database, query);
+  const terms = [...new Set(text.match(TERM_PATTERN))].slice(0, MAX_TERM_COUNT);
+  if (terms.length === 0) {
+    return [];
+  }
+  const findPlaceIds = (substringsByTerm: string[][]): Promise<string[]> =>
+    findMatchingPlaceIds(context.database, viewer, { text, substringsByTerm }, MAX_RESULT_COUNT);
+
+  let placeIds = await findPlaceIds(terms.map(term => [toSubstring(term)]));
+  if (placeIds.length === 0) {
+    placeIds = await findPlaceIds(
+      await Promise.all(terms.map(term => listCorrectedSubstrings(context, term))),
+    );
+  }
+  const places = await getListedPlaces(context, viewer, placeIds);
+  return places.filter(place => !place.locked);
+}
