@@ -1,6 +1,7 @@
 /** Creates the development database if it is missing, migrates it, and seeds it once. */
 import { migrateDatabase } from '../src/database/migrateDatabase.js';
 import { ensureDatabase } from './databaseAdmin.js';
+import { seedDatabase } from './seed/seedDatabase.js';
 import { getDevelopmentConfig } from './settings.js';
 import { startDevelopmentServer } from './startDevelopmentServer.js';
 
@@ -16,5 +17,6 @@ await migrateDatabase(config.DATABASE_URL);
 
 // The seed uses the server's context. An ephemeral port keeps the API closed until the data is complete.
 const server = await startDevelopmentServer({ ...config, PORT: 0 });
+await seedDatabase(server.context);
 await server.stopServer();
 process.exit(0);

@@ -1,22 +1,17 @@
 import { unzipSync } from 'fflate';
 import 'leaflet/dist/leaflet.css';
+import darkTilesUrl from '../../../assets/tiles/dark.zip?url';
+import lightTilesUrl from '../../../assets/tiles/light.zip?url';
 import type { MapComponents, TileSource } from '../../../src/services/mapView';
 import type { BrowserFileStore } from '../services/BrowserFileStore';
 import { LeafletMapView } from './LeafletMapView';
 import { LeafletMarker } from './LeafletMarker';
 import { LeafletCircle, LeafletPolyline } from './LeafletShapes';
 
-const archiveUrls = import.meta.glob<string>('../../../assets/tiles/*.zip', {
-  query: '?url',
-  import: 'default',
-  eager: true,
-});
-
 /** Bundled tiles are extracted into memory on each launch, and not persisted. */
-async function extractTiles(files: BrowserFileStore, style: string): Promise<TileSource> {
+async function extractTiles(files: BrowserFileStore, style: string, archiveUrl: string): Promise<TileSource> {
   const directory = `bundled-tiles/${style}`;
-  const archiveUrl = archiveUrls[`../../../assets/tiles/${style}.zip`];
-  if (archiveUrl && !(await files.hasFile(directory))) {
+  if (!(await files.hasFile(directory))) {
     const archive = await (await fetch(archiveUrl)).arrayBuffer();
     for (const [name, bytes] of Object.entries(unzipSync(new Uint8Array(archive)))) {
       files.files.set(`${directory}/${name}`, new Blob([new Uint8Array(bytes)]));
@@ -32,7 +27,10 @@ export function createLeafletMap(files: BrowserFileStore): MapComponents {
     MapCircle: LeafletCircle,
     MapPolyline: LeafletPolyline,
     async prepareBundledTiles() {
-      const [light, dark] = await Promise.all([extractTiles(files, 'light'), extractTiles(files, 'dark')]);
+      const [light, dark] = await Promise.all([
+        extractTiles(files, 'light', lightTilesUrl),
+        extractTiles(files, 'dark', darkTilesUrl),
+      ]);
       return { light, dark };
     },
   };
