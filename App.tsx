@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { AppProviders } from './src/AppProviders';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import { ErrorBoundary } from './src/screens/crash/ErrorBoundary';
 import type { Services } from './src/services/services';
 import { createStore } from './src/store/createStore';
 
@@ -8,7 +10,9 @@ export function App({ services }: { services: Services }): React.JSX.Element {
   const [store] = useState(() => createStore(services));
   return (
     <AppProviders services={services} store={store}>
-      {null}
+      <ErrorBoundary crashReporter={services.crashReporter}>
+        <AppNavigation />
+      </ErrorBoundary>
     </AppProviders>
   );
 }

@@ -31,6 +31,7 @@ const UNREACHABLE_API_URL = 'unreachable://api';
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
   return {
     apiUrl: UNREACHABLE_API_URL,
+    supportEmail: 'support@vestige.test',
     billing: new FakeBilling(new FakeStorage()),
     BlurhashView: ({ style }) => <View style={style} />,
     crashReporter: { reportError: jest.fn() },

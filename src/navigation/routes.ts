@@ -6,6 +6,9 @@ import type { BoundingBox, Coordinates } from '../services/geo';
 /** The action that prompted sign-in. It selects the text of the sign-in sheet. */
 export type SignInReason =
   | 'general'
+  | 'onboarding'
+  | 'expired'
+  | 'invite'
   | 'rate'
   | 'comment'
   | 'submit'
@@ -80,6 +83,7 @@ export type RootStackParamList = {
   ReviewQueue: undefined;
   ReviewDetail: { itemType: 'place' | 'photo' | 'update' | 'report'; itemId: string };
   SharedPlace: { placeId: string };
+  Language: undefined;
   SafetyNotice: undefined;
   Legal: { document: LegalDocument };
 };

@@ -33,6 +33,8 @@ export interface Services {
   realtime: Realtime;
   sharing: Sharing;
   storage: KeyValueStorage;
+  /** The operator's contact address. */
+  supportEmail: string;
   systemPreferences: SystemPreferences;
   tokenStorage: TokenStorage;
 }

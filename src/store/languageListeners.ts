@@ -32,7 +32,7 @@ export function registerLanguageListeners(startListening: StartAppListening): vo
       const user = selectUser(getState());
       const language = selectLanguage(getState());
       if (user && user.language !== language) {
-        dispatch(api.endpoints.updateMe.initiate({ updateMeRequest: { language } }, { track: false }));
+        dispatch(api.endpoints.updateMe.initiate({ userChanges: { language } }, { track: false }));
       }
     },
   });

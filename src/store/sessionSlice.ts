@@ -1,8 +1,8 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { GetMeApiResponse } from '../api/generatedApi';
+import type { User } from '../api/generatedApi';
 import { signedIn, signedOut, userRefreshed } from './actions';
 
-export type SessionUser = GetMeApiResponse;
+export type SessionUser = User;
 
 /** How long Pro outlasts `proUntil` while the server cannot confirm a renewal. */
 const OFFLINE_GRACE_MS = 14 * 24 * 60 * 60 * 1000;

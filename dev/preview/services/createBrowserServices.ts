@@ -60,6 +60,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
 
   return {
     apiUrl: import.meta.env.API_URL,
+    supportEmail: 'support@vestige.test',
     billing,
     BlurhashView: BlurhashCanvas,
     crashReporter: { reportError: console.error },

@@ -1,0 +1,49 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { ScreenOverlays } from '../components/layout/ScreenOverlays';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { LanguageScreen } from '../screens/language/LanguageScreen';
+import { LegalScreen } from '../screens/legal/LegalScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { SafetyNoticeScreen } from '../screens/onboarding/SafetyNoticeScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectIsOnboarded } from '../store/settingsSlice';
+import { DrawerNavigator } from './drawer/DrawerNavigator';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** For routes that draw their own backdrop, such as a `RouteSheet`. */
+const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+function renderScreenLayout({ children }: { children: ReactNode }): React.JSX.Element {
+  return <ScreenOverlays>{children}</ScreenOverlays>;
+}
+
+export function RootNavigator(): React.JSX.Element {
+  const isOnboarded = useAppSelector(selectIsOnboarded);
+  return (
+    <Stack.Navigator
+      initialRouteName={isOnboarded ? 'Main' : 'Onboarding'}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen name="Legal" component={LegalScreen} />
+      <Stack.Screen name="Main" component={DrawerNavigator} />
+      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
+
+      <Stack.Group screenOptions={OVERLAY_OPTIONS}>
+        <Stack.Screen name="Language" component={LanguageScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import { ListRow, type ListRowProps } from '../../components/common/ListRow';
+
+export function DrawerRow(props: ListRowProps): React.JSX.Element {
+  return <ListRow hasChevron={false} {...props} />;
+}

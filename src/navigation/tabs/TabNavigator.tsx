@@ -1,0 +1,27 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ConnectedTabHeader } from '../../components/layout/ConnectedTabHeader';
+import { Screen } from '../../components/layout/Screen';
+import type { TabParamList } from '../routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function MapScreen(): React.JSX.Element {
+  return (
+    <Screen>
+      <ConnectedTabHeader title="Map" overline="Vestige" />
+    </Screen>
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator(): React.JSX.Element {
+  return (
+    <Tab.Navigator initialRouteName="Map" tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Map" component={MapScreen} />
+    </Tab.Navigator>
+  );
+}
