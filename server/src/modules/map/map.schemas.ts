@@ -86,7 +86,8 @@ const mapClusterSchema = z
     lockedCount: z.int(),
     categoryCounts: z.partialRecord(categoryIdSchema, z.int()),
     bbox: z
-      .tuple([z.number(), z.number(), z.number(), z.number()])
+      .array(z.number())
+      .length(4)
       .describe('West, south, east and north of an area that holds every member'),
   })
   .meta({ id: 'MapCluster' });
