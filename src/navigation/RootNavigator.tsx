@@ -9,6 +9,7 @@ import { LanguageScreen } from '../screens/language/LanguageScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SafetyNoticeScreen } from '../screens/onboarding/SafetyNoticeScreen';
+import { PlaceDetailScreen } from '../screens/place/PlaceDetailScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOnboarded } from '../store/settingsSlice';
 import { DrawerNavigator } from './drawer/DrawerNavigator';
@@ -38,6 +39,7 @@ export function RootNavigator(): React.JSX.Element {
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Main" component={DrawerNavigator} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
 
       <Stack.Group screenOptions={OVERLAY_OPTIONS}>

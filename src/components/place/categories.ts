@@ -1,5 +1,8 @@
+import type { CategoryId } from '../../api/generatedApi';
 import type { Theme } from '../../styles';
 import type { IconName } from '../common/Icon';
+
+export type { CategoryId };
 
 export const CATEGORY_IDS = [
   'industrial',
@@ -11,9 +14,7 @@ export const CATEGORY_IDS = [
   'leisure',
   'civic',
   'other',
-] as const;
-
-export type CategoryId = (typeof CATEGORY_IDS)[number];
+] as const satisfies CategoryId[];
 
 export const CATEGORY_ICONS = {
   industrial: 'construct',

@@ -1,3 +1,5 @@
-export const CONDITIONS = ['intact', 'decaying', 'ruined', 'demolished'] as const;
+import type { Condition } from '../../api/generatedApi';
 
-export type Condition = (typeof CONDITIONS)[number];
+export type { Condition };
+
+export const CONDITIONS = ['intact', 'decaying', 'ruined', 'demolished'] as const satisfies Condition[];

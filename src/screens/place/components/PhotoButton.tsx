@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import React, { useRef, type ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
+import type { Photo as PlacePhoto } from '../../../api/generatedApi';
+import { Photo } from '../../../components/common/Photo';
+
+interface PhotoButtonProps {
+  placeId: string;
+  photo: PlacePhoto;
+  uri: string;
+  label: string;
+  style: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** A photo that opens the viewer, which expands from this view's rectangle. */
+export function PhotoButton({
+  placeId,
+  photo,
+  uri,
+  label,
+  style,
+  children,
+}: PhotoButtonProps): React.JSX.Element {
+  const navigation = useNavigation();
+  const viewRef = useRef<View>(null);
+
+  function openViewer(): void {
+    viewRef.current?.measureInWindow((x, y, width, height) =>
+      navigation.navigate('PhotoViewer', { placeId, photoId: photo.id, origin: { x, y, width, height } }),
+    );
+  }
+
+  return (
+    <Pressable
+      ref={viewRef}
+      role="button"
+      aria-label={label}
+      onPress={openViewer}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    >
+      <Photo uri={uri} blurhash={photo.blurhash} style={styles.photo}>
+        {children}
+      </Photo>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { flex: 1 }, pressed: { opacity: 0.85 } });

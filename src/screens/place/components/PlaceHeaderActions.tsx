@@ -1,0 +1,50 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Place } from '../../../api/generatedApi';
+import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
+import { IconButton, type IconButtonVariant } from '../../../components/common/IconButton';
+import { useSharePlace } from '../../../hooks/useSharePlace';
+import { useLocationActions } from '../hooks/useLocationActions';
+import { usePlaceNavigation } from '../hooks/usePlaceNavigation';
+
+interface PlaceHeaderActionsProps {
+  place: Place;
+  variant: IconButtonVariant;
+}
+
+export function PlaceHeaderActions({ place, variant }: PlaceHeaderActionsProps): React.JSX.Element {
+  const { t } = useTranslation(['placeDetail', 'common']);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const sharePlace = useSharePlace();
+  const { copyCoordinates, openInMaps } = useLocationActions(place);
+  const { openSuggestUpdate, openReport } = usePlaceNavigation(place.id);
+  const actions: SheetAction[] = [
+    { label: t('actions.suggestUpdate'), icon: 'create-outline', onPress: openSuggestUpdate },
+    { label: t('location.copy'), icon: 'copy-outline', onPress: copyCoordinates },
+    { label: t('location.openInMaps'), icon: 'navigate-outline', onPress: openInMaps },
+    { label: t('actions.report'), icon: 'flag-outline', isDestructive: true, onPress: openReport },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="share-outline"
+        label={t('common:actions.share')}
+        variant={variant}
+        onPress={() => sharePlace(place)}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common:actions.more')}
+        variant={variant}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        title={place.name}
+        actions={actions}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
