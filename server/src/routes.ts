@@ -6,8 +6,12 @@ import { markRoutes } from './modules/marks/marks.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
 import { placeRoutes } from './modules/places/places.routes.js';
 import { ratingRoutes } from './modules/ratings/ratings.routes.js';
-import { tileRoutes } from './modules/tiles/tiles.routes.js';
+import { reportRoutes } from './modules/reports/reports.routes.js';
+import { reviewDecisionRoutes } from './modules/review/reviewDecision.routes.js';
+import { reviewQueueRoutes } from './modules/review/reviewQueue.routes.js';
 import { searchRoutes } from './modules/search/search.routes.js';
+import { submissionRoutes } from './modules/submissions/submissions.routes.js';
+import { tileRoutes } from './modules/tiles/tiles.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
 
 export const routes: Route[] = [
@@ -18,7 +22,11 @@ export const routes: Route[] = [
   mediaRoutes,
   placeRoutes,
   ratingRoutes,
-  tileRoutes,
+  reportRoutes,
+  reviewDecisionRoutes,
+  reviewQueueRoutes,
   searchRoutes,
+  submissionRoutes,
+  tileRoutes,
   userRoutes,
 ].flat();

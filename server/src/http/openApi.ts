@@ -5,6 +5,7 @@ import {
   type ZodOpenApiPathsObject,
   type ZodOpenApiResponsesObject,
 } from 'zod-openapi';
+import { ENTRY_INSTRUCTION_PATTERN } from '../modules/screening/entryInstructions.js';
 import { errorResponseSchema } from './apiError.js';
 import type { Route } from './route.js';
 
@@ -59,6 +60,7 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     openapi: '3.1.0',
     info: { title: 'Vestige API', version: '1.0.0' },
     components: { securitySchemes: { sessionToken: bearerScheme, anonymousProToken: bearerScheme } },
+    'x-entry-instruction-pattern': ENTRY_INSTRUCTION_PATTERN,
     paths,
   });
 }

@@ -1,0 +1,39 @@
+import sql, { empty } from 'sql-template-tag';
+import type { Database } from '../../database/database.js';
+import type { TimeCursor } from '../../http/pagination.js';
+import type { AuthorRow } from '../users/author.js';
+import { selectAuthorJson } from '../users/users.repository.js';
+import type { AuditAction, AuditEntry } from './review.schemas.js';
+
+interface AuditEntryRow extends Omit<AuditEntry, 'reviewer' | 'member'> {
+  reviewer: AuthorRow | null;
+  member: AuthorRow | null;
+}
+
+export async function insertAuditEntry(
+  database: Database,
+  reviewerId: string,
+  action: AuditAction,
+  target: { id: string; placeId: string | null },
+  details: object,
+): Promise<void> {
+  await database.queryRows(sql`
+    INSERT INTO audit_entry (reviewer_id, action, target_id, place_id, details)
+    VALUES (${reviewerId}, ${action}, ${target.id}, ${target.placeId}, ${JSON.stringify(details)})`);
+}
+
+export function findAuditEntries(
+  database: Database,
+  rowCount: number,
+  cursor?: TimeCursor,
+): Promise<AuditEntryRow[]> {
+  return database.queryRows(sql`
+    SELECT id, action, target_id, place_id, details, created_at,
+      (SELECT name FROM place WHERE place.id = place_id) AS place_name,
+      ${selectAuthorJson(sql`audit_entry.reviewer_id`)} AS reviewer,
+      ${selectAuthorJson(sql`audit_entry.target_id`)} AS member
+    FROM audit_entry
+    ${cursor ? sql`WHERE (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY created_at DESC, id DESC
+    LIMIT ${rowCount}`);
+}
