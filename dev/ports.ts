@@ -9,3 +9,9 @@ export function getPorts(): Ports {
     inbox: Number(process.env.INBOX_PORT ?? 8025),
   };
 }
+
+/** The settings that Vite compiles into the preview. */
+export function getPreviewEnvironment(): Record<string, string> {
+  const { api, inbox } = getPorts();
+  return { VITE_API_URL: `http://localhost:${api}`, VITE_INBOX_URL: `http://localhost:${inbox}` };
+}

@@ -1,6 +1,6 @@
 /** `npm run dev`: runs the server, Metro and the preview until one exits or Ctrl-C is pressed. */
 import concurrently from 'concurrently';
-import { getPorts } from './ports';
+import { getPorts, getPreviewEnvironment } from './ports';
 import { requireServerPackages, waitUntilAvailable } from './readiness';
 
 const ports = getPorts();
@@ -27,7 +27,11 @@ concurrently(
   [
     { name: 'server', command: 'npm run --silent dev --prefix server' },
     { name: 'metro', command: `react-native start --port ${ports.metro} --no-interactive` },
-    { name: 'preview', command: 'vite --config dev/preview/vite.config.mts --logLevel warn' },
+    {
+      name: 'preview',
+      command: `vite --config dev/preview/vite.config.mts --port ${ports.preview} --logLevel warn`,
+      env: getPreviewEnvironment(),
+    },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
 ).result.catch(() => process.exit(1));

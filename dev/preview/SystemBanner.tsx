@@ -12,7 +12,7 @@ export function SystemBanner(): React.JSX.Element | null {
     if (!getSettings().showsBanners) {
       return undefined;
     }
-    const inbox = new EventSource(`${import.meta.env.INBOX_URL}/events`);
+    const inbox = new EventSource(`${import.meta.env.VITE_INBOX_URL}/events`);
     inbox.onmessage = event => {
       const mail: { to: string; subject: string } = JSON.parse(event.data);
       setBanner({ title: `Mail to ${mail.to}`, text: mail.subject });

@@ -1,6 +1,6 @@
 interface ImportMetaEnv {
-  readonly API_URL: string;
-  readonly INBOX_URL: string;
+  readonly VITE_API_URL: string;
+  readonly VITE_INBOX_URL: string;
 }
 
 // The DOM library hides React Native's signature, which the app's source uses.

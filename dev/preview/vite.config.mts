@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
-import { getPorts } from '../ports';
 import { workletsPlugin } from './workletsPlugin.mts';
 
 // The .web.* entries select the libraries' own browser files. Application code has none.
@@ -17,28 +16,15 @@ const extensions = [
   '.json',
 ];
 
-export default defineConfig(({ mode }) => {
-  const ports = getPorts();
-  return {
-    root: fileURLToPath(new URL('.', import.meta.url)),
-    clearScreen: false,
-    plugins: [workletsPlugin],
-    define: {
-      __DEV__: String(mode !== 'production'),
-      global: 'globalThis',
-      'import.meta.env.API_URL': JSON.stringify(`http://localhost:${ports.api}`),
-      'import.meta.env.INBOX_URL': JSON.stringify(`http://localhost:${ports.inbox}`),
-    },
-    oxc: { jsx: { runtime: 'automatic' } },
-    resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
-    // The dependency optimizer inherits neither resolve.extensions nor plugins.
-    optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin] } },
-    server: {
-      host: '127.0.0.1',
-      port: ports.preview,
-      strictPort: true,
-      warmup: { clientFiles: ['bootDevice.tsx'] },
-    },
-    build: { minify: false, reportCompressedSize: false, emptyOutDir: true },
-  };
-});
+export default defineConfig(({ mode }) => ({
+  root: fileURLToPath(new URL('.', import.meta.url)),
+  clearScreen: false,
+  plugins: [workletsPlugin],
+  define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
+  oxc: { jsx: { runtime: 'automatic' } },
+  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+  // The dependency optimizer inherits neither resolve.extensions nor plugins.
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [workletsPlugin] } },
+  server: { host: '127.0.0.1', strictPort: true, warmup: { clientFiles: ['bootDevice.tsx'] } },
+  build: { minify: false, reportCompressedSize: false, emptyOutDir: true },
+}));

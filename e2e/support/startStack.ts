@@ -5,6 +5,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import express from 'express';
+import { getPreviewEnvironment } from '../../dev/ports';
 import { requireServerPackages, waitUntilAvailable } from '../../dev/readiness';
 import { runNode, SERVER_DIRECTORY, startNode } from './processes';
 import { createSeededDatabase } from './seededDatabase';
@@ -69,7 +70,7 @@ export default async function startStack(): Promise<() => Promise<void>> {
   );
   try {
     await Promise.all([
-      runNode(['node_modules/vite/bin/vite.js', 'build', ...viteArguments], '.'),
+      runNode(['node_modules/vite/bin/vite.js', 'build', ...viteArguments], '.', getPreviewEnvironment()),
       Promise.race([waitUntilAvailable(`http://localhost:${INBOX_PORT}/messages`), serverFailure]),
     ]);
   } catch (error) {

@@ -10,7 +10,7 @@ const ACCOUNTS = [
 ];
 
 async function createSession(email: string): Promise<Session> {
-  const response = await fetch(`${import.meta.env.INBOX_URL}/sessions`, {
+  const response = await fetch(`${import.meta.env.VITE_INBOX_URL}/sessions`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ email }),

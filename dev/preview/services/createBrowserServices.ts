@@ -59,7 +59,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
   await files.loadFiles();
 
   return {
-    apiUrl: import.meta.env.API_URL,
+    apiUrl: import.meta.env.VITE_API_URL,
     supportEmail: 'support@vestige.test',
     billing,
     BlurhashView: BlurhashCanvas,
@@ -73,7 +73,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     network,
     photoPicker: fileInputPicker,
     push: new BannerPush(),
-    realtime: disconnectWhileOffline(createSocketRealtime(import.meta.env.API_URL), network),
+    realtime: disconnectWhileOffline(createSocketRealtime(import.meta.env.VITE_API_URL), network),
     sharing: createBrowserSharing(files),
     storage,
     systemPreferences: { getLocale: () => navigator.language },

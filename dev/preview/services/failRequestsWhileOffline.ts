@@ -4,7 +4,7 @@ import { getSettings } from '../settings';
 const FAILING_URL = `blob:${location.origin}/offline`;
 
 function resolveUrl(url: string | URL): string | URL {
-  const isBlocked = !getSettings().isOnline && String(url).startsWith(import.meta.env.API_URL);
+  const isBlocked = !getSettings().isOnline && String(url).startsWith(import.meta.env.VITE_API_URL);
   return isBlocked ? FAILING_URL : url;
 }
 

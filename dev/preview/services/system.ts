@@ -26,7 +26,7 @@ function copyToClipboard(text: string): void {
 
 export const browserLinks: Links = {
   getInitialUrl: async () =>
-    location.pathname === '/' ? null : import.meta.env.API_URL + location.pathname + location.search,
+    location.pathname === '/' ? null : import.meta.env.VITE_API_URL + location.pathname + location.search,
   onUrl: listener => incomingUrls.subscribe(listener),
   openUrl: url =>
     recordAction('openUrl', { title: 'Opens in the browser', text: url, onPress: () => window.open(url) }),
