@@ -1,11 +1,13 @@
 import { Command } from 'commander';
 import { createGrantProCommand } from './commands/grantPro.js';
+import { createImportPlacesCommand } from './commands/importPlaces.js';
 import { createMigrateCommand } from './commands/migrate.js';
 import { createSetRoleCommand } from './commands/setRole.js';
 
 const program = new Command('vestige')
   .description('Operator commands. They act on the database at DATABASE_URL.')
   .addCommand(createMigrateCommand())
+  .addCommand(createImportPlacesCommand())
   .addCommand(createSetRoleCommand())
   .addCommand(createGrantProCommand());
 

@@ -83,7 +83,7 @@ export const SEED_SUBMISSIONS = {
     ageDays: 7,
     imageNames: ['residential-castle-2'],
     rejection: {
-      reason: 'access_advice',
+      reason: 'entry_instructions',
       note: 'The description explains how to get inside. Please keep to the history and send it again.',
     },
   },

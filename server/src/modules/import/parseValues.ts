@@ -18,7 +18,7 @@ export function parseCoordinate(text: string, axis: 'lat' | 'lng'): number {
 
 /** Parses `1974`, `1974.0` or a date with a four-digit year. Returns NaN for anything else. */
 export function parseYear(text: string): number {
-  if (/^-?\d+([.,]0{1,2})?$/.test(text)) {
+  if (/^\d{3,}([.,]0{1,2})?$/.test(text)) {
     return parseInt(text, 10);
   }
   const years = text.match(/(?<!\d)\d{4}(?!\d)/g);
