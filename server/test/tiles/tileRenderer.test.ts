@@ -47,8 +47,8 @@ describe('built-in data', () => {
     const image = await renderWorldTile({
       style: 'light',
       z: 18,
-      x: PACIFIC_TILE.x << 12,
-      y: PACIFIC_TILE.y << 12,
+      x: PACIFIC_TILE.x * 2 ** 12,
+      y: PACIFIC_TILE.y * 2 ** 12,
     });
 
     expect(await readPixel(image)).toEqual(matchColor(LIGHT_WATER_RGB));

@@ -22,7 +22,8 @@ export interface TileRequest extends TileCoordinates {
 /** Returns the tile at `zoom` that contains `tile`, or `tile` itself if `zoom` is not lower than its own. */
 export function getAncestorTile(tile: TileCoordinates, zoom: number): TileCoordinates {
   const levelCount = Math.max(0, tile.z - zoom);
-  return { z: tile.z - levelCount, x: tile.x >> levelCount, y: tile.y >> levelCount };
+  const scale = 2 ** levelCount;
+  return { z: tile.z - levelCount, x: Math.floor(tile.x / scale), y: Math.floor(tile.y / scale) };
 }
 
 /** Lists `tile` and its ancestors down to `minZoom`, the most detailed first. */

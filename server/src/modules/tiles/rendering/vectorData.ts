@@ -22,7 +22,7 @@ function createDataTileCache(archive: PMTiles): TileCache {
   // A PmtilesSource retains an AbortController for every read, so each read gets its own instance.
   return new TileCache(
     { get: (tile, size) => new PmtilesSource(archive, false).get(tile, size) },
-    TILE_POINTS << DATA_ZOOM_OFFSET,
+    TILE_POINTS * 2 ** DATA_ZOOM_OFFSET,
   );
 }
 
