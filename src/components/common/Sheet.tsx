@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import React, { useState } from 'react';
+import React, { useContext, useEffect, useState } from 'react';
+import { SheetCountContext } from './overlayContexts';
 import { SheetPanel, type SheetContentProps } from './sheet/SheetPanel';
 import { useBackButton } from './useBackButton';
 
@@ -14,7 +15,16 @@ interface SheetProps extends SheetContentProps {
  */
 export function Sheet({ isOpen = true, ...contentProps }: SheetProps): React.JSX.Element | null {
   const [isMounted, setIsMounted] = useState(isOpen);
+  const changeSheetCount = useContext(SheetCountContext);
   useBackButton(isOpen, contentProps.onClose);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    changeSheetCount?.(1);
+    return () => changeSheetCount?.(-1);
+  }, [isOpen, changeSheetCount]);
 
   if (isOpen && !isMounted) {
     setIsMounted(true);

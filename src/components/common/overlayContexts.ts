@@ -15,6 +15,9 @@ export interface OverlayActions {
 export const OverlayStateContext = createContext<OverlayState>({});
 export const OverlayActionsContext = createContext<OverlayActions | null>(null);
 
+/** Adds to the number of sheets that are open over the current screen. */
+export const SheetCountContext = createContext<((change: 1 | -1) => void) | null>(null);
+
 export function useOverlayActions(): OverlayActions {
   const actions = useContext(OverlayActionsContext);
   if (!actions) {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Makes Android's back button call `onBack` instead of leaving the focused screen. */
 export function useBackButton(isEnabled: boolean, onBack: () => void): void {
@@ -11,7 +11,7 @@ export function useBackButton(isEnabled: boolean, onBack: () => void): void {
   });
 
   useEffect(() => {
-    if (!isEnabled || !isFocused) {
+    if (Platform.OS !== 'android' || !isEnabled || !isFocused) {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());

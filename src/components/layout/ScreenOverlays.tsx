@@ -1,10 +1,10 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import React, { useContext, type ReactNode } from 'react';
+import React, { useContext, useReducer, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmSheet } from '../common/ConfirmSheet';
-import { OverlayStateContext } from '../common/overlayContexts';
+import { OverlayStateContext, SheetCountContext } from '../common/overlayContexts';
 import { Snackbar } from '../common/Snackbar';
 
 /** Keeps the snackbar above a tab bar or a footer. */
@@ -21,13 +21,23 @@ interface ScreenOverlaysProps {
 export function ScreenOverlays({ children }: ScreenOverlaysProps): React.JSX.Element {
   const { confirmation, snackbar } = useContext(OverlayStateContext);
   const isFocused = useIsFocused();
+  const [sheetCount, changeSheetCount] = useReducer((count: number, change: number) => count + change, 0);
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
-      <PortalProvider>
-        {children}
-        {isFocused && confirmation && <ConfirmSheet {...confirmation} />}
-      </PortalProvider>
+      <SheetCountContext.Provider value={changeSheetCount}>
+        <PortalProvider>
+          {/* Android has no modal views, so TalkBack would otherwise reach the screen behind a sheet. */}
+          <View
+            collapsable={false}
+            importantForAccessibility={sheetCount > 0 ? 'no-hide-descendants' : 'auto'}
+            style={styles.screen}
+          >
+            {children}
+          </View>
+          {isFocused && confirmation && <ConfirmSheet {...confirmation} />}
+        </PortalProvider>
+      </SheetCountContext.Provider>
       {isFocused && snackbar && (
         <View style={[styles.snackbar, { bottom: insets.bottom + SNACKBAR_BOTTOM_OFFSET }]}>
           <Snackbar key={snackbar.expiresAt} {...snackbar} />

@@ -49,7 +49,8 @@ export function SheetPanel({
     <SheetContext.Provider value={chrome}>
       <View
         role="dialog"
-        aria-modal
+        aria-modal={isOpen}
+        aria-hidden={!isOpen}
         aria-label={chrome.title}
         onAccessibilityEscape={chrome.onClose}
         style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}

@@ -11,7 +11,7 @@ import { Footer } from '../../../components/layout/Footer';
 import { Screen } from '../../../components/layout/Screen';
 import { LockedCover } from '../../../components/place/LockedCover';
 import { SafetyBanner } from '../../../components/place/SafetyBanner';
-import { HERO_HEIGHT } from '../layout';
+import { useHeroHeight } from '../layout';
 import { PlaceHeader } from './PlaceHeader';
 import { PlacePanel } from './PlacePanel';
 
@@ -22,6 +22,7 @@ interface LockedPlaceProps {
 
 export function LockedPlace({ placeId, onUnlocked }: LockedPlaceProps): React.JSX.Element {
   const { t } = useTranslation('placeDetail');
+  const height = useHeroHeight();
   const { requirePro } = useProGate();
   const { data: summary } = useGetPlaceSummaryQuery({ id: placeId });
 
@@ -29,10 +30,7 @@ export function LockedPlace({ placeId, onUnlocked }: LockedPlaceProps): React.JS
     <Screen background="cardBackground" edges={[]} statusBarStyle="light-content">
       <PlaceHeader />
       <ScrollView>
-        <LockedCover
-          blurhash={summary && 'blurhash' in summary ? summary.blurhash : null}
-          style={styles.cover}
-        >
+        <LockedCover blurhash={summary && 'blurhash' in summary ? summary.blurhash : null} style={{ height }}>
           <Icon name="lock-closed" size={48} color="proAccent" />
         </LockedCover>
         <PlacePanel>
@@ -61,6 +59,5 @@ export function LockedPlace({ placeId, onUnlocked }: LockedPlaceProps): React.JS
 }
 
 const styles = StyleSheet.create({
-  cover: { height: HERO_HEIGHT },
   text: { alignItems: 'flex-start', gap: 8 },
 });

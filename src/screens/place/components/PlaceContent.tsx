@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../../api/generatedApi';
 import { Screen } from '../../../components/layout/Screen';
-import { HEADER_HEIGHT, HERO_HEIGHT, HERO_OVERLAP } from '../layout';
+import { HEADER_HEIGHT, HERO_OVERLAP, useHeroHeight } from '../layout';
 import { PlaceFooter } from './PlaceFooter';
 import { PlaceHeader } from './PlaceHeader';
 import { PlaceHeaderActions } from './PlaceHeaderActions';
@@ -18,7 +18,7 @@ interface PlaceContentProps {
 export function PlaceContent({ place, savedAt }: PlaceContentProps): React.JSX.Element {
   const insets = useSafeAreaInsets();
   const [isHeroHidden, setIsHeroHidden] = useState(false);
-  const heroHiddenOffset = HERO_HEIGHT - HERO_OVERLAP - HEADER_HEIGHT - insets.top;
+  const heroHiddenOffset = useHeroHeight() - HERO_OVERLAP - HEADER_HEIGHT - insets.top;
   const isOverPhoto = !isHeroHidden && place.photos.length > 0;
 
   return (

@@ -10,7 +10,7 @@ import { ThemeProvider } from '../../../styles';
 import { clamp } from '../../../utils/clamp';
 import { canCompareYears } from '../groupPhotosByYear';
 import { usePlaceNavigation } from '../hooks/usePlaceNavigation';
-import { HERO_HEIGHT, HERO_OVERLAP } from '../layout';
+import { HERO_OVERLAP, useHeroHeight } from '../layout';
 import { PhotoButton } from './PhotoButton';
 
 interface PlaceHeroProps {
@@ -20,15 +20,16 @@ interface PlaceHeroProps {
 export function PlaceHero({ place: { id, photos, categoryId } }: PlaceHeroProps): React.JSX.Element {
   const { t } = useTranslation('placeDetail');
   const { width } = useWindowDimensions();
+  const height = useHeroHeight();
   const { openThenAndNow } = usePlaceNavigation(id);
   const [pageIndex, setPageIndex] = useState(0);
   const total = photos.length;
 
   if (total === 0) {
-    return <CategoryIllustration categoryId={categoryId} style={styles.hero} />;
+    return <CategoryIllustration categoryId={categoryId} style={{ height }} />;
   }
   return (
-    <View style={styles.hero}>
+    <View style={{ height }}>
       <FlatList
         horizontal
         pagingEnabled
@@ -43,7 +44,7 @@ export function PlaceHero({ place: { id, photos, categoryId } }: PlaceHeroProps)
             photo={photo}
             uri={photo.url}
             label={t('hero.photo', { position: index + 1, total, year: photo.takenYear })}
-            style={[styles.hero, { width }]}
+            style={{ width, height }}
           />
         )}
         showsHorizontalScrollIndicator={false}
@@ -73,7 +74,6 @@ export function PlaceHero({ place: { id, photos, categoryId } }: PlaceHeroProps)
 }
 
 const styles = StyleSheet.create({
-  hero: { height: HERO_HEIGHT },
   compare: { position: 'absolute', left: 16, bottom: HERO_OVERLAP + 14, maxWidth: '65%' },
   position: { position: 'absolute', right: 16, bottom: HERO_OVERLAP + 20 },
 });

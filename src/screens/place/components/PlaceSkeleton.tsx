@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../../components/common/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
-import { HERO_HEIGHT } from '../layout';
+import { useHeroHeight } from '../layout';
 import { PlaceHeader } from './PlaceHeader';
 import { PlacePanel } from './PlacePanel';
 
 export function PlaceSkeleton(): React.JSX.Element {
   const { t } = useTranslation('common');
+  const heroHeight = useHeroHeight();
   return (
     <Screen background="cardBackground" edges={[]} style={styles.screen}>
       <PlaceHeader />
       <View accessible role="progressbar" aria-busy aria-label={t('loading')}>
-        <Skeleton height={HERO_HEIGHT} radius={0} />
+        <Skeleton height={heroHeight} radius={0} />
         <PlacePanel>
           <View style={styles.group}>
             <Skeleton width="45%" height={12} />
