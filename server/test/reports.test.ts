@@ -1,0 +1,135 @@
+import sql from 'sql-template-tag';
+import { describe, expect, it } from 'vitest';
+import { createPhoto, createPlace, createReviewer, createUser, insertRow } from './support/factories.js';
+import { getBody, postPlace } from './support/submissions.js';
+import { createClient, queryRows, setUpTestServer } from './support/testServer.js';
+
+setUpTestServer();
+
+function postReport(user, targetType, target) {
+  return createClient(user).post('/reports').send({ targetType, targetId: target.id, reason: 'spam' });
+}
+
+async function createReportedComment(reporters) {
+  const comment = await insertRow('comment', {
+    placeId: (await createPlace()).id,
+    userId: (await createUser()).id,
+    body: 'Buy prints!',
+  });
+  await Promise.all(reporters.map(reporter => postReport(reporter, 'comment', comment).expect(200)));
+  return comment;
+}
+
+function createUsers(userCount) {
+  return Promise.all(Array.from({ length: userCount }, () => createUser()));
+}
+
+async function isHidden(comment) {
+  return (await queryRows(sql`SELECT hidden FROM comment WHERE id = ${comment.id}`))[0].hidden;
+}
+
+async function decideOpenReport(action) {
+  const reviewer = await createReviewer();
+  const { items } = await getBody(reviewer, '/review/queue?type=report');
+  return createClient(reviewer).post(`/review/reports/${items[0].id}/decide`).send({ action }).expect(204);
+}
+
+describe('POST /reports', () => {
+  it('hides a comment that three members report', async () => {
+    expect(await isHidden(await createReportedComment(await createUsers(3)))).toBe(true);
+  });
+
+  it('counts repeated reports of one member once', async () => {
+    const [first, second] = await createUsers(2);
+
+    expect(await isHidden(await createReportedComment([first, first, second]))).toBe(false);
+  });
+
+  it('does not let the same members hide a restored comment again', async () => {
+    const reporters = await createUsers(3);
+    const comment = await createReportedComment(reporters);
+    await decideOpenReport('dismiss');
+
+    await Promise.all(reporters.map(reporter => postReport(reporter, 'comment', comment)));
+
+    expect(await isHidden(comment)).toBe(false);
+  });
+
+  it('groups the reports about one target in one queue item', async () => {
+    await createReportedComment(await createUsers(2));
+
+    const { items } = await getBody(await createReviewer(), '/review/queue');
+
+    expect(items).toMatchObject([{ report: { reportCount: 2, comment: { body: 'Buy prints!' } } }]);
+  });
+
+  it('refuses an unknown target', async () => {
+    expect((await postReport(await createUser(), 'photo', { id: crypto.randomUUID() })).status).toBe(404);
+  });
+});
+
+describe('report decisions', () => {
+  it('restores a hidden comment on dismissal', async () => {
+    const comment = await createReportedComment(await createUsers(3));
+
+    await decideOpenReport('dismiss');
+
+    expect(await isHidden(comment)).toBe(false);
+  });
+
+  it('hides a comment when a single report is upheld', async () => {
+    const comment = await createReportedComment(await createUsers(1));
+
+    await decideOpenReport('uphold');
+
+    expect(await isHidden(comment)).toBe(true);
+  });
+
+  it('removes a photo', async () => {
+    const place = await createPlace();
+    await postReport(await createUser(), 'photo', await createPhoto(place.id));
+
+    await decideOpenReport('uphold');
+
+    expect(await getBody(undefined, `/places/${place.id}`)).toMatchObject({ photos: [], cover: null });
+  });
+
+  it('removes a place', async () => {
+    const place = await createPlace();
+    await postReport(await createUser(), 'place', place);
+
+    await decideOpenReport('uphold');
+
+    expect((await createClient().get(`/places/${place.id}`)).status).toBe(404);
+  });
+
+  it('suspends a member from posting', async () => {
+    const member = await createUser();
+    await postReport(await createUser(), 'member', member);
+
+    await decideOpenReport('uphold');
+
+    expect((await postPlace(member)).body.error.fields).toEqual({ account: 'is suspended' });
+  });
+
+  it('lets a reinstated member post', async () => {
+    const member = await createUser({ suspendedAt: new Date() });
+
+    await createClient(await createReviewer())
+      .post(`/review/members/${member.id}/suspension`)
+      .send({ isSuspended: false });
+
+    expect((await postPlace(member)).status).toBe(200);
+  });
+
+  it('writes the decision to the audit log', async () => {
+    const comment = await createReportedComment(await createUsers(1));
+
+    await decideOpenReport('dismiss');
+
+    const { items } = await getBody(await createReviewer(), '/review/audit-log');
+    expect(items).toMatchObject([
+      { action: 'dismissReport', targetId: comment.id, reviewer: { displayName: 'Test Reviewer' } },
+    ]);
+  });
+});
