@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { baseApi } from '../../src/api/baseApi';
 import { AppProviders } from '../../src/AppProviders';
 import { OverlayProvider } from '../../src/components/common/OverlayProvider';
+import { ScreenOverlays } from '../../src/components/layout/ScreenOverlays';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { AppStore } from '../../src/store/createStore';
 import { createStore } from '../../src/store/createStore';
@@ -68,7 +69,7 @@ export function renderWithProviders(
         <OverlayProvider>
           <NavigationContainer ref={navigationRef}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Test">{() => element}</Stack.Screen>
+              <Stack.Screen name="Test">{() => <ScreenOverlays>{element}</ScreenOverlays>}</Stack.Screen>
             </Stack.Navigator>
           </NavigationContainer>
         </OverlayProvider>
