@@ -18,6 +18,7 @@ interface Operation {
 
 interface OpenApiDocument {
   paths: Record<string, Record<string, Operation>>;
+  'x-entry-instruction-pattern': string;
   components: { schemas: Record<string, Schema> };
 }
 
@@ -97,6 +98,10 @@ function renderPagedApi(): string {
     export const { ${hookNames.join(', ')} } = pagedApi;`;
 }
 
+function renderEntryInstructionPattern(): string {
+  return `export const ENTRY_INSTRUCTION_PATTERN = ${JSON.stringify(openApi['x-entry-instruction-pattern'])};`;
+}
+
 async function renderApi(): Promise<string> {
   const source = await generateEndpoints({
     schemaFile: SCHEMA_FILE,
@@ -122,4 +127,5 @@ async function writeSource(fileName: string, source: string): Promise<void> {
 await writeSource('generatedApi.ts', await renderApi());
 await writeSource('generatedPagedApi.ts', renderPagedApi());
 await writeSource('generatedAnonymousEndpoints.ts', renderAnonymousEndpoints());
+await writeSource('generatedEntryInstructionPattern.ts', renderEntryInstructionPattern());
 await writeSource('generatedLimits.ts', renderLimits());

@@ -63,8 +63,8 @@ export type RootStackParamList = {
   ThenAndNow: { placeId: string };
   Comments: { placeId: string; commentId?: string };
   SubmitPlace: { placeId?: string; queueEntryId?: string } | undefined;
-  AddPhotos: { placeId: string };
-  SuggestUpdate: { placeId: string };
+  AddPhotos: { placeId: string; queueEntryId?: string };
+  SuggestUpdate: { placeId: string; queueEntryId?: string };
   MySubmissions: undefined;
   Report: { targetType: 'place' | 'photo' | 'comment' | 'user'; targetId: string };
   AddToTour: { placeId: string };

@@ -3,14 +3,15 @@ import { getAccountPrefix } from './accountPaths';
 import { createMutex } from './createMutex';
 import { type FormPhoto, getLocalPaths } from './photos/photo';
 
+/** A draft can hold any values. The files of its `photos` are kept as long as it exists. */
 export interface Draft {
   photos?: FormPhoto[];
 }
 
 /** Unsent form values. Unlike cached items, drafts are never evicted. */
 export interface DraftStore {
-  getDraft<Values extends Draft>(key: string): Promise<Values | null>;
-  saveDraft(key: string, values: Draft): Promise<void>;
+  getDraft<Values extends object>(key: string): Promise<Values | null>;
+  saveDraft(key: string, values: object): Promise<void>;
   removeDraft(key: string): Promise<void>;
   listPhotoPaths(): Promise<string[]>;
   /** Waits for running operations and ignores later saves. */
@@ -22,7 +23,7 @@ export function createDraftStore(storage: KeyValueStorage, accountId: string): D
   const runExclusive = createMutex();
   let isClosed = false;
 
-  async function readDraft<Values extends Draft>(storageKey: string): Promise<Values | null> {
+  async function readDraft<Values extends object>(storageKey: string): Promise<Values | null> {
     const json = await storage.getItem(storageKey);
     return json ? JSON.parse(json) : null;
   }
@@ -39,7 +40,7 @@ export function createDraftStore(storage: KeyValueStorage, accountId: string): D
     listPhotoPaths: () =>
       runExclusive(async () => {
         const storageKeys = (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
-        const drafts = await Promise.all(storageKeys.map(readDraft));
+        const drafts = await Promise.all(storageKeys.map(readDraft<Draft>));
         return drafts.flatMap(draft => getLocalPaths(draft?.photos ?? []));
       }),
     close: () =>

@@ -9,6 +9,7 @@ import { useSignInGate } from '../../auth/useSignInGate';
 import { AppText } from '../../components/common/AppText';
 import { ProTag } from '../../components/common/ProTag';
 import { Separator } from '../../components/common/Separator';
+import { PendingSubmissionCount } from '../../screens/submissions/PendingSubmissionCount';
 import { DrawerRow } from './DrawerRow';
 import { MemberHeader } from './MemberHeader';
 import { ProCard } from './ProCard';
@@ -72,6 +73,7 @@ export function DrawerContent({ onClose }: { onClose(): void }): React.JSX.Eleme
             <DrawerRow
               icon="file-tray-full-outline"
               title={t('drawer.mySubmissions')}
+              trailing={<PendingSubmissionCount />}
               onPress={() => openRoute('MySubmissions')}
             />
           </>

@@ -1,3 +1,5 @@
+import type { FileStore } from '../../services/fileStore';
+
 /** A picked photo that was copied into the app's files. */
 export interface LocalPhoto {
   /** A `FileStore` path. */
@@ -25,4 +27,8 @@ export function getPhotoKey(photo: FormPhoto): string {
 
 export function getLocalPaths(photos: FormPhoto[]): string[] {
   return photos.filter(isLocalPhoto).map(photo => photo.path);
+}
+
+export function getPhotoUri(files: FileStore, photo: FormPhoto): string {
+  return isLocalPhoto(photo) ? files.getUri(photo.path) : photo.thumbnailUrl;
 }

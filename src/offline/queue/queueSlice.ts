@@ -8,14 +8,19 @@ export interface UploadProgress {
 }
 
 interface QueueState {
-  /** `null` until the current account's entries are loaded. */
-  entries: QueueEntry[] | null;
+  entries: QueueEntry[];
   activeEntryId: string | null;
   uploadProgress: UploadProgress | null;
+  /** Sent submissions that lie near a place that the member may not see. */
+  hiddenDuplicatePlaceIds: string[];
 }
 
-const initialState: QueueState = { entries: null, activeEntryId: null, uploadProgress: null };
-const NO_ENTRIES: QueueEntry[] = [];
+const initialState: QueueState = {
+  entries: [],
+  hiddenDuplicatePlaceIds: [],
+  activeEntryId: null,
+  uploadProgress: null,
+};
 
 /** The queue as screens see it. `createEntryStore` persists the entries, so this slice is not persisted. */
 export const queueSlice = createSlice({
@@ -29,24 +34,28 @@ export const queueSlice = createSlice({
       activeEntryId: payload,
       uploadProgress: null,
     }),
+    hiddenDuplicateFound(state, { payload: placeId }: PayloadAction<string>) {
+      state.hiddenDuplicatePlaceIds.push(placeId);
+    },
     uploadProgressed: (state, { payload }: PayloadAction<UploadProgress>) => ({
       ...state,
       uploadProgress: payload,
     }),
   },
   selectors: {
-    selectQueueEntries: state => state.entries ?? NO_ENTRIES,
-    selectUnsentCount: state => state.entries?.length ?? 0,
-    selectIsQueueLoaded: state => state.entries !== null,
+    selectQueueEntries: state => state.entries,
+    selectUnsentCount: state => state.entries.length,
+    selectHasHiddenDuplicate: (state, placeId: string) => state.hiddenDuplicatePlaceIds.includes(placeId),
     selectActiveEntryId: state => state.activeEntryId,
     selectUploadProgress: state => state.uploadProgress,
   },
 });
 
-export const { activeEntryChanged, entriesChanged, queueClosed, uploadProgressed } = queueSlice.actions;
+export const { activeEntryChanged, entriesChanged, hiddenDuplicateFound, queueClosed, uploadProgressed } =
+  queueSlice.actions;
 export const {
   selectActiveEntryId,
-  selectIsQueueLoaded,
+  selectHasHiddenDuplicate,
   selectQueueEntries,
   selectUnsentCount,
   selectUploadProgress,

@@ -1,8 +1,22 @@
+import type { AddedPhotosWrite } from './addedPhotos';
 import type { PlaceMarkWrite } from './placeMark';
+import type { PlaceUpdateWrite } from './placeUpdate';
 import type { RatingWrite } from './rating';
+import type { ReportWrite } from './report';
+import type { SubmissionWrite } from './submission';
+import type { SubmissionEditWrite } from './submissionEdit';
+import type { WithdrawalWrite } from './withdrawal';
 
 /** To add a type, write its file and list it here and in `sendQueuedWrite`. */
-export type QueuedWrite = PlaceMarkWrite | RatingWrite;
+export type QueuedWrite =
+  | AddedPhotosWrite
+  | PlaceMarkWrite
+  | PlaceUpdateWrite
+  | RatingWrite
+  | ReportWrite
+  | SubmissionWrite
+  | SubmissionEditWrite
+  | WithdrawalWrite;
 
 export type WriteOfType<Type extends QueuedWrite['type']> = Extract<QueuedWrite, { type: Type }>;
 

@@ -1,0 +1,28 @@
+import { api, type PlaceInput, type SavedPlace } from '../../../api/generatedApi';
+import type { AppDispatch } from '../../../store/types';
+import type { FormPhoto } from '../../photos/photo';
+import { hiddenDuplicateFound } from '../queueSlice';
+import type { WriteContext } from './writeContext';
+
+export type PlaceFields = Omit<PlaceInput, 'photos'>;
+
+export interface SubmissionWrite {
+  type: 'submission';
+  place: PlaceFields;
+  photos: FormPhoto[];
+}
+
+export function handleSavedPlace(dispatch: AppDispatch, { id, hasHiddenDuplicate }: SavedPlace): void {
+  if (hasHiddenDuplicate) {
+    dispatch(hiddenDuplicateFound(id));
+  }
+  dispatch(api.util.invalidateTags(['Submissions', { type: 'Place', id }]));
+}
+
+export async function sendSubmission(
+  { place }: SubmissionWrite,
+  { dispatch, photos, sendRequest }: WriteContext,
+): Promise<void> {
+  const body: PlaceInput = { ...place, photos };
+  handleSavedPlace(dispatch, await sendRequest({ method: 'POST', url: '/places', body }));
+}

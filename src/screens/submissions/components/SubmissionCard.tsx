@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Submission } from '../../../api/generatedApi';
+import { Banner } from '../../../components/common/Banner';
+import { Card } from '../../../components/common/Card';
+import { StatusTag } from '../../../components/place/StatusTag';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { selectHasHiddenDuplicate } from '../../../offline/queue/queueSlice';
+import { useAppSelector } from '../../../store/hooks';
+import { useSubmissionActions } from '../hooks/useSubmissionActions';
+import { CardActions } from './CardActions';
+import { CardSummary } from './CardSummary';
+import { RejectionNote } from './RejectionNote';
+import { StatusBadge } from './StatusBadge';
+import { ThumbnailStrip } from './ThumbnailStrip';
+
+export function SubmissionCard({ submission }: { submission: Submission }): React.JSX.Element {
+  const { t } = useTranslation(['submissions', 'place']);
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { id, type, status, photos, reviewedAt, createdAt } = submission;
+  const place = 'name' in submission.place ? submission.place : undefined;
+  const title = place?.name ?? t('place:locked.title');
+  const cover = photos.at(0) ?? place?.cover;
+  const actions = useSubmissionActions(submission, title);
+  const hasHiddenDuplicate = useAppSelector(state => selectHasHiddenDuplicate(state, id));
+
+  // A withdrawal deletes the photos.
+  const content =
+    type === 'update' || photos.length === 0
+      ? t(`types.${type}`)
+      : t(`content.${type}`, { count: photos.length });
+  const details =
+    reviewedAt && status !== 'pending'
+      ? t('details.reviewed', { content, date: formatDate(reviewedAt) })
+      : t('details.sent', { content, date: formatDate(createdAt) });
+  const hasMixedDecisions = status === 'approved' && photos.some(photo => photo.status === 'rejected');
+
+  return (
+    <Card padding="compact" style={styles.card}>
+      <CardSummary
+        title={title}
+        details={details}
+        categoryId={place?.categoryId}
+        coverUri={cover?.thumbnailUrl}
+        blurhash={cover?.blurhash}
+        onPress={
+          place?.status === 'approved'
+            ? () => navigation.navigate('PlaceDetail', { placeId: place.id })
+            : undefined
+        }
+      >
+        <StatusTag status={status} />
+      </CardSummary>
+      {hasMixedDecisions && (
+        <ThumbnailStrip
+          thumbnails={photos.map((photo, index) => ({
+            key: photo.id,
+            uri: photo.thumbnailUrl,
+            label: t(photo.status === 'rejected' ? 'photoStatus.rejected' : 'photoStatus.approved', {
+              position: index + 1,
+            }),
+            isDimmed: photo.status === 'rejected',
+            badge: <StatusBadge isSuccess={photo.status !== 'rejected'} />,
+          }))}
+        />
+      )}
+      {status !== 'pending' && <RejectionNote submission={submission} />}
+      {status === 'pending' && hasHiddenDuplicate && (
+        <Banner
+          tone="warning"
+          icon="copy-outline"
+          title={t('hiddenDuplicate.title')}
+          message={t('hiddenDuplicate.message')}
+        />
+      )}
+      <CardActions actions={actions} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 10 } });
