@@ -9,6 +9,8 @@ import { LanguageScreen } from '../screens/language/LanguageScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SafetyNoticeScreen } from '../screens/onboarding/SafetyNoticeScreen';
+import { SavedPlacesScreen } from '../screens/saved/SavedPlacesScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { PlaceDetailScreen } from '../screens/place/PlaceDetailScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOnboarded } from '../store/settingsSlice';
@@ -41,6 +43,8 @@ export function RootNavigator(): React.JSX.Element {
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
+      <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
 
       <Stack.Group screenOptions={OVERLAY_OPTIONS}>
         <Stack.Screen name="Language" component={LanguageScreen} />

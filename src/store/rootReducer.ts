@@ -3,6 +3,7 @@ import { baseApi } from '../api/baseApi';
 import { queueSlice } from '../offline/queue/queueSlice';
 import { deviceSlice } from './deviceSlice';
 import { locationSlice } from './locationSlice';
+import { mapSlice } from './mapSlice';
 import { sessionSlice, sessionTokenSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
@@ -10,6 +11,7 @@ export const rootReducer = combineSlices(
   baseApi,
   deviceSlice,
   locationSlice,
+  mapSlice,
   queueSlice,
   sessionSlice,
   sessionTokenSlice,
@@ -18,6 +20,7 @@ export const rootReducer = combineSlices(
 
 /** The slices that survive a restart. */
 export const PERSISTED_KEYS: (keyof ReturnType<typeof rootReducer>)[] = [
+  mapSlice.reducerPath,
   sessionSlice.reducerPath,
   settingsSlice.reducerPath,
 ];

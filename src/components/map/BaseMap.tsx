@@ -10,8 +10,8 @@ import { AppText } from '../common/AppText';
 import {
   BUNDLED_NATIVE_ZOOM,
   createTileLayer,
-  getSatelliteLayer,
-  getServerLayers,
+  getSatelliteLayers,
+  getStandardLayers,
   MAX_ZOOM,
   MIN_ZOOM,
 } from './tileLayers';
@@ -59,11 +59,9 @@ export function BaseMap({
     () => [
       ...(bundledSource ? [createTileLayer(`bundled-${scheme}`, bundledSource, 0, BUNDLED_NATIVE_ZOOM)] : []),
       ...(extraLayers ?? []),
-      ...(satelliteToken
-        ? [getSatelliteLayer(apiUrl, satelliteToken, tileStyles)]
-        : getServerLayers(apiUrl, scheme, tileStyles)),
+      ...(satelliteToken ? getSatelliteLayers(apiUrl, satelliteToken) : getStandardLayers(apiUrl, scheme)),
     ],
-    [apiUrl, bundledSource, extraLayers, satelliteToken, scheme, tileStyles],
+    [apiUrl, bundledSource, extraLayers, satelliteToken, scheme],
   );
 
   return (

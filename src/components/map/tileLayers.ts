@@ -5,11 +5,11 @@ import type { ColorScheme } from '../../styles';
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
 export const BUNDLED_NATIVE_ZOOM = 5;
-/** Every server has tiles of the whole world up to this zoom. */
+/** Every server has data of the whole world up to this zoom. */
 const WORLD_NATIVE_ZOOM = 10;
 /** The phone's map view draws nothing for a tile that is enlarged by more levels. */
 const MAX_OVERZOOM = 8;
-/** Enlarged by more levels, a tile is too blurred to find one's way on. */
+/** This many levels past the end of the map's data, too few features are left for orientation. */
 const LEGIBLE_OVERZOOM = 3;
 
 export type TileStyles = GetTileStylesApiResponse;
@@ -30,24 +30,23 @@ export function createTileLayer(
   };
 }
 
-function getServerSource(apiUrl: string, style: keyof TileStyles, query = ''): TileSource {
-  return { type: 'url', urlTemplate: `${apiUrl}/tiles/${style}/{z}/{x}/{y}${query}` };
+/** The world layer lies under the detail layer, so a detail tile that is missing shows its ancestor. */
+function createServerLayers(style: keyof TileStyles, urlTemplate: string, minZoom: number): TileLayer[] {
+  const source: TileSource = { type: 'url', urlTemplate };
+  return [
+    createTileLayer(`world-${style}`, source, minZoom, WORLD_NATIVE_ZOOM),
+    createTileLayer(`detail-${style}`, source, WORLD_NATIVE_ZOOM + 1, MAX_ZOOM),
+  ];
 }
 
-/** The world layer lies under the street layer, so a street tile that fails shows its ancestor. */
-export function getServerLayers(apiUrl: string, scheme: ColorScheme, tileStyles?: TileStyles): TileLayer[] {
-  const source = getServerSource(apiUrl, scheme);
-  const worldLayer = createTileLayer(`world-${scheme}`, source, BUNDLED_NATIVE_ZOOM + 1, WORLD_NATIVE_ZOOM);
-  const nativeZoom = tileStyles?.[scheme].maxNativeZoom ?? WORLD_NATIVE_ZOOM;
-  return nativeZoom > WORLD_NATIVE_ZOOM
-    ? [worldLayer, createTileLayer(`street-${scheme}`, source, WORLD_NATIVE_ZOOM + 1, nativeZoom)]
-    : [worldLayer];
+export function getStandardLayers(apiUrl: string, scheme: ColorScheme): TileLayer[] {
+  return createServerLayers(scheme, `${apiUrl}/tiles/${scheme}/{z}/{x}/{y}`, BUNDLED_NATIVE_ZOOM + 1);
 }
 
-export function getSatelliteLayer(apiUrl: string, token: string, tileStyles?: TileStyles): TileLayer {
+export function getSatelliteLayers(apiUrl: string, token: string): TileLayer[] {
   // UrlTile cannot send headers, so the token is a query parameter.
-  const source = getServerSource(apiUrl, 'satellite', `?token=${encodeURIComponent(token)}`);
-  return createTileLayer('satellite', source, 0, tileStyles?.satellite.maxNativeZoom ?? WORLD_NATIVE_ZOOM);
+  const urlTemplate = `${apiUrl}/tiles/satellite/{z}/{x}/{y}?token=${encodeURIComponent(token)}`;
+  return createServerLayers('satellite', urlTemplate, 0);
 }
 
 export function getMaxLegibleZoom(style: keyof TileStyles, tileStyles?: TileStyles): number {

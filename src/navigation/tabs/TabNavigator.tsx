@@ -1,18 +1,9 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { ConnectedTabHeader } from '../../components/layout/ConnectedTabHeader';
-import { Screen } from '../../components/layout/Screen';
+import { MapScreen } from '../../screens/map/MapScreen';
 import type { TabParamList } from '../routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
-
-function MapScreen(): React.JSX.Element {
-  return (
-    <Screen>
-      <ConnectedTabHeader title="Map" overline="Vestige" />
-    </Screen>
-  );
-}
 
 function renderTabBar(props: BottomTabBarProps): React.JSX.Element {
   return <TabBar {...props} />;

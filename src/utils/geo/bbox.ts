@@ -18,6 +18,15 @@ export function normalizeBbox(bbox: BoundingBox): BoundingBox {
   return { ...bbox, west: wrapLongitude(bbox.west), east: wrapLongitude(bbox.east) };
 }
 
+export function padBbox(bbox: BoundingBox, degrees: number): BoundingBox {
+  return normalizeBbox({
+    west: bbox.west - degrees,
+    south: Math.max(bbox.south - degrees, -90),
+    east: bbox.west + getLongitudeSpan(bbox) + degrees,
+    north: Math.min(bbox.north + degrees, 90),
+  });
+}
+
 export function containsCoordinates(bbox: BoundingBox, { lat, lng }: Coordinates): boolean {
   return (
     lat >= bbox.south && lat <= bbox.north && getEastwardOffset(bbox.west, lng) <= getLongitudeSpan(bbox)

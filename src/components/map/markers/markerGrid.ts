@@ -4,7 +4,7 @@ import { normalizeBbox } from '../../../utils/geo/bbox';
 import { countTiles, getTileRange, getTileRangeBbox, type TileRange } from '../../../utils/geo/tiles';
 
 /** The server returns one marker per cell. A cell is a tile of the zoom two levels higher. */
-const CELL_ZOOM_OFFSET = 2;
+export const CELL_ZOOM_OFFSET = 2;
 /** The server answers at a lower zoom above 640 cells, and a tile has 16. */
 const MAX_TILE_COUNT = 40;
 /** Markers just outside the viewport take part in the layout, so that those inside do not change on a pan. */

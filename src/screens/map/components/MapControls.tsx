@@ -1,0 +1,84 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/common/IconButton';
+import { useStyles, type Theme } from '../../../styles';
+import { useLocate } from '../hooks/useLocate';
+import { NEARBY_ZOOM, type CameraControl } from '../hooks/useMapCamera';
+
+const BUTTON_SIZE = 48;
+
+interface MapControlsProps {
+  control: CameraControl;
+  isSatellite: boolean;
+  /** Leaves out the zoom and list buttons, to make room for the preview card. */
+  isCompact: boolean;
+  onOpenLayers: () => void;
+  onOpenList: () => void;
+}
+
+export function MapControls({
+  control,
+  isSatellite,
+  isCompact,
+  onOpenLayers,
+  onOpenList,
+}: MapControlsProps): React.JSX.Element {
+  const { t } = useTranslation('map');
+  const styles = useStyles(createStyles);
+  const locateDevice = useLocate();
+
+  async function showDevicePosition(): Promise<void> {
+    const position = await locateDevice();
+    if (position) {
+      control.moveCamera({ ...position, zoom: Math.max(control.getCamera().zoom, NEARBY_ZOOM) });
+    }
+  }
+
+  return (
+    <View style={styles.controls}>
+      {!isCompact && (
+        <>
+          <View style={styles.zoom}>
+            <IconButton icon="add" label={t('controls.zoomIn')} onPress={() => control.zoomBy(1)} />
+            <View style={styles.divider} />
+            <IconButton icon="remove" label={t('controls.zoomOut')} onPress={() => control.zoomBy(-1)} />
+          </View>
+          <IconButton
+            icon="list-outline"
+            label={t('controls.list')}
+            variant="floating"
+            size={BUTTON_SIZE}
+            onPress={onOpenList}
+          />
+        </>
+      )}
+      <IconButton
+        icon={isSatellite ? 'layers' : 'layers-outline'}
+        label={t('controls.layers')}
+        variant={isSatellite ? 'primary' : 'floating'}
+        size={BUTTON_SIZE}
+        onPress={onOpenLayers}
+      />
+      <IconButton
+        icon="navigate-outline"
+        label={t('controls.locate')}
+        variant="floating"
+        size={BUTTON_SIZE}
+        onPress={showDevicePosition}
+      />
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
+  StyleSheet.create({
+    controls: { gap: spacing.space10, marginLeft: 'auto', pointerEvents: 'box-none' },
+    zoom: {
+      ...shadows.shadowMedium,
+      alignItems: 'center',
+      borderRadius: radii.radiusFull,
+      backgroundColor: colors.cardBackground,
+    },
+    divider: { width: 24, height: 1, backgroundColor: colors.separator },
+  });

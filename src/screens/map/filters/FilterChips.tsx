@@ -1,0 +1,67 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../../components/common/Chip';
+import { CATEGORY_ICONS, CATEGORY_IDS } from '../../../components/place/categories';
+import { useAppDispatch } from '../../../store/hooks';
+import { filtersChanged, type FilterSelection } from '../../../store/mapSlice';
+import { useTheme } from '../../../styles';
+import { countActiveFilters, toggleValue } from './filterSelection';
+import { useActiveFilterChips } from './useActiveFilterChips';
+
+interface FilterChipsProps {
+  selection: FilterSelection;
+  onOpenFilters: () => void;
+}
+
+export function FilterChips({ selection, onOpenFilters }: FilterChipsProps): React.JSX.Element {
+  const { t } = useTranslation(['map', 'place']);
+  const dispatch = useAppDispatch();
+  const { categoryColors } = useTheme();
+  const activeChips = useActiveFilterChips(selection);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        isFloating
+        icon="options-outline"
+        label={t('filters.title')}
+        count={countActiveFilters(selection)}
+        onPress={onOpenFilters}
+      />
+      {activeChips.map(({ label, removal }) => (
+        <Chip
+          key={label}
+          isFloating
+          isSelected
+          icon="close"
+          label={label}
+          onPress={() => dispatch(filtersChanged(removal))}
+        />
+      ))}
+      {CATEGORY_IDS.map(categoryId => (
+        <Chip
+          key={categoryId}
+          isFloating
+          isSelected={selection.categoryIds.includes(categoryId)}
+          icon={CATEGORY_ICONS[categoryId]}
+          iconTint={categoryColors[categoryId]}
+          label={t(`place:categories.${categoryId}`)}
+          onPress={() =>
+            dispatch(filtersChanged({ categoryIds: toggleValue(selection.categoryIds, categoryId) }))
+          }
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  // The vertical padding keeps the shadows inside the scroll view's bounds.
+  chips: { gap: 8, paddingHorizontal: 16, paddingTop: 10, paddingBottom: 14 },
+});
