@@ -28,7 +28,7 @@ export async function presetApp(
   );
 
   if (session !== undefined) {
-    const state: RootState['session'] = { user: session?.user ?? null, receivedAt: Date.now() };
+    const state: RootState['session'] = { user: session?.user ?? null, requestedAt: Date.now() };
     await storage.setItem(`${STORAGE_KEY_PREFIX}session`, JSON.stringify(state));
     await (session ? tokenStorage.setToken(session.token) : tokenStorage.removeToken());
   }

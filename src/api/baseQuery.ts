@@ -5,6 +5,7 @@ import {
   selectIsUserStale,
   selectSessionToken,
   selectUserId,
+  selectUserRequestedAt,
   type SessionUser,
 } from '../store/sessionSlice';
 import type { AppDispatch, AppThunk } from '../store/types';
@@ -49,10 +50,14 @@ export function sendApiRequest<Data = unknown>(
 
 /** Fetches the signed-in user, and with it the entitlement and `anonymousProToken`. */
 export function refreshUser(): AppThunk<Promise<ApiResult<SessionUser>>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    const requestedAt = Date.now();
     const result = await dispatch(sendApiRequest<SessionUser>({ url: '/me' }));
-    if (result.data) {
-      dispatch(userRefreshed(result.data));
+    // A slow response must not undo a later one, such as the one that follows a purchase.
+    const storedRequestedAt = selectUserRequestedAt(getState());
+    const isSuperseded = requestedAt < storedRequestedAt && storedRequestedAt <= Date.now();
+    if (result.data && !isSuperseded) {
+      dispatch(userRefreshed(result.data, requestedAt));
     }
     return result;
   };

@@ -9,12 +9,15 @@ export const appForegrounded = createAction('app/foregrounded');
 export const connectivityChanged = createAction<boolean>('app/connectivityChanged');
 
 export const signedIn = createAction('session/signedIn', (token: string, user: SessionUser) => ({
-  payload: { token, user, receivedAt: Date.now() },
+  payload: { token, user, requestedAt: Date.now() },
 }));
 
-export const userRefreshed = createAction('session/userRefreshed', (user: SessionUser) => ({
-  payload: { user, receivedAt: Date.now() },
-}));
+export const userRefreshed = createAction(
+  'session/userRefreshed',
+  (user: SessionUser, requestedAt: number = Date.now()) => ({
+    payload: { user, requestedAt },
+  }),
+);
 
 /** Every slice with account data resets on this. After `expired`, unsent work waits for the next sign-in. */
 export const signedOut = createAction<{ userId: string; reason: 'requested' | 'expired' }>(

@@ -7,15 +7,16 @@ export type SessionUser = User;
 /** How long Pro outlasts `proUntil` while the server cannot confirm a renewal. */
 const OFFLINE_GRACE_MS = 14 * 24 * 60 * 60 * 1000;
 
-/** `anonymousProToken` is valid for at least an hour after it is received. */
+/** `anonymousProToken` is valid for at least an hour after it is issued. */
 const USER_MAX_AGE_MS = 30 * 60 * 1000;
 
 interface SessionState {
   user: SessionUser | null;
-  receivedAt: number;
+  /** When the request that returned `user` started. */
+  requestedAt: number;
 }
 
-const initialState: SessionState = { user: null, receivedAt: 0 };
+const initialState: SessionState = { user: null, requestedAt: 0 };
 
 /** Persisted, so that the app starts signed in without a connection. */
 export const sessionSlice = createSlice({
@@ -31,9 +32,9 @@ export const sessionSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(signedOut, () => initialState)
-      .addMatcher(isAnyOf(signedIn, userRefreshed), (_state, { payload: { user, receivedAt } }) => ({
+      .addMatcher(isAnyOf(signedIn, userRefreshed), (_state, { payload: { user, requestedAt } }) => ({
         user,
-        receivedAt,
+        requestedAt,
       }));
   },
   selectors: {
@@ -43,7 +44,8 @@ export const sessionSlice = createSlice({
     selectIsPro: state => state.user?.isPro ?? false,
     selectIsReviewer: state => state.user?.role === 'reviewer',
     selectAnonymousProToken: state => state.user?.anonymousProToken ?? null,
-    selectIsUserStale: (state, now: number) => now - state.receivedAt >= USER_MAX_AGE_MS,
+    selectUserRequestedAt: state => state.requestedAt,
+    selectIsUserStale: (state, now: number) => now - state.requestedAt >= USER_MAX_AGE_MS,
   },
 });
 
@@ -68,6 +70,7 @@ export const {
   selectIsPro,
   selectIsReviewer,
   selectAnonymousProToken,
+  selectUserRequestedAt,
   selectIsUserStale,
 } = sessionSlice.selectors;
 export const { tokenRestored } = sessionTokenSlice.actions;

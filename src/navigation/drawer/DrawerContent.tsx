@@ -13,6 +13,7 @@ import { PendingSubmissionCount } from '../../screens/submissions/PendingSubmiss
 import { DrawerRow } from './DrawerRow';
 import { MemberHeader } from './MemberHeader';
 import { ProCard } from './ProCard';
+import { ReviewQueueRow } from './ReviewQueueRow';
 import { VisitorHeader } from './VisitorHeader';
 import { VisitorSettings } from './VisitorSettings';
 
@@ -102,11 +103,7 @@ export function DrawerContent({ onClose }: { onClose(): void }): React.JSX.Eleme
             >
               {t('drawer.reviewers')}
             </AppText>
-            <DrawerRow
-              icon="checkmark-done-outline"
-              title={t('drawer.reviewQueue')}
-              onPress={() => openRoute('ReviewQueue')}
-            />
+            <ReviewQueueRow onPress={() => openRoute('ReviewQueue')} />
           </View>
         )}
       </View>
