@@ -1,5 +1,7 @@
 import type { Route } from './http/route.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
+import { badgeRoutes } from './modules/badges/badges.routes.js';
+import { challengeRoutes } from './modules/challenges/challenges.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { mapRoutes } from './modules/map/map.routes.js';
 import { markRoutes } from './modules/marks/marks.routes.js';
@@ -13,9 +15,12 @@ import { searchRoutes } from './modules/search/search.routes.js';
 import { submissionRoutes } from './modules/submissions/submissions.routes.js';
 import { tileRoutes } from './modules/tiles/tiles.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
+import { leaderboardRoutes } from './modules/xp/leaderboard.routes.js';
 
 export const routes: Route[] = [
   authRoutes,
+  badgeRoutes,
+  challengeRoutes,
   healthRoutes,
   mapRoutes,
   markRoutes,
@@ -29,4 +34,5 @@ export const routes: Route[] = [
   submissionRoutes,
   tileRoutes,
   userRoutes,
+  leaderboardRoutes,
 ].flat();

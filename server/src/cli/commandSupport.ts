@@ -1,5 +1,5 @@
 import { InvalidArgumentError } from 'commander';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { parseDatabaseUrl } from '../config.js';
 import { createDatabase, type Database } from '../database/database.js';
 import { createPool } from '../database/pool.js';
@@ -25,3 +25,9 @@ export function createArgumentParser<Value>(schema: z.ZodType<Value>): (argument
     return result.data;
   };
 }
+
+const timestampArgumentSchema = z
+  .union([z.iso.date(), z.iso.datetime({ offset: true })], 'Expected an ISO date such as 2030-12-31')
+  .transform(text => new Date(text).toISOString());
+
+export const parseTimestampArgument = createArgumentParser(timestampArgumentSchema);

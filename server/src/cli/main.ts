@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { createChallengeCommand } from './commands/createChallenge.js';
 import { createGrantProCommand } from './commands/grantPro.js';
 import { createImportPlacesCommand } from './commands/importPlaces.js';
 import { createMigrateCommand } from './commands/migrate.js';
@@ -9,7 +10,8 @@ const program = new Command('vestige')
   .addCommand(createMigrateCommand())
   .addCommand(createImportPlacesCommand())
   .addCommand(createSetRoleCommand())
-  .addCommand(createGrantProCommand());
+  .addCommand(createGrantProCommand())
+  .addCommand(createChallengeCommand());
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   console.error(`error: ${error.message || error.code}`);

@@ -1,3 +1,5 @@
+import type { BadgeId } from '../modules/badges/badges.schemas.js';
+
 /** `submitterId` is `null` for an imported place and after the author's account is deleted. */
 interface ReviewDecision {
   placeId: string;
@@ -25,6 +27,6 @@ export type DomainEvent =
   | { type: 'commentRestored'; placeId: string; commentId: string }
   | { type: 'commentCreated'; placeId: string; commentId: string; userId: string; parentId: string | null }
   | { type: 'placeRated'; placeId: string; userId: string }
-  | { type: 'tourCreated'; tourId: string; userId: string }
+  | { type: 'badgeEarned'; userId: string; badgeId: BadgeId; userBadgeId: string }
   | { type: 'tourJoined'; tourId: string; ownerId: string; userId: string }
   | { type: 'inviteAccepted'; inviterId: string; userId: string };

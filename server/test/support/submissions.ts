@@ -1,4 +1,4 @@
-import { createMedia, createUser } from './factories.js';
+import { createMedia, createReviewer, createUser } from './factories.js';
 import { createClient } from './testServer.js';
 
 export function createPhotoInputs(user, photoCount = 1) {
@@ -56,4 +56,27 @@ export function rejectPlace(reviewer, place, body = {}) {
 
 export async function getBody(user, path) {
   return (await createClient(user).get(path)).body;
+}
+
+/** Adds photos to `place` as `user` and approves them. Returns the photos. */
+export async function addApprovedPhotos(user, place, photoCount = 1) {
+  const { body: submission } = await postPhotos(user, place, photoCount);
+  await createClient(await createReviewer())
+    .post(`/review/photos/${submission.id}/decide`)
+    .send({})
+    .expect(204);
+  return submission.photos;
+}
+
+/** Reports the target as a new member and upholds the report. */
+export async function upholdNewReport(targetType, target) {
+  const reviewer = await createReviewer();
+  await createClient(await createUser())
+    .post('/reports')
+    .send({ targetType, targetId: target.id, reason: 'spam' });
+  const { items } = await getBody(reviewer, '/review/queue?type=report');
+  await createClient(reviewer)
+    .post(`/review/reports/${items[0].id}/decide`)
+    .send({ action: 'uphold' })
+    .expect(204);
 }
