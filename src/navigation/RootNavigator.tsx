@@ -12,6 +12,10 @@ import { SafetyNoticeScreen } from '../screens/onboarding/SafetyNoticeScreen';
 import { SavedPlacesScreen } from '../screens/saved/SavedPlacesScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { PlaceDetailScreen } from '../screens/place/PlaceDetailScreen';
+import { MySubmissionsScreen } from '../screens/submissions/MySubmissionsScreen';
+import { AddPhotosScreen } from '../screens/submit/AddPhotosScreen';
+import { SubmitPlaceScreen } from '../screens/submit/SubmitPlaceScreen';
+import { SuggestUpdateScreen } from '../screens/submit/SuggestUpdateScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOnboarded } from '../store/settingsSlice';
 import { DrawerNavigator } from './drawer/DrawerNavigator';
@@ -40,13 +44,17 @@ export function RootNavigator(): React.JSX.Element {
     >
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Main" component={DrawerNavigator} />
+      <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
       <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="SubmitPlace" component={SubmitPlaceScreen} />
+      <Stack.Screen name="SuggestUpdate" component={SuggestUpdateScreen} />
 
       <Stack.Group screenOptions={OVERLAY_OPTIONS}>
+        <Stack.Screen name="AddPhotos" component={AddPhotosScreen} />
         <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>

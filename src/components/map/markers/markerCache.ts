@@ -1,6 +1,8 @@
 import type { MapMarkers } from '../../../api/generatedApi';
 import type { Cache } from '../../../offline/cache/createCache';
-import { formatTileKey, listTiles, type Tile, type TileRange } from '../../../utils/geo/tiles';
+import type { BoundingBox } from '../../../services/geo';
+import { formatTileKey, getTileRange, listTiles, type Tile, type TileRange } from '../../../utils/geo/tiles';
+import { MAX_ZOOM } from '../tileLayers';
 import type { Marker } from './marker';
 import { CELL_ZOOM_OFFSET } from './markerGrid';
 import type { MapCriteria } from './useMarkerQuery';
@@ -47,4 +49,13 @@ export function readMarkerTiles(cache: Cache, scope: string, range: TileRange): 
       return { tile, markers: item?.value };
     }),
   );
+}
+
+/** Returns the cached markers of every tile that touches a small `bbox`, of all zooms and scopes. */
+export async function readMarkersWithin(cache: Cache, bbox: BoundingBox): Promise<Marker[]> {
+  const zooms = Array.from({ length: MAX_ZOOM + 1 }, (_, zoom) => zoom);
+  const tiles = zooms.flatMap(zoom => listTiles(getTileRange(bbox, zoom)));
+  const keys = await Promise.all(tiles.map(tile => cache.getKeys(getCacheKey('', tile))));
+  const items = await Promise.all(keys.flat().map(key => cache.getItem<Marker[]>(key)));
+  return items.flatMap(item => item?.value ?? []);
 }

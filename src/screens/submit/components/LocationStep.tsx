@@ -16,13 +16,13 @@ import { useTileStyles } from '../../../components/map/useTileStyles';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import type { Coordinates } from '../../../services/geo';
 import { useServices } from '../../../services/ServicesContext';
-import { radii, type Theme, useStyles, useTheme } from '../../../styles';
+import { type Theme, useStyles, useTheme } from '../../../styles';
 import { DUPLICATE_RADIUS_METERS } from '../hooks/useNearbyPlaces';
 import { usePinLocation } from '../hooks/usePinLocation';
 import { CenterPin } from './CenterPin';
 import { StepHeader } from './StepHeader';
 
-const PANEL_OVERLAP = radii.radius32;
+const PANEL_OVERLAP = 32;
 const MAX_PIN_ZOOM = 16;
 const RING_ALPHA_HEX = '22';
 
