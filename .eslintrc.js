@@ -62,6 +62,8 @@ module.exports = {
   settings: { 'import/resolver': 'typescript' },
   rules: {
     'import/no-duplicates': 'error',
+    'no-bitwise': 'off',
+    'no-void': 'off',
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
   },
   overrides: [

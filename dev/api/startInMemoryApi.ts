@@ -1,9 +1,16 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import express, { type Request, type Router } from 'express';
-import type { User } from '../../src/api/generatedApi';
+import express, { type ErrorRequestHandler, type Request, type Router } from 'express';
+import { createAccountRouter } from './accountRoutes';
+import { createApiState, type ApiState } from './apiState';
+import { createMapRouter } from './mapRoutes';
+import { createMediaRouter } from './mediaRoutes';
+import { createPlaceRouter } from './placeRoutes';
+import { RequestError, STATUS_BY_CODE } from './requestRules';
 
-export interface InMemoryApi {
+const ROUTER_FACTORIES = [createAccountRouter, createMapRouter, createMediaRouter, createPlaceRouter];
+
+export interface InMemoryApi extends ApiState {
   url: string;
   /** Delays each response. */
   delayMs: number;
@@ -13,10 +20,14 @@ export interface InMemoryApi {
   requests: Request[];
   /** Routes added here take precedence over the built-in routes. */
   overrides: Router;
-  /** The signed-in users by session token. */
-  sessions: Map<string, User>;
   close(): Promise<void>;
 }
+
+const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
+  const { code, message, fields } =
+    error instanceof RequestError ? error : new RequestError('internal', String(error));
+  response.status(STATUS_BY_CODE[code]).json({ error: { code, message, fields } });
+};
 
 export async function startInMemoryApi(): Promise<InMemoryApi> {
   const app = express();
@@ -24,15 +35,14 @@ export async function startInMemoryApi(): Promise<InMemoryApi> {
   await once(server, 'listening');
 
   const api: InMemoryApi = {
+    ...createApiState(),
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     delayMs: 0,
     isReachable: true,
     requests: [],
     overrides: express.Router(),
-    sessions: new Map(),
     async close() {
-      server.close();
-      server.closeAllConnections();
+      server.close().closeAllConnections();
       await once(server, 'close');
     },
   };
@@ -46,15 +56,10 @@ export async function startInMemoryApi(): Promise<InMemoryApi> {
     const timer = setTimeout(next, api.delayMs);
     response.on('close', () => clearTimeout(timer));
   });
-  app.use(api.overrides);
-  app.get('/me', (request, response) => {
-    const user = api.sessions.get(request.get('Authorization')?.replace('Bearer ', '') ?? '');
-    response
-      .status(user ? 200 : 401)
-      .json(user ?? { error: { code: 'unauthorized', message: 'no session' } });
+  app.use(api.overrides, ...ROUTER_FACTORIES.map(createRouter => createRouter(api)));
+  app.use(request => {
+    throw new RequestError('not_found', `No route for ${request.method} ${request.path}`);
   });
-  app.use((request, response) => {
-    response.status(404).json({ error: { code: 'not_found', message: `${request.path} is not a route` } });
-  });
+  app.use(sendError);
   return api;
 }

@@ -1,6 +1,7 @@
 import ioniconsUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { CommonActions } from '@react-navigation/native';
 import { clear } from 'idb-keyval';
+import { TextInput } from 'react-native';
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { presetApp } from '../presetApp';
@@ -13,6 +14,8 @@ import { getSettings, updateSettings } from './settings';
 /** Builds the browser stand-ins, publishes `window.device` and returns the app's root element. */
 export async function bootDevice(): Promise<React.JSX.Element> {
   failRequestsWhileOffline();
+  // The bottom sheet calls this React Native function, which react-native-web lacks.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   document.fonts.add(new FontFace('Ionicons', `url(${ioniconsUrl})`));
   const services = await createBrowserServices();
   const { preset } = getSettings();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { User } from '../../src/api/generatedApi';
+import type { Place, User } from '../../src/api/generatedApi';
 import type { Session } from '../presetApp';
 
 export function createUser(overrides: Partial<User> = {}): User {
@@ -35,4 +35,45 @@ export function createProSession(overrides: Partial<User> = {}): Session {
     anonymousProToken: 'anonymous-pro',
   };
   return createSession({ ...entitlement, ...overrides });
+}
+
+export function createPlace(overrides: Partial<Place> = {}): Place {
+  return {
+    id: randomUUID(),
+    locked: false,
+    name: 'Brackwater Colliery',
+    categoryId: 'industrial',
+    condition: 'decaying',
+    lat: 52.39,
+    lng: 13.06,
+    countryCode: 'DE',
+    yearAbandoned: null,
+    proOnly: false,
+    status: 'approved',
+    ratingAvg: null,
+    ratingCount: 0,
+    commentCount: 0,
+    photoCount: 0,
+    firstPhotoYear: null,
+    lastPhotoYear: null,
+    cover: null,
+    description: 'A coal mine that closed after the flood of 1964.',
+    descriptionLang: 'en',
+    history: null,
+    historyLang: null,
+    sourceCredit: null,
+    version: 1,
+    submittedBy: null,
+    author: null,
+    rejectReason: null,
+    rejectNote: null,
+    photos: [],
+    conditionHistory: [],
+    ownStars: null,
+    isSaved: false,
+    isVisited: false,
+    createdAt: '2024-01-01T00:00:00.000Z',
+    updatedAt: '2024-01-01T00:00:00.000Z',
+    ...overrides,
+  };
 }

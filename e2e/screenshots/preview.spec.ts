@@ -1,7 +1,12 @@
 import { getPorts } from '../../dev/ports';
 import { expect, test } from '../support/fixtures';
 
-test.use({ viewport: { width: 1280, height: 900 }, isMobile: false, deviceScaleFactor: 1 });
+test.use({
+  viewport: { width: 1280, height: 900 },
+  isMobile: false,
+  deviceScaleFactor: 1,
+  colorScheme: null,
+});
 
 test('phone frame', async ({ page }) => {
   await page.goto(`http://localhost:${getPorts().preview}`);

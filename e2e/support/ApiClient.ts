@@ -32,17 +32,20 @@ async function fetchJson<Result>(
   });
   const text = await response.text();
   if (!response.ok) {
-    throw new Error(`${method} ${url} returned status ${response.status}: ${text}`);
+    throw new Error(`${method} ${url} returned status ${response.status}: ${text}`, {
+      cause: { status: response.status, ...JSON.parse(text) },
+    });
   }
   return JSON.parse(text || 'null');
 }
 
 /** Arranges and inspects server state. All tests of a run share one database. */
 export class ApiClient {
-  readonly url = `http://localhost:${getPorts().api}`;
   private readonly inboxUrl = `http://localhost:${getPorts().inbox}`;
 
-  /** Rejects unless the status is 2xx. */
+  constructor(readonly url = `http://localhost:${getPorts().api}`) {}
+
+  /** Rejects unless the status is 2xx. The error's `cause` has the status and the body. */
   send<Result>(
     method: string,
     route: string,

@@ -23,7 +23,6 @@ export const test = baseTest.extend<Fixtures>({
     await context.close();
     expect(app.consoleErrors).toEqual([]);
   },
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   api: ({}, provide) => provide(new ApiClient()),
 });
 

@@ -8,7 +8,7 @@ import { runNode, SERVER_DIRECTORY } from './processes';
 
 const BASE_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/vestige_dev';
 const TEMPLATE_PREFIX = 'vestige_e2e_template_';
-const TEMPLATE_INPUTS = ['migrations', 'dev'];
+const TEMPLATE_INPUTS = ['migrations', 'dev/seed'];
 
 function getDatabaseUrl(name: string): string {
   return Object.assign(new URL(BASE_URL), { pathname: `/${name}` }).href;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { isApiError, isTransientError } from '../../api/apiError';
-import { useSession } from '../../auth/useSession';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsPro } from '../../store/sessionSlice';
 import type { Cache, CachedItem } from './createCache';
 import { useCache } from './useCache';
 
@@ -39,7 +40,7 @@ function getFirstPage(data: unknown): unknown {
 /** Returns `undefined` while the item is being read. */
 function useCachedItem<Value>(key: string, isNeeded: boolean): CachedItem<Value> | null | undefined {
   const cache = useCache();
-  const { isPro } = useSession();
+  const isPro = useAppSelector(selectIsPro);
   const [read, setRead] = useState<{ cache: Cache; key: string; item: CachedItem<Value> | null }>();
 
   useEffect(() => {

@@ -1,0 +1,23 @@
+import type { Media, Place, User } from '../../src/api/generatedApi';
+
+/** The data of the in-memory API. Tests read and write it directly. */
+export interface ApiState {
+  /** The signed-in users by session token. */
+  sessions: Map<string, User>;
+  /** The unused sign-in codes by e-mail address. */
+  signInCodes: Map<string, string>;
+  media: Map<string, Media>;
+  places: Map<string, Place>;
+  /** Stars by place id and then by user id. */
+  ratings: Map<string, Map<string, number>>;
+}
+
+export function createApiState(): ApiState {
+  return {
+    sessions: new Map(),
+    signInCodes: new Map(),
+    media: new Map(),
+    places: new Map(),
+    ratings: new Map(),
+  };
+}

@@ -1,0 +1,17 @@
+import { startTestApi } from '../testing/startTestApi';
+
+it('fails each request while it is unreachable', async () => {
+  const api = await startTestApi();
+  api.isReachable = false;
+
+  await expect(fetch(`${api.url}/me`)).rejects.toThrow('fetch failed');
+});
+
+it('exceeds the timeout of a client while it is slow', async () => {
+  const api = await startTestApi();
+  api.delayMs = 600_000;
+
+  await expect(fetch(`${api.url}/me`, { signal: AbortSignal.timeout(100) })).rejects.toMatchObject({
+    name: 'TimeoutError',
+  });
+});
