@@ -1,9 +1,4 @@
-/**
- * @format
- */
+import { createDeviceServices } from './src/native/createDeviceServices';
+import { registerApp } from './src/native/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createDeviceServices());
