@@ -41,7 +41,8 @@ export const photoSchema = imageSchema
 export const placeSummarySchema = z
   .object({
     id: idSchema,
-    locked: z.literal(false),
+    // The app's type generator widens `const: false` to boolean, and keeps an enum.
+    locked: z.literal(false).meta({ enum: [false] }),
     name: z.string(),
     categoryId: categoryIdSchema,
     condition: conditionSchema,
