@@ -1,4 +1,5 @@
-import { formatDistanceStrict, type Locale } from 'date-fns';
+import type { Locale } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { cs } from 'date-fns/locale/cs';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
