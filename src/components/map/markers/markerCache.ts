@@ -1,11 +1,19 @@
 import type { MapMarkers } from '../../../api/generatedApi';
 import type { Cache } from '../../../offline/cache/createCache';
 import type { BoundingBox } from '../../../services/geo';
-import { formatTileKey, getTileRange, listTiles, type Tile, type TileRange } from '../../../utils/geo/tiles';
-import { MAX_ZOOM } from '../tileLayers';
+import { intersectsBbox } from '../../../utils/geo/bbox';
+import {
+  formatTileKey,
+  getTileRangeBbox,
+  listTiles,
+  type Tile,
+  type TileRange,
+} from '../../../utils/geo/tiles';
 import type { Marker } from './marker';
 import { CELL_ZOOM_OFFSET } from './markerGrid';
 import type { MapCriteria } from './useMarkerQuery';
+
+const KEY_PREFIX = 'markers/';
 
 export interface MarkerTile {
   tile: Tile;
@@ -19,7 +27,7 @@ export function getMarkerScope({ filters, excludedPlaceIds }: MapCriteria, canSe
 }
 
 function getCacheKey(scope: string, tile: Tile): string {
-  return `markers/${formatTileKey(tile)}/${scope}`;
+  return `${KEY_PREFIX}${formatTileKey(tile)}/${scope}`;
 }
 
 /** Empty tiles are saved too, so that they replace the markers of places that are gone. */
@@ -51,11 +59,14 @@ export function readMarkerTiles(cache: Cache, scope: string, range: TileRange): 
   );
 }
 
-/** Returns the cached markers of every tile that touches a small `bbox`, of all zooms and scopes. */
+function getTileBboxOfKey(cacheKey: string): BoundingBox {
+  const [z, x, y] = cacheKey.slice(KEY_PREFIX.length).split('/').map(Number);
+  return getTileRangeBbox({ z, minX: x, maxX: x, minY: y, maxY: y });
+}
+
+/** Returns the markers of every cached tile that touches `bbox`, of all zooms and scopes. */
 export async function readMarkersWithin(cache: Cache, bbox: BoundingBox): Promise<Marker[]> {
-  const zooms = Array.from({ length: MAX_ZOOM + 1 }, (_, zoom) => zoom);
-  const tiles = zooms.flatMap(zoom => listTiles(getTileRange(bbox, zoom)));
-  const keys = await Promise.all(tiles.map(tile => cache.getKeys(getCacheKey('', tile))));
-  const items = await Promise.all(keys.flat().map(key => cache.getItem<Marker[]>(key)));
+  const keys = (await cache.getKeys(KEY_PREFIX)).filter(key => intersectsBbox(getTileBboxOfKey(key), bbox));
+  const items = await Promise.all(keys.map(key => cache.getItem<Marker[]>(key)));
   return items.flatMap(item => item?.value ?? []);
 }
