@@ -21,6 +21,24 @@ test('requests to the API fail while the device is offline', async ({ app, api, 
   await expect(page.evaluate(url => fetch(url), `${api.url}/health`)).rejects.toThrow('Failed to fetch');
 });
 
+test('the map shows bundled tiles after a restart while offline', async ({ app, page }) => {
+  await app.open({ camera: { lat: 52.39, lng: 13.06, zoom: 4 }, device: { isOnline: false } });
+
+  await app.restart();
+
+  await expect(page.locator('.leaflet-tile-loaded[src^="blob:"]').first()).toBeVisible();
+});
+
+test('a pinch zooms the map', async ({ app, page }) => {
+  await app.open({ camera: { lat: 0, lng: -30, zoom: 3 }, device: { locationPermission: 'denied' } });
+  await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible();
+  const request = page.waitForRequest(/\/places\?.*zoom=[45]/);
+
+  await app.touch.pinch({ x: 170, y: 400 }, 3);
+
+  expect(new URL((await request).url()).searchParams.get('zoom')).toMatch(/^[45]$/);
+});
+
 test.describe('in a wide window', () => {
   test.use({ viewport: { width: 1280, height: 900 }, isMobile: false });
 

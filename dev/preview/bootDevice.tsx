@@ -14,8 +14,8 @@ import { getSettings, updateSettings } from './settings';
 /** Builds the browser stand-ins, publishes `window.device` and returns the app's root element. */
 export async function bootDevice(): Promise<React.JSX.Element> {
   failRequestsWhileOffline();
-  // The bottom sheet calls this React Native function, which react-native-web lacks.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // The bottom sheet calls this React Native function, which react-native-web has under its former name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
   document.fonts.add(new FontFace('Ionicons', `url(${ioniconsUrl})`));
   const services = await createBrowserServices();
   const { preset } = getSettings();

@@ -95,3 +95,8 @@ body .leaflet-container {
 .leaflet-container[data-interactive='false'] {
   pointer-events: none;
 }
+
+/* Leaflet raises each svg in its panes, which would cover the icon on a marker's shape. */
+.leaflet-map-pane .leaflet-marker-icon svg {
+  z-index: auto;
+}

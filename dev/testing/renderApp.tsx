@@ -3,10 +3,11 @@ import { act } from '@testing-library/react-native';
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { RootStackParamList } from '../../src/navigation/routes';
-import { renderRoot, type RenderedApp, type RenderOptions } from './renderWithProviders';
+import { renderRoot, type RenderedApp } from './renderWithProviders';
+import type { StoreOptions } from './startStore';
 
 /** Renders the whole app, past onboarding unless `settings.isOnboarded` is `false`. */
-export function renderApp(options: RenderOptions = {}): Promise<RenderedApp> {
+export function renderApp(options: StoreOptions = {}): Promise<RenderedApp> {
   return renderRoot(services => <App services={services} />, options);
 }
 

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { baseApi } from '../../src/api/baseApi';
 import { type AppStore, createStore } from '../../src/store/createStore';
 import { selectIsStarted } from '../../src/store/deviceSlice';
@@ -15,7 +15,14 @@ export interface StoreOptions extends AppPreset {
 
 const stores: AppStore[] = [];
 
-afterEach(() => stores.splice(0).forEach(store => store.dispatch(baseApi.util.resetApiState())));
+// RTK Query's eviction timers would keep Jest running.
+afterEach(() => {
+  act(() => stores.splice(0).forEach(store => store.dispatch(baseApi.util.resetApiState())));
+});
+
+export function resetStoreAfterTest(store: AppStore): void {
+  stores.push(store);
+}
 
 /** Returns services that hold what an earlier launch would have persisted, and that point at `api`. */
 export async function prepareServices({
@@ -39,7 +46,7 @@ export async function startStore(
 ): Promise<{ services: FakeServices; store: AppStore }> {
   const services = await prepareServices(options);
   const store = createStore(services);
-  stores.push(store);
+  resetStoreAfterTest(store);
   await waitFor(() => expect(selectIsStarted(store.getState())).toBe(true));
   return { services, store };
 }

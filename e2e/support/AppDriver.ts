@@ -24,6 +24,7 @@ export interface OpenOptions {
 
 const MAX_SCREENSHOT_ATTEMPTS = 8;
 const SCREENSHOT_INTERVAL_MS = 250;
+const IMAGE_TIMEOUT_MS = 20_000;
 
 /** Operates the app on one simulated device. */
 export class AppDriver {
@@ -71,6 +72,7 @@ export class AppDriver {
 
   /** A cold start that keeps the stored data and the device settings, including offline. */
   async restart(link = '/'): Promise<void> {
+    this.pendingRequests.clear();
     await this.page.goto(this.previewUrl + link);
     await this.page.waitForFunction(() => window.device?.isNavigationReady());
   }
@@ -121,11 +123,23 @@ export class AppDriver {
     await this.setTheme('light');
   }
 
+  // The server renders a tile on its first request, which can take longer than all attempts.
+  private async waitForImageRequests(): Promise<void> {
+    const deadline = Date.now() + IMAGE_TIMEOUT_MS;
+    while (
+      [...this.pendingRequests].some(request => request.resourceType() === 'image') &&
+      Date.now() < deadline
+    ) {
+      await this.page.waitForTimeout(SCREENSHOT_INTERVAL_MS);
+    }
+  }
+
   // A loading state never becomes stable, so the last attempt is kept.
   private async captureWhenStable(filePath: string): Promise<void> {
     let previousImage: Buffer | null = null;
     for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt++) {
       await this.page.waitForTimeout(SCREENSHOT_INTERVAL_MS);
+      await this.waitForImageRequests();
       const image = await this.page.screenshot({ type: 'jpeg', scale: 'css' });
       if (this.pendingRequests.size === 0 && previousImage?.equals(image)) {
         break;

@@ -15,6 +15,7 @@
   height: min(844px, 100vh - 40px);
   border: 8px solid #1c1a17;
   border-radius: 52px;
+  background: #1c1a17;
   box-shadow: 0 24px 60px rgb(28 26 23 / 25%);
 }
 

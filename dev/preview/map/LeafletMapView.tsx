@@ -38,6 +38,7 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): React.JSX.Eleme
       center: initialCamera,
       zoom: initialCamera.zoom,
       zoomSnap: 0,
+      fadeAnimation: false,
       zoomControl: false,
       attributionControl: false,
       worldCopyJump: true,
