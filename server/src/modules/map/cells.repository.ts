@@ -99,6 +99,8 @@ export function findScannedCells(
       LATERAL (
         SELECT category_id, pro_only, ${mapKey} AS map_key, ${lat} AS lat, ${lng} AS lng FROM place
         WHERE ${mapKey} >= range.start AND ${mapKey} < range.end AND ${matchesFilters(filters)}
+        -- Without this fence, a selective filter makes the planner compare every place with every range.
+        OFFSET 0
       ) AS member
       GROUP BY x, y, category_id
     ), cell AS (
