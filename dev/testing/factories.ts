@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Place, User } from '../../src/api/generatedApi';
+import type { Photo, Place, User } from '../../src/api/generatedApi';
 import type { Session } from '../presetApp';
 
 export function createUser(overrides: Partial<User> = {}): User {
@@ -74,6 +74,24 @@ export function createPlace(overrides: Partial<Place> = {}): Place {
     isVisited: false,
     createdAt: '2024-01-01T00:00:00.000Z',
     updatedAt: '2024-01-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function createPhoto(overrides: Partial<Photo> = {}): Photo {
+  const mediaId = randomUUID();
+  return {
+    id: randomUUID(),
+    mediaId,
+    url: `https://vestige.test/media/${mediaId}/display`,
+    thumbnailUrl: `https://vestige.test/media/${mediaId}/thumbnail`,
+    width: 1600,
+    height: 1200,
+    blurhash: 'L00000fQfQfQfQfQfQfQfQfQfQfQ',
+    takenYear: 2020,
+    status: 'approved',
+    author: { id: randomUUID(), displayName: 'Test Author', avatarUrl: null },
+    createdAt: '2024-01-01T00:00:00.000Z',
     ...overrides,
   };
 }

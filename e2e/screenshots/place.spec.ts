@@ -33,7 +33,7 @@ test('place offline', async ({ app, api, page }) => {
   await page.getByRole('button', { name: 'Save place' }).tap();
   await app.captureScreenshots('place-offline');
   await page.getByRole('radio', { name: '4 stars' }).tap();
-  await scrollToHeading(page, 'Through the years');
+  await page.getByText('Your rating').evaluate(label => label.scrollIntoView({ block: 'center' }));
   await app.captureScreenshots('place-rating-queued');
 });
 
