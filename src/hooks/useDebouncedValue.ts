@@ -6,8 +6,11 @@ const DEBOUNCE_MS = 250;
 export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
+    if (value === debouncedValue) {
+      return;
+    }
     const timeout = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
     return () => clearTimeout(timeout);
-  }, [value]);
+  }, [debouncedValue, value]);
   return debouncedValue;
 }

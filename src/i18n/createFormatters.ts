@@ -17,6 +17,8 @@ import type { Language } from './languages';
 type Instant = string | number;
 
 export interface Formatters {
+  /** The length of the unit in which `formatDistance` gives long distances. */
+  metersPerDistanceUnit: number;
   /** `2,140`; with `fractionDigits` 1, `4.0`. */
   formatNumber(value: number, fractionDigits?: number): string;
   /** `850 m`, `3.2 km`, or `2 mi` where road distances are in miles. */
@@ -50,17 +52,19 @@ function getDistance(meters: number, usesMiles: boolean): { value: number; unit:
 /** Words follow `language`. Units follow the region of `deviceLocale`. */
 export function createFormatters(language: Language, deviceLocale: string): Formatters {
   const locale = deviceLocale.startsWith(language) ? deviceLocale : language;
+  const usesMiles = MILE_REGION_PATTERN.test(deviceLocale);
   const dateFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric' });
   const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 
   return {
+    metersPerDistanceUnit: usesMiles ? METERS_PER_MILE : 1000,
     formatNumber: (value, fractionDigits = 0) =>
       value.toLocaleString(locale, {
         minimumFractionDigits: fractionDigits,
         maximumFractionDigits: fractionDigits,
       }),
     formatDistance: meters => {
-      const { value, unit } = getDistance(meters, MILE_REGION_PATTERN.test(deviceLocale));
+      const { value, unit } = getDistance(meters, usesMiles);
       return `${decimalFormat.format(value < 10 ? value : Math.round(value))} ${unit}`;
     },
     formatDate: instant => dateFormat.format(new Date(instant)),

@@ -7,6 +7,7 @@ import { LeafletContext } from './leafletContext';
 import { LeafletTileLayer } from './LeafletTileLayer';
 
 const MAX_LATITUDE = 85.05;
+const MAX_LEAFLET_ZOOM = 22;
 
 function getViewport(map: Leaflet.Map): MapViewport {
   const { lat, lng } = map.getCenter().wrap();
@@ -37,6 +38,9 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): React.JSX.Eleme
     const leafletMap = Leaflet.map(container, {
       center: initialCamera,
       zoom: initialCamera.zoom,
+      // Without limits of its own, the map would take those of the first tile layer that is added.
+      minZoom: 0,
+      maxZoom: MAX_LEAFLET_ZOOM,
       zoomSnap: 0,
       fadeAnimation: false,
       zoomControl: false,

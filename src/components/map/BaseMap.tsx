@@ -75,14 +75,7 @@ export function BaseMap({
         isInteractive={isInteractive}
       />
       <View style={[styles.attribution, { bottom: attributionInset }]}>
-        <AppText
-          color={satelliteToken ? 'onOverlay' : 'foreground'}
-          maxFontSizeMultiplier={1.2}
-          style={[
-            styles.attributionText,
-            { textShadowColor: satelliteToken ? colors.scrim : colors.screenBackground },
-          ]}
-        >
+        <AppText maxFontSizeMultiplier={1.2} style={styles.attributionText}>
           {tileStyles?.[satelliteToken ? 'satellite' : scheme].attribution ?? t('attribution')}
         </AppText>
       </View>
@@ -90,15 +83,19 @@ export function BaseMap({
   );
 }
 
-const createStyles = ({ spacing }: Theme) =>
+const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     container: { flexGrow: 1, overflow: 'hidden' },
     attribution: {
       position: 'absolute',
-      left: spacing.space16,
-      right: spacing.space8,
-      paddingBottom: spacing.space2,
+      left: 0,
+      maxWidth: '100%',
+      paddingLeft: spacing.space12,
+      paddingRight: spacing.space6,
+      borderTopRightRadius: radii.radius8,
+      backgroundColor: colors.cardBackground,
+      opacity: 0.75,
       pointerEvents: 'none',
     },
-    attributionText: { fontSize: 10, lineHeight: 13, fontWeight: '500', textShadowRadius: 3 },
+    attributionText: { fontSize: 10, lineHeight: 14 },
   });

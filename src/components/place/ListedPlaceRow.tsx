@@ -23,7 +23,7 @@ export function ListedPlaceRow({
 }: ListedPlaceRowProps): React.JSX.Element {
   const { requirePro } = useProGate();
   const distanceText = useDistanceText(place);
-  if (!('name' in place)) {
+  if (place.locked) {
     return (
       <LockedPlaceRow
         blurhash={place.blurhash}

@@ -37,7 +37,7 @@ export function SavedPlacesScreen({ navigation }: RootScreenProps<'SavedPlaces'>
         <IconButton
           icon={MARK_ICONS[mark]}
           color="accent"
-          label={t(`${mark}.remove`, { name: 'name' in place ? place.name : t('place:locked.title') })}
+          label={t(`${mark}.remove`, { name: place.locked ? t('place:locked.title') : place.name })}
           onPress={() => removeMark(place.id)}
         />
       </Card>

@@ -1,6 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/common/Banner';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -23,6 +24,7 @@ import { usePlaceSearch } from './hooks/usePlaceSearch';
 
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>): React.JSX.Element {
   const { t } = useTranslation('search');
+  const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const [typedText, setTypedText] = useState('');
   const text = typedText.trim();
@@ -38,14 +40,17 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): React.J
   }
 
   return (
-    <Screen edges={['top', 'bottom']}>
+    <Screen>
       <SearchField
         text={typedText}
         onChangeText={setTypedText}
         onSubmit={() => coordinates && showOnMap(coordinates)}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
+        >
           {coordinates && (
             <Card padding="rows">
               <ListRow

@@ -12,8 +12,12 @@ export interface SheetChrome {
   onClose: () => void;
 }
 
+interface SheetContextValue extends SheetChrome {
+  onFooterHeightChange?: (height: number) => void;
+}
+
 // The library takes these parts as component types. Context keeps the types stable between renders.
-export const SheetContext = createContext<SheetChrome>({
+export const SheetContext = createContext<SheetContextValue>({
   onClose: () => {
     throw new Error('SheetContext was used outside SheetPanel');
   },

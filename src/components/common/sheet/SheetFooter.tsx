@@ -1,14 +1,16 @@
 import { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import React, { useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Footer } from '../../layout/Footer';
 import { SheetContext } from './SheetContext';
 
 export function SheetFooter(props: BottomSheetFooterProps): React.JSX.Element {
-  const { footer } = useContext(SheetContext);
+  const { footer, onFooterHeightChange } = useContext(SheetContext);
   return (
     <BottomSheetFooter {...props}>
-      <Footer style={styles.footer}>{footer}</Footer>
+      <View onLayout={event => onFooterHeightChange?.(event.nativeEvent.layout.height)}>
+        <Footer style={styles.footer}>{footer}</Footer>
+      </View>
     </BottomSheetFooter>
   );
 }

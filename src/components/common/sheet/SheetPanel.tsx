@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import React, { useEffect, useRef, type ReactNode } from 'react';
+import React, { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion, useStyles, useTheme, type Theme } from '../../../styles';
@@ -35,7 +35,9 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const hasFooter = Boolean(chrome.footer);
-  const bottomPadding = hasFooter ? spacing.space8 : Math.max(insets.bottom, spacing.space16);
+  // The library's enableFooterMarginAdjustment can miss a footer that is measured before the content.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = hasFooter ? footerHeight + spacing.space8 : Math.max(insets.bottom, spacing.space16);
 
   useEffect(() => {
     if (isOpen) {
@@ -46,7 +48,7 @@ export function SheetPanel({
   }, [isOpen]);
 
   return (
-    <SheetContext.Provider value={chrome}>
+    <SheetContext.Provider value={{ ...chrome, onFooterHeightChange: setFooterHeight }}>
       <View
         role="dialog"
         aria-modal={isOpen}
@@ -72,7 +74,7 @@ export function SheetPanel({
           style={styles.sheet}
           topInset={insets.top + spacing.space8}
         >
-          <BottomSheetScrollView enableFooterMarginAdjustment={hasFooter} keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: bottomPadding }, contentStyle]}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>

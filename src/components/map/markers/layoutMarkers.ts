@@ -11,7 +11,10 @@ import {
   type Marker,
 } from './marker';
 
-/** The rectangle that a marker covers, by its centre in world points. */
+/** The free space on each side of a cluster, which keeps a dense area from hiding the map. */
+const CLUSTER_CLEARANCE = 12;
+
+/** The rectangle that a marker occupies, by its centre in world points. */
 export interface MarkerFrame {
   x: number;
   y: number;
@@ -24,8 +27,8 @@ export function getMarkerFrame(marker: Marker, zoom: number): MarkerFrame {
   if (isPin(marker)) {
     return { x, y: y - PIN_SIZE.height / 2, ...PIN_SIZE };
   }
-  const diameter = getClusterDiameter(marker.placeCount);
-  return { x, y, width: diameter, height: diameter };
+  const size = getClusterDiameter(marker.placeCount) + 2 * CLUSTER_CLEARANCE;
+  return { x, y, width: size, height: size };
 }
 
 function overlapsFrame(first: MarkerFrame, second: MarkerFrame, worldSize: number): boolean {

@@ -46,7 +46,7 @@ const createStyles = ({ spacing }: Theme) =>
       position: 'absolute',
       left: spacing.space16,
       right: spacing.space16,
-      bottom: spacing.space20,
+      bottom: spacing.space24,
       gap: spacing.space12,
       pointerEvents: 'box-none',
     },

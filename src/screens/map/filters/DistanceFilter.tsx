@@ -9,15 +9,19 @@ import { FilterField } from './FilterField';
 import type { FilterSectionProps } from './filterSelection';
 import { useFilterLabels } from './useFilterLabels';
 
-const MIN_RADIUS_KILOMETERS = 5;
-const RADIUS_STOPS = [MIN_RADIUS_KILOMETERS, 10, 25, 50, 100, 250, 500, null];
+/** In kilometres or miles, whichever the device uses. The slider's last stop, after these, sets no limit. */
+const RADIUS_STOPS = [5, 10, 25, 50, 100, 250, 500];
 
 export function DistanceFilter({ selection, onChange }: FilterSectionProps): React.JSX.Element {
   const { t } = useTranslation('map');
   const { position } = useDeviceLocation();
   const locateDevice = useLocate();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, metersPerDistanceUnit } = useFormatters();
   const { formatRadius } = useFilterLabels();
+
+  const stopKilometers = RADIUS_STOPS.map(stop => (stop * metersPerDistanceUnit) / 1000);
+  const stopIndex = stopKilometers.filter(stop => stop < (selection.radiusKilometers ?? Infinity)).length;
+  const getRadius = (index: number): number | null => stopKilometers.at(index) ?? null;
 
   if (!position) {
     return (
@@ -35,15 +39,15 @@ export function DistanceFilter({ selection, onChange }: FilterSectionProps): Rea
     <FilterField
       title={t('filters.distance')}
       value={formatRadius(selection.radiusKilometers)}
-      scaleLabels={[formatDistance(MIN_RADIUS_KILOMETERS * 1000), t('filters.any')]}
+      scaleLabels={[formatDistance(RADIUS_STOPS[0] * metersPerDistanceUnit), t('filters.any')]}
     >
       <RangeSlider
         min={0}
-        max={RADIUS_STOPS.length - 1}
-        values={[RADIUS_STOPS.indexOf(selection.radiusKilometers)]}
+        max={RADIUS_STOPS.length}
+        values={[stopIndex]}
         labels={[t('filters.distance')]}
-        formatValue={index => formatRadius(RADIUS_STOPS[index])}
-        onChange={([index]) => onChange({ radiusKilometers: RADIUS_STOPS[index] })}
+        formatValue={index => formatRadius(getRadius(index))}
+        onChange={([index]) => onChange({ radiusKilometers: getRadius(index) })}
       />
     </FilterField>
   );

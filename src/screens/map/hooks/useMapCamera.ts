@@ -11,7 +11,7 @@ import { motion } from '../../../styles';
 import { clamp } from '../../../utils/clamp';
 import type { Size } from '../../../utils/geo/camera';
 
-export const NEARBY_ZOOM = 9;
+export const NEARBY_ZOOM = 10;
 const DEFAULT_CAMERA: MapCamera = { lat: 49, lng: 12, zoom: 4 };
 
 /** Keeps its identity while the map moves, so that marker handlers can depend on it. */

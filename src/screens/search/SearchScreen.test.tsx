@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createPlaceSummary } from '../../../dev/testing/mapFixtures';
+import { getMapCamera, pressButton, startMapApi, type MapApi } from '../../../dev/testing/mapScreen';
+import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
+
+const place = createPlaceSummary({ name: 'Halvorn Power Plant' });
+
+async function openSearch(): Promise<MapApi> {
+  const api = await startMapApi();
+  api.overrides.get('/places/search', (request, response) => {
+    response.json({ items: place.name.includes(String(request.query.q)) ? [place] : [], nextCursor: null });
+  });
+  api.overrides.get(`/places/${place.id}`, (_request, response) => void response.json(place));
+  await renderApp({ api });
+  navigateTo('Search');
+  return api;
+}
+
+function typeText(text: string): void {
+  fireEvent.changeText(screen.getByPlaceholderText('Name or coordinates'), text);
+}
+
+describe('SearchScreen', () => {
+  it('selects a chosen result on the map', async () => {
+    await openSearch();
+    typeText('Hal');
+
+    await pressButton(/vorn Power Plant/);
+
+    expect(await screen.findByRole('button', { name: 'Open Halvorn Power Plant' })).toBeOnTheScreen();
+  });
+
+  it('offers a used search again', async () => {
+    await openSearch();
+    typeText('Hal');
+    await pressButton(/vorn Power Plant/);
+
+    navigateTo('Search');
+
+    expect(await screen.findByRole('button', { name: 'Hal' })).toBeOnTheScreen();
+  });
+
+  it('moves the map to pasted coordinates', async () => {
+    await openSearch();
+    typeText('N 51 28.674 W 0 0.090');
+
+    await pressButton(/51.47790, -0.00150/);
+
+    await waitFor(() => expect(getMapCamera()).toMatchObject({ lat: 51.4779, lng: -0.0015 }));
+  });
+
+  it('explains coordinates that are out of range', async () => {
+    await openSearch();
+
+    typeText('91, 10');
+
+    expect(screen.getByText(/Latitude goes from −90 to 90/)).toBeOnTheScreen();
+  });
+
+  it('names the text that found nothing', async () => {
+    await openSearch();
+
+    typeText('Atlantis');
+
+    expect(await screen.findByText('Nothing found for “Atlantis”')).toBeOnTheScreen();
+  });
+
+  it('repeats a failed search on "Try again"', async () => {
+    const api = await openSearch();
+    api.isReachable = false;
+    typeText('Hal');
+    await screen.findByText('Search didn’t work');
+    api.isReachable = true;
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('1 place')).toBeOnTheScreen();
+  });
+});
