@@ -12,7 +12,10 @@ test('submit place', async ({ api, app, page }) => {
     'SELECT ST_Y(location::geometry) AS lat, ST_X(location::geometry) AS lng FROM place WHERE name = $1',
     ['Halvorn Power Plant'],
   );
-  await app.open({ session: await api.createAccount(), camera: { lat: lat + 0.0007, lng, zoom: 13 } });
+  await app.open({
+    session: await api.createAccount(),
+    camera: { lat: lat + 0.0004, lng: lng - 0.0009, zoom: 16 },
+  });
   await app.navigate('SubmitPlace');
   await app.captureScreenshots('submit-location');
 

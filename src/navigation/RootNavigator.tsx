@@ -17,6 +17,7 @@ import { AddPhotosScreen } from '../screens/submit/AddPhotosScreen';
 import { SubmitPlaceScreen } from '../screens/submit/SubmitPlaceScreen';
 import { SuggestUpdateScreen } from '../screens/submit/SuggestUpdateScreen';
 import { useAppSelector } from '../store/hooks';
+import { selectUserId } from '../store/sessionSlice';
 import { selectIsOnboarded } from '../store/settingsSlice';
 import { DrawerNavigator } from './drawer/DrawerNavigator';
 import type { RootStackParamList } from './routes';
@@ -36,6 +37,7 @@ function renderScreenLayout({ children }: { children: ReactNode }): React.JSX.El
 
 export function RootNavigator(): React.JSX.Element {
   const isOnboarded = useAppSelector(selectIsOnboarded);
+  const userId = useAppSelector(selectUserId);
   return (
     <Stack.Navigator
       initialRouteName={isOnboarded ? 'Main' : 'Onboarding'}
@@ -44,17 +46,21 @@ export function RootNavigator(): React.JSX.Element {
     >
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Main" component={DrawerNavigator} />
-      <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
       <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
-      <Stack.Screen name="SubmitPlace" component={SubmitPlaceScreen} />
-      <Stack.Screen name="SuggestUpdate" component={SuggestUpdateScreen} />
+
+      {/* These screens close when the account changes. Their drafts stay with the account that wrote them. */}
+      <Stack.Group navigationKey={userId ?? undefined}>
+        <Stack.Screen name="AddPhotos" component={AddPhotosScreen} options={OVERLAY_OPTIONS} />
+        <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
+        <Stack.Screen name="SubmitPlace" component={SubmitPlaceScreen} />
+        <Stack.Screen name="SuggestUpdate" component={SuggestUpdateScreen} />
+      </Stack.Group>
 
       <Stack.Group screenOptions={OVERLAY_OPTIONS}>
-        <Stack.Screen name="AddPhotos" component={AddPhotosScreen} />
         <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGetSubmissionCountsQuery } from '../../api/generatedApi';
 import { useListSubmissionsPagesInfiniteQuery } from '../../api/generatedPagedApi';
@@ -45,6 +44,8 @@ export function MySubmissionsScreen({ navigation }: RootScreenProps<'MySubmissio
   const counts = useCachedQuery('submissionCounts', useGetSubmissionCountsQuery(undefined, REFETCH_ON_MOUNT));
   const items = getListItems(entries, flattenPages(query.data));
   const totalCount = (counts.data?.totalCount ?? 0) + entries.filter(isNewSubmission).length;
+  // A sent entry leaves the queue before the refetch lists it, which must not show as the empty state.
+  const isSettled = query.data !== undefined && !query.isFetching;
   const openSubmitPlace = (): void => navigation.navigate('SubmitPlace');
 
   const banner = isOnline ? (
@@ -62,7 +63,7 @@ export function MySubmissionsScreen({ navigation }: RootScreenProps<'MySubmissio
         }
       />
       <QueryBoundary
-        query={{ ...query, data: query.data || items.length > 0 ? items : undefined }}
+        query={{ ...query, data: items.length > 0 || isSettled ? items : undefined }}
         errorTitle={t('errorTitle')}
         empty={
           <EmptyState
@@ -74,14 +75,11 @@ export function MySubmissionsScreen({ navigation }: RootScreenProps<'MySubmissio
         }
       >
         {listItems => (
-          <FlashList
+          <FlatList
             data={listItems}
             keyExtractor={item => item.id}
-            getItemType={item => item.kind}
             renderItem={renderItem}
             ListHeaderComponent={banner}
-            // A new entry is inserted at the top, and must not stay scrolled out of view.
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
             onEndReached={() => query.hasNextPage && query.fetchNextPage()}
           />

@@ -9,6 +9,7 @@ import { getMarkerScope, saveMarkerTiles } from '../../components/map/markers/ma
 import { getOfflineAccount } from '../../offline/getOfflineAccount';
 import { selectQueueEntries } from '../../offline/queue/queueSlice';
 import type { QueuedWrite } from '../../offline/queue/writes/queuedWrite';
+import { signedIn, signedOut } from '../../store/actions';
 import { getTileAt } from '../../utils/geo/tiles';
 
 const session = createSession();
@@ -144,6 +145,17 @@ describe('details', () => {
 
     expect(await screen.findByDisplayValue('Old Mill')).toBeVisible();
     expect(screen.getByText('1 / 15')).toBeVisible();
+  });
+
+  it('closes the form when the session expires and keeps its draft for that account', async () => {
+    await fillDetails();
+    await act(async () => app.store.dispatch(signedOut({ userId: session.user.id, reason: 'expired' })));
+    expect(screen.queryByDisplayValue('Old Mill', { includeHiddenElements: true })).toBeNull();
+
+    await act(async () => app.store.dispatch(signedIn(session.token, session.user)));
+    navigateTo('SubmitPlace');
+
+    expect(await screen.findByDisplayValue('Old Mill')).toBeVisible();
   });
 
   it('starts with an empty form after a submission', async () => {

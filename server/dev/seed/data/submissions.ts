@@ -84,7 +84,7 @@ export const SEED_SUBMISSIONS = {
     imageNames: ['residential-castle-2'],
     rejection: {
       reason: 'entry_instructions',
-      note: 'The description explains how to get inside. Please keep to the history and send it again.',
+      note: 'The photos are lovely. Only the last sentence has to go.',
     },
   },
 } satisfies Record<string, SeedSubmission>;

@@ -1,5 +1,5 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../../../components/common/Button';
 
 interface CardActionsProps {
@@ -12,10 +12,18 @@ export function CardActions({ actions }: CardActionsProps): React.JSX.Element | 
   if (buttons.length === 0) {
     return null;
   }
+  // The buttons share the row equally, and wrap when a label needs more.
+  const minWidth: DimensionValue = `${90 / buttons.length}%`;
   return (
     <View style={styles.row}>
       {buttons.map(button => (
-        <Button key={button.label} variant="tonal" size="small" {...button} style={styles.button} />
+        <Button
+          key={button.label}
+          variant="tonal"
+          size="small"
+          {...button}
+          style={[styles.button, { minWidth }]}
+        />
       ))}
     </View>
   );
@@ -23,5 +31,5 @@ export function CardActions({ actions }: CardActionsProps): React.JSX.Element | 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: '30%' },
+  button: { flexGrow: 1 },
 });

@@ -27,11 +27,9 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
   const actions = useSubmissionActions(submission, title);
   const hasHiddenDuplicate = useAppSelector(state => selectHasHiddenDuplicate(state, id));
 
-  // A withdrawal deletes the photos.
+  const photoCount = type === 'place' ? place?.photoCount : photos.length;
   const content =
-    type === 'update' || photos.length === 0
-      ? t(`types.${type}`)
-      : t(`content.${type}`, { count: photos.length });
+    type !== 'update' && photoCount ? t(`content.${type}`, { count: photoCount }) : t(`types.${type}`);
   const details =
     reviewedAt && status !== 'pending'
       ? t('details.reviewed', { content, date: formatDate(reviewedAt) })

@@ -30,7 +30,7 @@ export function useSubmissionActions(
     });
     if (isConfirmed) {
       await enqueueWrite({ type: 'withdrawal', submissionId: id, placeName: title }).catch(() =>
-        showSnackbar({ message: t('submit:saveFailed') }),
+        showSnackbar({ message: t('submit:saveFailed'), icon: 'alert-circle-outline' }),
       );
     }
   }

@@ -10,9 +10,7 @@ import { BaseMap } from '../../../components/map/BaseMap';
 import { MarkerLayer } from '../../../components/map/MarkerLayer';
 import { getMarkerGrid } from '../../../components/map/markers/markerGrid';
 import { useMapMarkers } from '../../../components/map/markers/useMapMarkers';
-import { getMaxLegibleZoom } from '../../../components/map/tileLayers';
 import { UserPositionMarker } from '../../../components/map/UserPositionMarker';
-import { useTileStyles } from '../../../components/map/useTileStyles';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import type { Coordinates } from '../../../services/geo';
 import { useServices } from '../../../services/ServicesContext';
@@ -23,7 +21,6 @@ import { CenterPin } from './CenterPin';
 import { StepHeader } from './StepHeader';
 
 const PANEL_OVERLAP = 32;
-const MAX_PIN_ZOOM = 16;
 const RING_ALPHA_HEX = '22';
 
 interface LocationStepProps {
@@ -35,11 +32,10 @@ interface LocationStepProps {
 export function LocationStep({ title, initialPin, onConfirm }: LocationStepProps): React.JSX.Element {
   const { t } = useTranslation('submit');
   const { MapCircle } = useServices().map;
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { position } = useDeviceLocation();
-  const pinZoom = Math.min(getMaxLegibleZoom(scheme, useTileStyles()), MAX_PIN_ZOOM);
-  const location = usePinLocation(initialPin, pinZoom);
+  const location = usePinLocation(initialPin);
   const grid = useMemo(() => location.viewport && getMarkerGrid(location.viewport), [location.viewport]);
   const { markers } = useMapMarkers(grid);
 
@@ -122,7 +118,7 @@ const createStyles = ({ colors, shadows, spacing }: Theme) =>
     locate: {
       position: 'absolute',
       right: spacing.space16,
-      bottom: PANEL_OVERLAP + spacing.space12,
+      bottom: PANEL_OVERLAP + spacing.space24,
       minHeight: 44,
     },
     panel: {

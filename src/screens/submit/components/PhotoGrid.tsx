@@ -34,6 +34,7 @@ export function PhotoGrid({
   const { haptics } = useServices();
   const { width, fontScale } = useWindowDimensions();
   const items: GridItem[] = [...photos, ADD_TILE];
+  const hasMixedYears = photos.some(photo => photo.takenYear !== photos[0].takenYear);
 
   function renderItem({ item, index }: { item: GridItem; index: number }): React.JSX.Element {
     if (item === ADD_TILE) {
@@ -50,6 +51,7 @@ export function PhotoGrid({
           position={index + 1}
           isCover={isOrdered && index === 0}
           isSelected={item === selectedPhoto}
+          showsYear={hasMixedYears}
           onPress={() => onPhotoPress(item)}
           onRemove={() => onChange(photos.filter(photo => photo !== item))}
         />

@@ -15,6 +15,7 @@ interface PhotoTileProps {
   position: number;
   isCover: boolean;
   isSelected: boolean;
+  showsYear: boolean;
   onPress: () => void;
   onRemove: () => void;
 }
@@ -24,6 +25,7 @@ export function PhotoTile({
   position,
   isCover,
   isSelected,
+  showsYear,
   onPress,
   onRemove,
 }: PhotoTileProps): React.JSX.Element {
@@ -41,7 +43,7 @@ export function PhotoTile({
       >
         <Photo uri={getPhotoUri(files, photo)} style={styles.photo}>
           {isCover && <Tag label={t('photos.cover')} tone="overlay" />}
-          <Tag label={String(year)} tone="overlay" />
+          {showsYear && <Tag label={String(year)} tone="overlay" />}
         </Photo>
         {isSelected && <View style={styles.selection} />}
       </PressableScale>

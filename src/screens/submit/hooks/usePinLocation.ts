@@ -10,6 +10,8 @@ import { formatCoordinates, wrapCoordinates } from '../../../utils/geo/coordinat
 import { parseCoordinates } from '../../../utils/geo/parseCoordinates';
 
 const WORLD_CAMERA: MapCamera = { lat: 48, lng: 10, zoom: 3 };
+/** Shows single buildings, and the ring of the duplicate check. */
+const PIN_ZOOM = 16;
 /** Below this zoom a point of the screen covers more than 150 m. */
 const MIN_PRECISE_ZOOM = 10;
 const CAMERA_ANIMATION_MS = 350;
@@ -31,13 +33,13 @@ interface PinLocation {
   moveToDevice(): Promise<void>;
 }
 
-export function usePinLocation(initialPin: Coordinates | null, pinZoom: number): PinLocation {
+export function usePinLocation(initialPin: Coordinates | null): PinLocation {
   const { t } = useTranslation('submit');
   const { status, requestLocation } = useDeviceLocation();
   const lastViewedArea = useAppSelector(selectLastViewedArea);
   const mapRef = useRef<MapViewHandle>(null);
   const [initialCamera] = useState(
-    initialPin ? { ...initialPin, zoom: pinZoom } : (lastViewedArea ?? WORLD_CAMERA),
+    initialPin ? { ...initialPin, zoom: PIN_ZOOM } : (lastViewedArea ?? WORLD_CAMERA),
   );
   const [pin, setPin] = useState(wrapCoordinates(initialCamera));
   const [isPinPrecise, setIsPinPrecise] = useState(initialCamera.zoom >= MIN_PRECISE_ZOOM);
@@ -54,7 +56,7 @@ export function usePinLocation(initialPin: Coordinates | null, pinZoom: number):
   function movePin(coordinates: Coordinates): void {
     setPinAndText(coordinates);
     setIsPinPrecise(true);
-    const zoom = Math.max(pinZoom, viewport?.camera.zoom ?? 0);
+    const zoom = Math.max(PIN_ZOOM, viewport?.camera.zoom ?? 0);
     mapRef.current?.animateCamera({ ...coordinates, zoom }, CAMERA_ANIMATION_MS);
   }
 
