@@ -1,11 +1,9 @@
 import { Router } from 'express';
 import type { MapFilters, MapMarkers, MapPin, Place } from '../../src/api/generatedApi';
+import { CELL_ZOOM_OFFSET } from '../../src/components/map/markers/markerGrid';
 import { containsCoordinates } from '../../src/utils/geo/bbox';
 import { getTileAt } from '../../src/utils/geo/tiles';
 import type { ApiState } from './apiState';
-
-// The clustering grid has 4 × 4 cells in a tile.
-const CELL_ZOOM_OFFSET = 2;
 
 function toPin({ id, lat, lng, categoryId, name, proOnly }: Place, zoom: number): MapPin {
   const cell = getTileAt({ lat, lng }, zoom + CELL_ZOOM_OFFSET);

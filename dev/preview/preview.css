@@ -100,3 +100,8 @@ body .leaflet-container {
 .leaflet-map-pane .leaflet-marker-icon svg {
   z-index: auto;
 }
+
+/* Leaflet's additive blending draws bright seams where one tile layer lies over another. */
+.leaflet-container .leaflet-layer img.leaflet-tile {
+  mix-blend-mode: normal;
+}
