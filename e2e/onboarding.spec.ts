@@ -65,3 +65,9 @@ test('a revoked session asks to sign in again', async ({ api, app, page }) => {
 
   await expect(page.getByRole('heading', { name: 'Sign in again to carry on' })).toBeVisible();
 });
+
+test('an invite link that launches the app opens the sign-in sheet', async ({ app, page }) => {
+  await app.open({ link: '/i/K7MQ2XPA' });
+
+  await expect(page.getByRole('heading', { name: 'A friend invited you to Vestige' })).toBeVisible();
+});

@@ -97,6 +97,6 @@ export function CodeStep({
 
 const styles = StyleSheet.create({
   address: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, marginBottom: 8 },
-  email: { flexShrink: 1 },
+  email: { maxWidth: '100%' },
   button: { marginTop: 12 },
 });
