@@ -75,6 +75,12 @@ describe('GeoJSON', () => {
     expect((await importFile('places.geojson', createGeoJson(POINT))).places).toMatchObject([MILL]);
   });
 
+  it('reads coordinates that are strings', async () => {
+    const content = createGeoJson({ type: 'Point', coordinates: ['13.25', '52.5'] });
+
+    expect((await importFile('places.geojson', content)).places).toMatchObject([MILL]);
+  });
+
   it('uses the centre of a polygon', async () => {
     const ring = [
       [13, 52],
@@ -147,7 +153,7 @@ describe('broken files', () => {
   it.each([
     ['places.csv', `${CSV}${'Mill,1,2\n'.repeat(1500)}"Unclosed,1,2`, 'Quote Not Closed'],
     ['places.csv', '', 'the file is empty'],
-    ['places.geojson', createGeoJson(POINT).slice(0, -2), 'expected'],
+    ['places.geojson', createGeoJson(POINT).slice(0, -2), 'not a valid GeoJSON'],
     ['places.geojson', '{}', 'the file has no'],
     ['places.kml', createKml().replace('</kml>', ''), 'Unclosed root tag at line 2'],
     ['places.xlsx', CSV, 'the file extension is ".xlsx"'],
@@ -163,6 +169,7 @@ describe('values', () => {
     ['−13,4', -13.4],
     ['13.4° W', -13.4],
     ['E 13.4', 13.4],
+    ['１３．４', 13.4],
     ['1e-7', 1e-7],
     ['13.4 N', NaN],
     ['-13.4 W', NaN],
@@ -179,6 +186,8 @@ describe('values', () => {
     ['02/06/1974', 1974],
     ['02/06/74', NaN],
     ['74', NaN],
+    ['1,974', 1974],
+    ['１９７４年', 1974],
     ['1974-1980', NaN],
     ['1200 BC', NaN],
   ])('parses the year of %j as %d', (text, expected) => {

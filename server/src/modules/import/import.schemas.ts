@@ -12,7 +12,7 @@ export const sourceCreditSchema = createTextSchema(1, 200);
 export const mappingEntrySchema = z
   .string()
   .regex(/^\w+=./, 'expected field=column')
-  .transform(text => text.split(/=(.*)/s, 2))
+  .transform(text => text.split(/[=](.*)/s, 2))
   .pipe(z.tuple([z.enum(IMPORT_FIELDS), z.string()]));
 
 /** `column=value` or `column!=value`, with `|` between alternative values. */

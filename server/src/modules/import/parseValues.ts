@@ -6,7 +6,7 @@ const HEMISPHERE_SIGNS: Record<'lat' | 'lng', Record<string, number>> = {
 
 /** Parses decimal degrees such as `52,52`, `−13.4` or `13.4° W`. Returns NaN for anything else. */
 export function parseCoordinate(text: string, axis: 'lat' | 'lng'): number {
-  const normalizedText = text.toLowerCase().replace(/[−–]/, '-').replace(',', '.');
+  const normalizedText = text.normalize('NFKC').toLowerCase().replace(/[−–]/, '-').replace(',', '.');
   const match = COORDINATE_PATTERN.exec(normalizedText.replace(/(?<!\d)\s|\s(?!\d)/g, ''));
   const [, prefix = '', digits, suffix = ''] = match ?? [];
   const degrees = Number(digits);
@@ -16,8 +16,9 @@ export function parseCoordinate(text: string, axis: 'lat' | 'lng'): number {
   return degrees < 0 ? NaN : degrees * (HEMISPHERE_SIGNS[axis][prefix + suffix] ?? NaN);
 }
 
-/** Parses `1974`, `1974.0` or a date with a four-digit year. Returns NaN for anything else. */
-export function parseYear(text: string): number {
+/** Parses `1974`, `1974.0`, `1,974` or a date with a four-digit year. Returns NaN for anything else. */
+export function parseYear(cellText: string): number {
+  const text = cellText.normalize('NFKC').replace(/^([12])[,. ](\d{3})$/, '$1$2');
   if (/^\d{3,}([.,]0{1,2})?$/.test(text)) {
     return parseInt(text, 10);
   }

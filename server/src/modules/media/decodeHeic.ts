@@ -1,16 +1,14 @@
-import { createRequire } from 'node:module';
-import type decode from 'heic-decode';
+import { extname } from 'node:path';
 import { Piscina } from 'piscina';
-
-type DecodedImage = Awaited<ReturnType<typeof decode>>;
+import type { DecodedImage } from './heicWorker.js';
 
 const BOX_HEADER_BYTES = 8;
 const IDLE_TIMEOUT_MS = 10_000;
 const DECODE_TIMEOUT_MS = 60_000;
 
 // Decoding blocks its thread for seconds, and WebAssembly memory is released only when the thread exits.
-const workerPool = new Piscina<{ buffer: Uint8Array }, DecodedImage>({
-  filename: createRequire(import.meta.url).resolve('heic-decode'),
+const workerPool = new Piscina<Uint8Array, DecodedImage>({
+  filename: new URL(`./heicWorker${extname(import.meta.url)}`, import.meta.url).href,
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: IDLE_TIMEOUT_MS,
@@ -22,7 +20,7 @@ export async function decodeHeic(buffer: Buffer): Promise<DecodedImage> {
   if (isImageDataTruncated(buffer)) {
     throw new Error('the image data is truncated');
   }
-  return workerPool.run({ buffer }, { signal: AbortSignal.timeout(DECODE_TIMEOUT_MS) });
+  return workerPool.run(buffer, { signal: AbortSignal.timeout(DECODE_TIMEOUT_MS) });
 }
 
 /** Compares the declared size of the `mdat` box with the file. Size 1 means that a 64-bit size follows. */

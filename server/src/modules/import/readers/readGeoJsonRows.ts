@@ -3,10 +3,12 @@ import Pick from 'stream-json/filters/Pick.js';
 import Parser from 'stream-json/Parser.js';
 import StreamArray from 'stream-json/streamers/StreamArray.js';
 import { z } from 'zod';
+import { createNumberParameter } from '../../../http/schemas.js';
 import { setPosition } from './setPosition.js';
 import type { OpenText, SourceRow } from './sourceRow.js';
 
-const vertexSchema = z.array(z.number());
+// Converters from spreadsheets often write the numbers as strings.
+const vertexSchema = z.array(createNumberParameter(z.number()));
 // The four nesting depths of Point, LineString, Polygon and MultiPolygon, each as a list of vertices.
 const verticesSchema = z.union([
   vertexSchema.transform(vertex => [vertex]),
@@ -31,8 +33,14 @@ export async function* readGeoJsonRows(openText: OpenText): AsyncGenerator<Sourc
     .compose<Readable>(Parser.parser({ streamValues: false }))
     .compose<Readable>(Pick.pick({ filter: 'features' }))
     .compose<Readable>(StreamArray.streamArray());
-  for await (const { key, value } of features) {
-    yield convertFeature(key + 1, value);
+  try {
+    for await (const { key, value } of features) {
+      yield convertFeature(key + 1, value);
+    }
+  } catch (error) {
+    // Errors of the file system and the text decoder have a code; syntax errors have none.
+    const { code, message } = error as NodeJS.ErrnoException;
+    throw code ? error : new Error(`the file is not a valid GeoJSON FeatureCollection (${message})`);
   }
 }
 
