@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no browser window to draw, so it is preferred where it is installed.
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
