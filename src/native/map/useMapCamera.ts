@@ -23,6 +23,7 @@ export function useMapCamera({ ref, ...props }: MapViewProps, size: Size | null)
   const width = size?.width ?? 0;
   const mapRef = useRef<MapView>(null);
   const isReadyRef = useRef(false);
+  const unreachedCameraRef = useRef<MapCamera | null>(null);
   const [initialCamera, setInitialCamera] = useState(() => limitZoom(props.initialCamera));
   const [settledCamera, setSettledCamera] = useState<MapCamera | null>(null);
   const camera = settledCamera ?? initialCamera;
@@ -33,6 +34,7 @@ export function useMapCamera({ ref, ...props }: MapViewProps, size: Size | null)
 
   function animateCamera(requestedCamera: MapCamera, durationMs: number): void {
     const target = limitZoom(requestedCamera);
+    unreachedCameraRef.current = target;
     if (!isReadyRef.current) {
       // The native map drops commands until it is ready.
       setInitialCamera(target);
@@ -46,18 +48,17 @@ export function useMapCamera({ ref, ...props }: MapViewProps, size: Size | null)
     }
   }
 
+  // Android recreates the map when a covered screen returns, and drops a movement requested meanwhile.
   function handleMapReady(): void {
-    // Android reports it again when a covered screen returns.
-    if (!isReadyRef.current) {
-      isReadyRef.current = true;
-      animateCamera(initialCamera, 0);
-    }
+    isReadyRef.current = true;
+    animateCamera(unreachedCameraRef.current ?? camera, 0);
   }
 
   function handleRegionChange(region: Region): void {
     if (!isReadyRef.current) {
       return;
     }
+    unreachedCameraRef.current = null;
     const regionCamera = getRegionCamera(region, width);
     const limitedCamera = limitZoom(regionCamera);
     setSettledCamera(limitedCamera);
