@@ -157,6 +157,12 @@ describe('status', () => {
     expect(screen.queryByRole('button', { name: /Share|Add photos|Save place/ })).toBeNull();
   });
 
+  it('shows the reason of a rejection', async () => {
+    await openPlace(createPlace({ status: 'rejected', rejectReason: 'The building is still in use.' }));
+
+    expect(screen.getByText('The building is still in use.')).toBeOnTheScreen();
+  });
+
   it('shows the locked state for pro_required', async () => {
     await openRefusedPlace(402, 'pro_required');
 

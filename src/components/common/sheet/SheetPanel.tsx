@@ -66,11 +66,13 @@ export function SheetPanel({
           backdropComponent={SheetBackdrop}
           backgroundComponent={null}
           enableBlurKeyboardOnGesture
+          enableOverDrag={false}
           enablePanDownToClose={canDragToClose}
           footerComponent={hasFooter ? SheetFooter : undefined}
           handleComponent={SheetHeader}
           keyboardBlurBehavior="restore"
           onClose={onHidden}
+          overDragResistanceFactor={0}
           style={styles.sheet}
           topInset={insets.top + spacing.space8}
         >

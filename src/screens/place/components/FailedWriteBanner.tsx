@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { TextLink } from '../../../components/common/TextLink';
+import { useQueueFailureMessage } from '../../../hooks/useQueueFailureMessage';
 import type { QueueEntry } from '../../../offline/queue/queueEntry';
 import { useQueue } from '../../../offline/queue/useQueue';
 
@@ -15,16 +16,12 @@ interface FailedWriteBannerProps {
 export function FailedWriteBanner({ title, entry }: FailedWriteBannerProps): React.JSX.Element | null {
   const { t } = useTranslation(['placeDetail', 'common']);
   const queue = useQueue();
+  const getFailureMessage = useQueueFailureMessage();
   if (!entry?.error) {
     return null;
   }
-  const { code } = entry.error;
   return (
-    <Banner
-      tone="error"
-      title={title}
-      message={t(`common:errors.${code === 'missing_file' ? 'unknown' : code}`)}
-    >
+    <Banner tone="error" title={title} message={getFailureMessage(entry)}>
       <View style={styles.actions}>
         <TextLink
           label={t('common:actions.retry')}

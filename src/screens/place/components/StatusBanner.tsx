@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Place } from '../../../api/generatedApi';
 import { useSession } from '../../../auth/useSession';
 import { Banner } from '../../../components/common/Banner';
+import { useRejectReason } from '../../../hooks/useRejectReason';
 
 const STATUS_TONES = {
   pending: 'info',
@@ -17,12 +18,12 @@ interface StatusBannerProps {
 }
 
 /** Tells the submitter or a reviewer why the place is not on the map. */
-export function StatusBanner({
-  place: { status, submittedBy },
-}: StatusBannerProps): React.JSX.Element | null {
+export function StatusBanner({ place }: StatusBannerProps): React.JSX.Element | null {
   const { t } = useTranslation('placeDetail');
   const navigation = useNavigation();
   const { user } = useSession();
+  const getRejectReason = useRejectReason();
+  const { status, submittedBy } = place;
   if (status === 'approved') {
     return null;
   }
@@ -34,7 +35,7 @@ export function StatusBanner({
     <Banner
       tone={STATUS_TONES[status]}
       title={t(`status.${status}.title`)}
-      message={t(`status.${status}.message`)}
+      message={getRejectReason(place) || t(`status.${status}.message`)}
       action={user?.id === submittedBy ? ownerAction : undefined}
     />
   );
