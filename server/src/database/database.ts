@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type pg from 'pg';
 
 /** The result of the `sql` template tag. A `name` makes it a prepared statement. */
@@ -26,7 +27,16 @@ async function queryCamelCaseRows<Row>(
 ): Promise<Row[]> {
   const { fields, rows } = await connection.query<unknown[]>({ text, values, name, rowMode: 'array' });
   const keys = fields.map(field => toCamelCase(field.name));
-  return rows.map(row => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row);
+  return rows.map(row => {
+    const record: Record<string, unknown> = {};
+    keys.forEach((key, index) => (record[key] = row[index]));
+    return record as Row;
+  });
+}
+
+/** Lets each connection parse and plan `text` once. Only for hot queries whose text has few variants. */
+export function prepareStatement({ text, values }: Statement): Statement {
+  return { text, values, name: createHash('sha256').update(text).digest('base64') };
 }
 
 async function runPoolTransaction<Result>(

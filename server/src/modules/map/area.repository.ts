@@ -2,7 +2,8 @@ import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Database } from '../../database/database.js';
 import type { Viewer } from '../auth/viewer.js';
 import type { BoundingBox, KeyRange } from './grid.js';
-import type { MapCursor, PlaceFilters } from './map.schemas.js';
+import type { MapCursor } from './map.schemas.js';
+import type { PlaceFilters } from './placeFilters.js';
 import { getLocationColumns, isInBoundingBox, matchesFilters } from './placeConditions.repository.js';
 
 export interface AreaSelection {

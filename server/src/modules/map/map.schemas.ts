@@ -12,15 +12,16 @@ const zoomSchema = z
   .describe('Rounded down, and lowered if bbox has too many cells. The default follows from bbox');
 const yearSchema = z.int().min(0).max(9999);
 
+const edgesSchema = z.tuple([lngSchema, latSchema, lngSchema, latSchema]);
 const bboxSchema = z
   .string()
   .describe('west,south,east,north. A west greater than east crosses the antimeridian')
   .transform(text => text.split(',').map(part => (part.trim() ? Number(part) : NaN)))
   .refine(
-    numbers => z.tuple([lngSchema, latSchema, lngSchema, latSchema]).safeParse(numbers).success,
+    numbers => edgesSchema.safeParse(numbers).success,
     'must be west,south,east,north, with longitudes within ±180 and latitudes within ±90',
   )
-  .pipe(z.tuple([z.number(), z.number(), z.number(), z.number()]))
+  .pipe(edgesSchema)
   .refine(([, south, , north]) => south <= north, 'south must not exceed north');
 
 const mapFiltersSchema = z
@@ -120,6 +121,7 @@ export const yearHistogramSchema = z
   })
   .meta({ id: 'YearHistogram' });
 
+export type MapFilters = z.infer<typeof mapFiltersSchema>;
 export type MapArea = z.infer<typeof mapAreaSchema>;
 export type MapQuery = z.infer<typeof mapBodySchema>;
 export type MapListQuery = z.infer<typeof mapListBodySchema>;
@@ -128,6 +130,3 @@ export type MapCluster = z.infer<typeof mapClusterSchema>;
 export type MapPin = z.infer<typeof mapPinSchema>;
 export type MapMarkers = z.infer<typeof mapMarkersSchema>;
 export type YearHistogram = z.infer<typeof yearHistogramSchema>;
-
-/** `MapFilters` together with the "not visited" filter. */
-export type PlaceFilters = z.infer<typeof mapFiltersSchema> & Pick<MapArea, 'excludedPlaceIds'>;

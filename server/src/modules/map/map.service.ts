@@ -23,9 +23,9 @@ import {
   type MapListQuery,
   type MapMarkers,
   type MapQuery,
-  type PlaceFilters,
   type YearHistogram,
 } from './map.schemas.js';
+import { authorizeFilters, hasProFilter, type PlaceFilters } from './placeFilters.js';
 
 /** The cells of 40 tiles, which cover a tablet. */
 const MAX_CELL_COUNT = 640;
@@ -36,21 +36,6 @@ const COVERING_CELL_COUNT = 32;
 
 const FIRST_BUCKET_YEAR = 1895;
 const YEARS_PER_BUCKET = 5;
-
-function hasProFilter({ minYear, maxYear, minPhotoCount, radius, excludedPlaceIds }: PlaceFilters): boolean {
-  return (minYear ?? maxYear ?? minPhotoCount ?? radius ?? excludedPlaceIds?.[0]) !== undefined;
-}
-
-function authorizeFilters(viewer: Viewer, area: MapArea): PlaceFilters {
-  const filters = { ...area.filters, excludedPlaceIds: area.excludedPlaceIds };
-  if (hasProFilter(filters) && !viewer.hasFullAccess) {
-    throw new ApiError(
-      'pro_required',
-      'minYear, maxYear, minPhotoCount, radius and excludedPlaceIds need Pro',
-    );
-  }
-  return filters;
-}
 
 function getCoveringGrid(bbox: BoundingBox): CellGrid {
   return getCellGrid(bbox, MAX_ZOOM, COVERING_CELL_COUNT);

@@ -1,7 +1,7 @@
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { Viewer } from '../auth/viewer.js';
 import { EARTH_RADIUS_KILOMETERS, type BoundingBox } from './grid.js';
-import type { PlaceFilters } from './map.schemas.js';
+import type { PlaceFilters } from './placeFilters.js';
 
 export interface LocationColumns {
   mapKey: Sql;
