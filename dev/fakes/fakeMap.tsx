@@ -7,22 +7,12 @@ import type {
   MapViewport,
   MapViewProps,
 } from '../../src/services/mapView';
+import { getCameraBbox } from '../../src/utils/geo/camera';
 
-const VIEW_WIDTH = 390;
-const VIEW_HEIGHT = 844;
+const VIEW_SIZE = { width: 390, height: 844 };
 
-/** Approximates the Mercator projection as linear around the camera. */
 export function createViewport(camera: MapCamera): MapViewport {
-  const degreesPerPoint = 360 / (256 * 2 ** camera.zoom);
-  const lngRadius = (VIEW_WIDTH / 2) * degreesPerPoint;
-  const latRadius = (VIEW_HEIGHT / 2) * degreesPerPoint * Math.cos((camera.lat * Math.PI) / 180);
-  const bbox = {
-    west: Math.max(camera.lng - lngRadius, -180),
-    south: Math.max(camera.lat - latRadius, -85),
-    east: Math.min(camera.lng + lngRadius, 180),
-    north: Math.min(camera.lat + latRadius, 85),
-  };
-  return { camera, bbox };
+  return { camera, bbox: getCameraBbox(camera, VIEW_SIZE) };
 }
 
 /** Tests read `camera` and `tileLayers` from the props of `map-view`, and fire `viewportChange` on it. */
