@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { MapMarkers } from '../src/api/generatedApi';
+import { formatTileKey, getTileAt } from '../src/utils/geo/tiles';
 import { expect, test } from './support/fixtures';
 
 const EUROPE = { lat: 48.5, lng: 12, zoom: 4 };
@@ -93,8 +94,10 @@ test('the viewed area and its markers return after an offline restart', async ({
   const position = { lat: -45, lng: -35 };
   const { name } = await api.createApprovedPlace(position);
   await app.open({ camera: { ...position, zoom: 9 } });
-  await getButton(page, name).tap();
-  await expect(page.getByText('1 photo · 2020')).toBeVisible();
+  const tileKey = formatTileKey(getTileAt(position, 9));
+  await expect
+    .poll(() => page.evaluate(() => window.device.listStorageKeys()))
+    .toContainEqual(expect.stringContaining(`markers/${tileKey}/`));
 
   await app.setOnline(false);
   await app.restart();

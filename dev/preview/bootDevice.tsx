@@ -32,6 +32,7 @@ export async function bootDevice(): Promise<React.JSX.Element> {
       navigationRef.dispatch(CommonActions.navigate(routeName, params, { pop: routeName === 'Main' })),
     deliverPushMessage: message => services.push.messages.emit(message),
     approvePendingPurchases: () => services.billing.approvePendingPurchases(),
+    listStorageKeys: () => services.storage.getAllKeys(),
     async eraseData() {
       localStorage.clear();
       await Promise.all([clear(), services.files.removeAllFiles()]);

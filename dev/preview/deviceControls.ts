@@ -16,6 +16,7 @@ export interface DeviceControls {
   navigate(routeName: string, params?: object): void;
   deliverPushMessage(message: PushMessage): void;
   approvePendingPurchases(): Promise<void>;
+  listStorageKeys(): Promise<string[]>;
   eraseData(): Promise<void>;
   systemActions: SystemAction[];
 }

@@ -13,6 +13,12 @@ async function waitForMarkers(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: /^Group of/ }).first()).toBeAttached();
 }
 
+/** A tap during the slide would make Playwright scroll the sheet's container. */
+async function openFilters(page: Page): Promise<void> {
+  await tapButton(page, 'Filters');
+  await expect(page.getByRole('button', { name: /^Show \d+ places/ })).toBeInViewport({ ratio: 1 });
+}
+
 test('map of a free member', async ({ app, api, page }) => {
   await app.open({ session: await api.getSeededAccount('member'), camera: EUROPE });
   await waitForMarkers(page);
@@ -22,7 +28,7 @@ test('map of a free member', async ({ app, api, page }) => {
   await app.captureScreenshots('map-layers');
   await page.getByRole('button', { name: 'Close', exact: true }).tap();
 
-  await tapButton(page, 'Filters');
+  await openFilters(page);
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Industrial' }).tap();
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Transport' }).tap();
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Decaying' }).tap();
@@ -40,9 +46,10 @@ test('map of a Pro member', async ({ app, api, page }) => {
   await waitForMarkers(page);
   await app.captureScreenshots('map-satellite');
 
-  await tapButton(page, 'Filters');
+  await openFilters(page);
   await expect(page.getByTestId('year-histogram-bar').first()).toBeAttached();
-  await page.getByRole('switch', { name: /Not visited/ }).tap();
+  await page.getByRole('heading', { name: 'Minimum rating' }).hover();
+  await page.mouse.wheel(0, 600);
   await app.captureScreenshots('map-filters-pro');
 });
 

@@ -1,4 +1,5 @@
 import { getBboxCorners, getEnclosingBbox } from '../../../utils/geo/bbox';
+import { getDistanceMeters } from '../../../utils/geo/distance';
 import { getWorldSize, projectCoordinates } from '../../../utils/geo/mercator';
 import {
   convertToCluster,
@@ -22,12 +23,18 @@ export interface MarkerFrame {
   height: number;
 }
 
-export function getMarkerFrame(marker: Marker, zoom: number): MarkerFrame {
+interface MarkerGroup {
+  leader: Marker;
+  frame: MarkerFrame;
+  neighbours: Marker[];
+}
+
+export function getMarkerFrame(marker: Marker, zoom: number, clearance = 0): MarkerFrame {
   const { x, y } = projectCoordinates(marker, zoom);
   if (isPin(marker)) {
     return { x, y: y - PIN_SIZE.height / 2, ...PIN_SIZE };
   }
-  const size = getClusterDiameter(marker.placeCount) + 2 * CLUSTER_CLEARANCE;
+  const size = getClusterDiameter(marker.placeCount) + 2 * clearance;
   return { x, y, width: size, height: size };
 }
 
@@ -67,14 +74,18 @@ function mergeMarkers(leader: Marker, neighbours: Marker[]): Cluster {
   };
 }
 
-function mergeOverlaps(markers: Marker[], zoom: number): Marker[] {
+/** Each marker either leads a group, or joins the nearest leader that it overlaps. */
+function mergeOverlaps(markers: Marker[], zoom: number, clearance: number): Marker[] {
   const worldSize = getWorldSize(zoom);
-  const groups: { leader: Marker; frame: MarkerFrame; neighbours: Marker[] }[] = [];
+  const groups: MarkerGroup[] = [];
   for (const marker of [...markers].sort(compareByPriority)) {
-    const frame = getMarkerFrame(marker, zoom);
-    const overlappedGroup = groups.find(group => overlapsFrame(group.frame, frame, worldSize));
-    if (overlappedGroup) {
-      overlappedGroup.neighbours.push(marker);
+    const frame = getMarkerFrame(marker, zoom, clearance);
+    const getDistance = ({ leader }: MarkerGroup): number => getDistanceMeters(leader, marker);
+    const [nearestGroup] = groups
+      .filter(group => overlapsFrame(group.frame, frame, worldSize))
+      .sort((first, second) => getDistance(first) - getDistance(second));
+    if (nearestGroup) {
+      nearestGroup.neighbours.push(marker);
     } else {
       groups.push({ leader: marker, frame, neighbours: [] });
     }
@@ -84,8 +95,11 @@ function mergeOverlaps(markers: Marker[], zoom: number): Marker[] {
   );
 }
 
-/** Merges markers until none overlap at `zoom`. A merged marker is larger, so one pass may not be enough. */
-export function layoutMarkers(markers: Marker[], zoom: number): Marker[] {
-  const mergedMarkers = mergeOverlaps(markers, zoom);
-  return mergedMarkers.length === markers.length ? mergedMarkers : layoutMarkers(mergedMarkers, zoom);
+/**
+ * Merges markers until none overlap at `zoom`. A merged marker is larger, so one pass may not be enough.
+ * Only the first pass keeps a clearance: in later passes it would let one cluster absorb a whole region.
+ */
+export function layoutMarkers(markers: Marker[], zoom: number, clearance = CLUSTER_CLEARANCE): Marker[] {
+  const mergedMarkers = mergeOverlaps(markers, zoom, clearance);
+  return mergedMarkers.length === markers.length ? mergedMarkers : layoutMarkers(mergedMarkers, zoom, 0);
 }

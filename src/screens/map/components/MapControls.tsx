@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
 import { useStyles, type Theme } from '../../../styles';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useLocate } from '../hooks/useLocate';
 import { NEARBY_ZOOM, type CameraControl } from '../hooks/useMapCamera';
 
@@ -11,7 +12,7 @@ const BUTTON_SIZE = 48;
 interface MapControlsProps {
   control: CameraControl;
   isSatellite: boolean;
-  /** Leaves out the zoom and list buttons, to make room for the preview card. */
+  /** Makes room for the preview card: leaves out zoom and list, and in a short window every button. */
   isCompact: boolean;
   onOpenLayers: () => void;
   onOpenList: () => void;
@@ -23,10 +24,11 @@ export function MapControls({
   isCompact,
   onOpenLayers,
   onOpenList,
-}: MapControlsProps): React.JSX.Element {
+}: MapControlsProps): React.JSX.Element | null {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const locateDevice = useLocate();
+  const isShortWindow = useIsShortWindow();
 
   async function showDevicePosition(): Promise<void> {
     const position = await locateDevice();
@@ -35,6 +37,9 @@ export function MapControls({
     }
   }
 
+  if (isCompact && isShortWindow) {
+    return null;
+  }
   return (
     <View style={styles.controls}>
       {!isCompact && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -12,14 +12,13 @@ import { useAnnouncement } from '../../../components/common/useAnnouncement';
 import { CategoryLabel } from '../../../components/place/CategoryLabel';
 import { PlaceCover } from '../../../components/place/PlaceCover';
 import { MIN_TOUCH_SIZE, motion, useStyles, type Theme } from '../../../styles';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { SelectedPin } from '../hooks/useMarkerSelection';
 import type { PreviewPlace } from '../hooks/usePreviewPlace';
 import { PhotoCountTag, PreviewFacts } from './PreviewFacts';
 
 const PHOTO_HEIGHT = 168;
 const SHORT_PHOTO_HEIGHT = 88;
-/** Below this window height the full photo would leave no room for the map. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface PreviewCardProps extends PreviewPlace {
   pin: SelectedPin;
@@ -31,9 +30,7 @@ export function PreviewCard({ pin, place, hasFailed, onClose }: PreviewCardProps
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const window = useWindowDimensions();
-  const height =
-    window.height / window.fontScale < MIN_TALL_WINDOW_HEIGHT ? SHORT_PHOTO_HEIGHT : PHOTO_HEIGHT;
+  const height = useIsShortWindow() ? SHORT_PHOTO_HEIGHT : PHOTO_HEIGHT;
   const name = place?.name ?? pin.name ?? undefined;
   const categoryId = place?.categoryId ?? pin.categoryId;
   useAnnouncement(name);
