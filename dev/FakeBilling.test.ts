@@ -3,11 +3,11 @@ import { FakeStorage } from './fakes/FakeStorage';
 
 it('reports an unfinished purchase after a restart', async () => {
   const storage = new FakeStorage();
-  await new FakeBilling(storage).purchasePlan('pro_yearly', 'user-1');
+  await new FakeBilling(storage).purchasePlan('app.vestige.pro.yearly', 'user-1');
 
   const { unfinishedPurchases } = await new FakeBilling(storage).getStatus();
 
-  expect(unfinishedPurchases).toMatchObject([{ planId: 'pro_yearly' }]);
+  expect(unfinishedPurchases).toMatchObject([{ planId: 'app.vestige.pro.yearly' }]);
 });
 
 it('delivers a pending purchase to the listener once it is approved', async () => {
@@ -15,9 +15,9 @@ it('delivers a pending purchase to the listener once it is approved', async () =
   const listener = jest.fn();
   billing.onPurchase(listener);
   billing.outcome = 'pending';
-  await billing.purchasePlan('pro_monthly', 'user-1');
+  await billing.purchasePlan('app.vestige.pro.monthly', 'user-1');
 
   await billing.approvePendingPurchases();
 
-  expect(listener.mock.calls).toMatchObject([[{ planId: 'pro_monthly' }]]);
+  expect(listener.mock.calls).toMatchObject([[{ planId: 'app.vestige.pro.monthly' }]]);
 });

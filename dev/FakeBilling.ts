@@ -20,8 +20,20 @@ interface Transaction {
 const STORAGE_KEY = 'fakeBilling.transactions';
 
 const PLANS: BillingPlan[] = [
-  { id: 'pro_monthly', period: 'monthly', displayPrice: '€3.99', price: 3.99, currencyCode: 'EUR' },
-  { id: 'pro_yearly', period: 'yearly', displayPrice: '€29.99', price: 29.99, currencyCode: 'EUR' },
+  {
+    id: 'app.vestige.pro.monthly',
+    period: 'monthly',
+    displayPrice: '€3.99',
+    price: 3.99,
+    currencyCode: 'EUR',
+  },
+  {
+    id: 'app.vestige.pro.yearly',
+    period: 'yearly',
+    displayPrice: '€29.99',
+    price: 29.99,
+    currencyCode: 'EUR',
+  },
 ];
 
 function createPurchase(planId: string, userId: string): StorePurchase {

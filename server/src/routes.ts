@@ -1,6 +1,7 @@
 import type { Route } from './http/route.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { badgeRoutes } from './modules/badges/badges.routes.js';
+import { billingRoutes } from './modules/billing/billing.routes.js';
 import { challengeRoutes } from './modules/challenges/challenges.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { mapRoutes } from './modules/map/map.routes.js';
@@ -20,6 +21,7 @@ import { leaderboardRoutes } from './modules/xp/leaderboard.routes.js';
 export const routes: Route[] = [
   authRoutes,
   badgeRoutes,
+  billingRoutes,
   challengeRoutes,
   healthRoutes,
   mapRoutes,

@@ -21,9 +21,12 @@ export async function seedMembers(context: Context): Promise<void> {
   await insertRows(context, 'subscription', [
     {
       user_id: SEED_MEMBERS.nadia.id,
-      store: 'manual',
+      store: 'apple',
       store_subscription_id: SEED_MEMBERS.nadia.id,
-      expires_at: getPastDate(-365),
+      plan_id: 'app.vestige.pro.yearly',
+      status: 'renewing',
+      period_ends_at: getPastDate(-365),
+      expires_at: getPastDate(-366),
     },
   ]);
 }

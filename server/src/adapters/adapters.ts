@@ -2,16 +2,20 @@ import type { Config } from '../config.js';
 import { createMediaStorage } from './createMediaStorage.js';
 import { createSmtpMailer, type Mailer } from './mailer.js';
 import type { MediaStorage } from './mediaStorage.js';
+import { createStores } from './stores/createStores.js';
+import type { Stores } from './stores/store.js';
 
 /** The systems outside the server and its database. */
 export interface Adapters {
   mailer: Mailer;
   mediaStorage: MediaStorage;
+  stores: Stores;
 }
 
 export function createAdapters(config: Config): Adapters {
   return {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: createMediaStorage(config),
+    stores: createStores(config),
   };
 }
