@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import type { DomainEvent } from '../../events/domainEvent.js';
-import { lockUser } from '../xp/xp.repository.js';
+import { lockUser } from '../users/users.repository.js';
 import { BADGE_RULES, type Metric } from './badgeRules.js';
 import { insertBadges } from './badges.repository.js';
 import { badgeIdSchema, type BadgeId } from './badges.schemas.js';

@@ -2,7 +2,8 @@ import type { Context } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import type { DomainEvent } from '../../events/domainEvent.js';
 import { findPhotosByIds } from '../places/photos.repository.js';
-import { awardXp, lockUser, setXpReversed } from '../xp/xp.repository.js';
+import { lockUser } from '../users/users.repository.js';
+import { awardXp, setXpReversed } from '../xp/xp.repository.js';
 import { findChallengesOfPlace } from './challenges.repository.js';
 
 async function settleChallenges(

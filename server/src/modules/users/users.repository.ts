@@ -65,3 +65,8 @@ export async function updateUser(
     await database.queryRows(sql`UPDATE app_user SET ${createAssignments(columns)} WHERE id = ${userId}`);
   }
 }
+
+/** Serialises the rules that count one member's rows, until the commit. */
+export async function lockUser(database: Database, userId: string): Promise<void> {
+  await database.queryRows(sql`SELECT FROM app_user WHERE id = ${userId} FOR NO KEY UPDATE`);
+}

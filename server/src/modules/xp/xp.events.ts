@@ -1,7 +1,8 @@
 import type { Context } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import type { DomainEvent } from '../../events/domainEvent.js';
-import { awardXp, lockUser, setXpReversed, sumCommentXpOfToday } from './xp.repository.js';
+import { lockUser } from '../users/users.repository.js';
+import { awardXp, setXpReversed, sumCommentXpOfToday } from './xp.repository.js';
 
 export const PLACE_XP = 50;
 export const PHOTO_XP = 10;

@@ -3,11 +3,6 @@ import { queryOneRow, type Database } from '../../database/database.js';
 
 export type XpSourceType = 'place' | 'photo' | 'comment' | 'challenge';
 
-/** Serialises the XP, badge and challenge rules of one member until the commit. */
-export async function lockUser(database: Database, userId: string): Promise<void> {
-  await database.queryRows(sql`SELECT FROM app_user WHERE id = ${userId} FOR NO KEY UPDATE`);
-}
-
 /** A source earns once per member. Awarding a reversed entry again reinstates it. */
 export async function awardXp(
   database: Database,
