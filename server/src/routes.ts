@@ -15,6 +15,7 @@ import { reviewQueueRoutes } from './modules/review/reviewQueue.routes.js';
 import { searchRoutes } from './modules/search/search.routes.js';
 import { submissionRoutes } from './modules/submissions/submissions.routes.js';
 import { tileRoutes } from './modules/tiles/tiles.routes.js';
+import { tourRoutes } from './modules/tours/tours.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
 import { leaderboardRoutes } from './modules/xp/leaderboard.routes.js';
 
@@ -35,6 +36,7 @@ export const routes: Route[] = [
   searchRoutes,
   submissionRoutes,
   tileRoutes,
+  tourRoutes,
   userRoutes,
   leaderboardRoutes,
 ].flat();
