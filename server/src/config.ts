@@ -32,6 +32,11 @@ const environmentSchema = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_TIMEOUT_MS: z.coerce.number().int().min(1).default(10_000),
+  APNS_URL: z.url({ protocol: /^https?$/ }).default('https://api.push.apple.com'),
+  APNS_TOPIC: z.string().default('app.vestige'),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_PRIVATE_KEY: z.string().optional(),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

@@ -7,7 +7,9 @@ import { healthRoutes } from './modules/health/health.routes.js';
 import { mapRoutes } from './modules/map/map.routes.js';
 import { markRoutes } from './modules/marks/marks.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
+import { notificationRoutes } from './modules/notifications/notifications.routes.js';
 import { placeRoutes } from './modules/places/places.routes.js';
+import { pushRoutes } from './modules/push/push.routes.js';
 import { ratingRoutes } from './modules/ratings/ratings.routes.js';
 import { reportRoutes } from './modules/reports/reports.routes.js';
 import { reviewDecisionRoutes } from './modules/review/reviewDecision.routes.js';
@@ -28,7 +30,9 @@ export const routes: Route[] = [
   mapRoutes,
   markRoutes,
   mediaRoutes,
+  notificationRoutes,
   placeRoutes,
+  pushRoutes,
   ratingRoutes,
   reportRoutes,
   reviewDecisionRoutes,

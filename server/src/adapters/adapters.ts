@@ -1,4 +1,5 @@
 import type { Config } from '../config.js';
+import { createApnsSender, type PushSender } from './apns.js';
 import { createMediaStorage } from './createMediaStorage.js';
 import { createSmtpMailer, type Mailer } from './mailer.js';
 import type { MediaStorage } from './mediaStorage.js';
@@ -9,6 +10,7 @@ import type { Stores } from './stores/store.js';
 export interface Adapters {
   mailer: Mailer;
   mediaStorage: MediaStorage;
+  pushSender: PushSender | null;
   stores: Stores;
 }
 
@@ -16,6 +18,7 @@ export function createAdapters(config: Config): Adapters {
   return {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStorage: createMediaStorage(config),
+    pushSender: createApnsSender(config),
     stores: createStores(config),
   };
 }

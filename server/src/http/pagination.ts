@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createFieldError } from './apiError.js';
-import { createNumberParameter, idSchema } from './schemas.js';
+import { createNumberParameter, idSchema, timestampInputSchema } from './schemas.js';
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(500).optional(),
@@ -23,8 +23,8 @@ export function createPageSchema<Item extends z.ZodType>(itemSchema: Item): Page
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
-/** The sort key of a list ordered by a timestamp and an id. PostgreSQL has no year 0. */
-export const timeCursorSchema = z.tuple([z.iso.datetime().regex(/^(?!0000)/), idSchema]);
+/** The sort key of a list ordered by a timestamp and an id. */
+export const timeCursorSchema = z.tuple([timestampInputSchema, idSchema]);
 export type TimeCursor = z.infer<typeof timeCursorSchema>;
 
 export function encodeCursor(sortKey: unknown): string {

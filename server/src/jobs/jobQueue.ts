@@ -27,7 +27,9 @@ export function createJobRunner(databaseUrl: string, logger: Logger): JobRunner 
 
   async function startWorker({ name, schedule, runJob }: JobWorker): Promise<void> {
     await boss.createQueue(name, { name, ...RETRY_OPTIONS });
-    await boss.work<object>(name, async jobs => {
+    const workerId = await boss.work<object>(name, async jobs => {
+      // Otherwise pg-boss waits for its polling interval after each job, however many are queued.
+      boss.notifyWorker(workerId);
       for (const job of jobs) {
         await runJob(job.data).catch((error: Error) => {
           logger.warn({ err: error, job: name }, 'Job failed');

@@ -36,7 +36,8 @@ export function acceptSockets(io: Server, context: Context): void {
         socket.data.rooms = getViewerRooms(viewer);
         next();
       },
-      (error: Error) => next(new Error(error instanceof ApiError ? error.code : 'unavailable')),
+      // The client treats a refusal as final, but reconnects after a closed transport.
+      (error: Error) => (error instanceof ApiError ? next(new Error(error.code)) : socket.conn.close()),
     );
   });
   io.on('connection', socket => {
