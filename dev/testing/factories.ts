@@ -17,6 +17,7 @@ export function createUser(overrides: Partial<User> = {}): User {
     isPro: false,
     proUntil: null,
     inviteCode: 'AB12CD34',
+    blockedUserIds: [],
     termsAccepted: true,
     isSuspended: false,
     createdAt: '2024-01-01T00:00:00.000Z',

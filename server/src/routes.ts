@@ -2,6 +2,7 @@ import type { Route } from './http/route.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { badgeRoutes } from './modules/badges/badges.routes.js';
 import { billingRoutes } from './modules/billing/billing.routes.js';
+import { blockRoutes } from './modules/blocks/blocks.routes.js';
 import { challengeRoutes } from './modules/challenges/challenges.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { mapRoutes } from './modules/map/map.routes.js';
@@ -25,6 +26,7 @@ export const routes: Route[] = [
   authRoutes,
   badgeRoutes,
   billingRoutes,
+  blockRoutes,
   challengeRoutes,
   healthRoutes,
   mapRoutes,

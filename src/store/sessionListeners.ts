@@ -41,7 +41,11 @@ export function registerSessionListeners(startListening: StartAppListening): voi
   });
 
   startListening({
-    matcher: api.endpoints.updateMe.matchFulfilled,
+    matcher: isAnyOf(
+      api.endpoints.updateMe.matchFulfilled,
+      api.endpoints.blockMember.matchFulfilled,
+      api.endpoints.unblockMember.matchFulfilled,
+    ),
     effect: (action, { dispatch }) => {
       dispatch(userRefreshed(action.payload));
     },

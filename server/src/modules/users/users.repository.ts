@@ -12,6 +12,7 @@ export interface UserRow extends AuthorRow {
   role: Role;
   xp: number;
   inviteCode: string;
+  blockedUserIds: string[];
   proUntil: string | null;
   termsAccepted: boolean;
   isSuspended: boolean;
@@ -51,7 +52,8 @@ export function findUser(database: Database, userId: string): Promise<UserRow | 
     sql`
       SELECT id, email, display_name, avatar_media_id, language, role, xp, invite_code, created_at,
         terms_accepted_at IS NOT NULL AS terms_accepted, suspended_at IS NOT NULL AS is_suspended,
-        ${proUntilExpression} AS pro_until
+        ${proUntilExpression} AS pro_until,
+        ARRAY(SELECT blocked_user_id FROM user_block WHERE user_id = app_user.id ORDER BY 1) AS blocked_user_ids
       FROM app_user WHERE id = ${userId}`,
   );
 }

@@ -24,6 +24,7 @@ export const userSchema = authorSchema
     anonymousProToken: z.string().optional().describe('For Pro members and reviewers'),
     anonymousProTokenExpiresAt: timestampSchema.optional(),
     inviteCode: z.string(),
+    blockedUserIds: z.array(idSchema),
     termsAccepted: z.boolean().describe('False until a new member has chosen a name and accepted the terms'),
     isSuspended: z.boolean(),
     createdAt: timestampSchema,

@@ -7,7 +7,7 @@ import { createAnonymousProToken } from '../auth/anonymousProToken.js';
 import { lockOwnMediaIds } from '../media/mediaReference.repository.js';
 import { toAuthor } from './author.js';
 import { getLevelProgress } from './level.js';
-import { findUser, updateUser, upsertUser } from './users.repository.js';
+import { findUser, updateUser, upsertUser, type UserRow } from './users.repository.js';
 import type { Role, User, UserChanges } from './users.schemas.js';
 
 const INVITE_CODE_LENGTH = 8;
@@ -24,11 +24,16 @@ export function ensureUser(database: Database, email: string, language: Language
   });
 }
 
-export async function getUser({ database, config }: Context, userId: string): Promise<User> {
+export async function requireUser(database: Database, userId: string): Promise<UserRow> {
   const user = await findUser(database, userId);
   if (!user) {
     throw new ApiError('not_found', `userId ${userId} does not exist`);
   }
+  return user;
+}
+
+export async function getUser({ database, config }: Context, userId: string): Promise<User> {
+  const user = await requireUser(database, userId);
   const isPro = user.proUntil !== null && Date.parse(user.proUntil) > Date.now();
   const proToken =
     isPro || user.role === 'reviewer' ? createAnonymousProToken(config.TOKEN_SECRET) : undefined;

@@ -1,0 +1,12 @@
+import type { TagType } from '../baseApi';
+import { pagedApi } from '../generatedPagedApi';
+
+const BLOCK_DEPENDENT_TAGS: TagType[] = ['Blocks', 'Comments', 'Feed', 'Member', 'Notifications', 'Place'];
+
+pagedApi.enhanceEndpoints({
+  endpoints: {
+    listBlockedMembersPages: { providesTags: ['Blocks'] },
+    blockMember: { invalidatesTags: BLOCK_DEPENDENT_TAGS },
+    unblockMember: { invalidatesTags: BLOCK_DEPENDENT_TAGS },
+  },
+});
