@@ -40,16 +40,14 @@ export function registerSessionListeners(startListening: StartAppListening): voi
     effect: (_action, { dispatch }) => dispatch(confirmEntitlement()),
   });
 
-  startListening({
-    matcher: isAnyOf(
-      api.endpoints.updateMe.matchFulfilled,
-      api.endpoints.blockMember.matchFulfilled,
-      api.endpoints.unblockMember.matchFulfilled,
-    ),
-    effect: (action, { dispatch }) => {
-      dispatch(userRefreshed(action.payload));
-    },
-  });
+  for (const endpoint of [api.endpoints.updateMe, api.endpoints.blockMember, api.endpoints.unblockMember]) {
+    startListening({
+      matcher: endpoint.matchFulfilled,
+      effect: (action, { dispatch }) => {
+        dispatch(userRefreshed(action.payload));
+      },
+    });
+  }
 
   startListening({
     actionCreator: signedIn,
