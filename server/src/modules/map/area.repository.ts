@@ -13,8 +13,11 @@ export interface AreaSelection {
   filters: PlaceFilters;
 }
 
+/** Ordering by `range.ordinality` is ordering by key, and lets a `LIMIT` stop before the later ranges. */
 function selectRanges(ranges: KeyRange[]): Sql {
-  return sql`json_to_recordset(${JSON.stringify(ranges)}) AS range (start bigint, "end" bigint)`;
+  const sortedRanges = ranges.toSorted((left, right) => left.start - right.start);
+  return sql`ROWS FROM (json_to_recordset(${JSON.stringify(sortedRanges)}) AS (start bigint, "end" bigint))
+    WITH ORDINALITY AS range`;
 }
 
 function isSelected(viewer: Viewer, { bbox, filters }: AreaSelection): Sql {
@@ -32,14 +35,16 @@ export function findAreaPlaces(
 ): Promise<{ mapKey: number; id: string }[]> {
   const { mapKey } = getLocationColumns(viewer);
   // Starting the ranges at the cursor keeps the index scan from passing over the earlier pages.
-  const ranges = area.ranges.map(({ start, end }) => ({ start: Math.max(start, cursor?.[0] ?? 0), end }));
+  const ranges = area.ranges
+    .map(({ start, end }) => ({ start: Math.max(start, cursor?.[0] ?? 0), end }))
+    .filter(({ start, end }) => start < end);
   return database.queryRows(sql`
     SELECT member.* FROM ${selectRanges(ranges)}, LATERAL (
       SELECT ${mapKey} AS map_key, id FROM place
       WHERE ${isSelected(viewer, area)} ${cursor ? sql`AND (${mapKey} > ${cursor[0]} OR id > ${cursor[1]})` : empty}
       ORDER BY 1, 2 LIMIT ${rowCount}
     ) AS member
-    ORDER BY map_key, id LIMIT ${rowCount}`);
+    ORDER BY range.ordinality, map_key, id LIMIT ${rowCount}`);
 }
 
 export function countPlacesByYear(

@@ -32,7 +32,7 @@ const MAX_CELL_COUNT = 640;
 /** The cells of a phone's screen. */
 const DEFAULT_CELL_COUNT = 128;
 /** More cells follow the edge of an area more closely, and each costs an index lookup. */
-const COVERING_CELL_COUNT = 32;
+const COVERING_CELL_COUNT = 256;
 
 const FIRST_BUCKET_YEAR = 1895;
 const YEARS_PER_BUCKET = 5;
