@@ -76,6 +76,7 @@ export class FakeBilling implements Billing {
 
   async getStatus(): Promise<BillingStatus> {
     return {
+      store: 'apple',
       unfinishedPurchases: await this.findPurchases('unfinished'),
       managementUrl: 'https://apps.apple.com/account/subscriptions',
     };

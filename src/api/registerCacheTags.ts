@@ -1,4 +1,5 @@
 // Each file declares which tags the endpoints of one area provide and invalidate.
+import './cacheTags/billing';
 import './cacheTags/map';
 import './cacheTags/members';
 import './cacheTags/places';

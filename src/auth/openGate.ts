@@ -5,6 +5,8 @@ type GateRoute =
   | { name: 'SignIn'; params: RootStackParamList['SignIn'] }
   | { name: 'Paywall'; params: RootStackParamList['Paywall'] };
 
+const actionsByGate = new Map<GateRoute['name'], (() => void) | undefined>();
+
 function isOpen({ name }: GateRoute): boolean {
   return navigationRef.getRootState()?.routes.some(route => route.name === name) ?? false;
 }
@@ -14,11 +16,17 @@ export function openGate(route: GateRoute, onClose?: () => void): void {
   if (isOpen(route)) {
     return;
   }
+  actionsByGate.set(route.name, onClose);
   navigationRef.navigate(route);
   const unsubscribe = navigationRef.addListener('state', () => {
     if (!isOpen(route)) {
       unsubscribe();
-      onClose?.();
+      actionsByGate.get(route.name)?.();
     }
   });
+}
+
+/** Lets the open gate close without resuming the action that opened it. */
+export function discardGateAction(name: GateRoute['name']): void {
+  actionsByGate.delete(name);
 }

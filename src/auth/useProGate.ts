@@ -6,18 +6,18 @@ import { openGate } from './openGate';
 
 interface ProGate {
   /** Runs `action` at once for a Pro member. For others it runs if the paywall closes with Pro active. */
-  requirePro(trigger: PaywallTrigger, action?: () => void): void;
+  requirePro(trigger: PaywallTrigger, action?: () => void, lockedCount?: number): void;
 }
 
 export function useProGate(): ProGate {
   const store = useAppStore();
   const requirePro = useCallback(
-    (trigger: PaywallTrigger, action?: () => void) => {
+    (trigger: PaywallTrigger, action?: () => void, lockedCount?: number) => {
       const isPro = (): boolean => selectIsPro(store.getState());
       if (isPro()) {
         action?.();
       } else {
-        openGate({ name: 'Paywall', params: { trigger } }, () => isPro() && action?.());
+        openGate({ name: 'Paywall', params: { trigger, lockedCount } }, () => isPro() && action?.());
       }
     },
     [store],

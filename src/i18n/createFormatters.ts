@@ -21,6 +21,8 @@ export interface Formatters {
   metersPerDistanceUnit: number;
   /** `2,140`; with `fractionDigits` 1, `4.0`. */
   formatNumber(value: number, fractionDigits?: number): string;
+  /** `€2.50` */
+  formatCurrency(amount: number, currencyCode: string): string;
   /** `850 m`, `3.2 km`, or `2 mi` where road distances are in miles. */
   formatDistance(meters: number): string;
   /** `Jan 10, 2027` */
@@ -63,6 +65,7 @@ export function createFormatters(language: Language, deviceLocale: string): Form
         minimumFractionDigits: fractionDigits,
         maximumFractionDigits: fractionDigits,
       }),
+    formatCurrency: (amount, currency) => amount.toLocaleString(locale, { style: 'currency', currency }),
     formatDistance: meters => {
       const { value, unit } = getDistance(meters, usesMiles);
       return `${decimalFormat.format(value < 10 ? value : Math.round(value))} ${unit}`;

@@ -47,7 +47,11 @@ export function createBilling(nativeBilling: Spec): Billing {
 
     async getStatus() {
       const purchases = await nativeBilling.getUnfinishedPurchases();
-      return { unfinishedPurchases: purchases.map(toStorePurchase), managementUrl: MANAGEMENT_URLS[store] };
+      return {
+        store,
+        unfinishedPurchases: purchases.map(toStorePurchase),
+        managementUrl: MANAGEMENT_URLS[store],
+      };
     },
 
     finishPurchase: ({ transactionId }) => nativeBilling.finishPurchase(transactionId),

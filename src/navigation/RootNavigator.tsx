@@ -9,6 +9,8 @@ import { LanguageScreen } from '../screens/language/LanguageScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SafetyNoticeScreen } from '../screens/onboarding/SafetyNoticeScreen';
+import { PaywallScreen } from '../screens/pro/PaywallScreen';
+import { SubscriptionScreen } from '../screens/pro/SubscriptionScreen';
 import { SavedPlacesScreen } from '../screens/saved/SavedPlacesScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { PlaceDetailScreen } from '../screens/place/PlaceDetailScreen';
@@ -47,6 +49,7 @@ export function RootNavigator(): React.JSX.Element {
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Main" component={DrawerNavigator} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
       <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
@@ -57,6 +60,7 @@ export function RootNavigator(): React.JSX.Element {
         <Stack.Screen name="AddPhotos" component={AddPhotosScreen} options={OVERLAY_OPTIONS} />
         <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
         <Stack.Screen name="SubmitPlace" component={SubmitPlaceScreen} />
+        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="SuggestUpdate" component={SuggestUpdateScreen} />
       </Stack.Group>
 

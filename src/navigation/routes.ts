@@ -42,7 +42,8 @@ export interface WindowRectangle {
 }
 
 export type TabParamList = {
-  Map: { focus?: MapFocus } | undefined;
+  /** `sheet` replaces whichever sheet is open. */
+  Map: { focus?: MapFocus; sheet?: 'filters' | 'none' } | undefined;
   Discover: undefined;
   Feed: undefined;
   Tours: undefined;
@@ -70,7 +71,8 @@ export type RootStackParamList = {
   AddToTour: { placeId: string };
   TourDetail: { tourId: string };
   JoinTour: { code?: string } | undefined;
-  Paywall: { trigger: PaywallTrigger };
+  /** `lockedCount` is the number of locked places in the area that the member is viewing. */
+  Paywall: { trigger: PaywallTrigger; lockedCount?: number };
   Subscription: undefined;
   OfflineRegions: undefined;
   DrawRegion: { bbox?: BoundingBox; name?: string } | undefined;

@@ -16,10 +16,11 @@ export interface StorePurchase {
 }
 
 export type PurchaseResult =
-  | { status: 'purchased'; purchase: StorePurchase }
-  | { status: 'pending' | 'cancelled' | 'refused' };
+  { status: 'purchased'; purchase: StorePurchase } | { status: 'pending' | 'cancelled' | 'refused' };
 
 export interface BillingStatus {
+  /** The store of this device. */
+  store: StorePurchase['store'];
   /** Purchases that the store has charged and `finishPurchase` has not yet confirmed. */
   unfinishedPurchases: StorePurchase[];
   managementUrl: string;

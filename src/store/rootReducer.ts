@@ -4,6 +4,7 @@ import { queueSlice } from '../offline/queue/queueSlice';
 import { deviceSlice } from './deviceSlice';
 import { locationSlice } from './locationSlice';
 import { mapSlice } from './mapSlice';
+import { proNoticeSlice } from './proNoticeSlice';
 import { sessionSlice, sessionTokenSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   deviceSlice,
   locationSlice,
   mapSlice,
+  proNoticeSlice,
   queueSlice,
   sessionSlice,
   sessionTokenSlice,
@@ -21,6 +23,7 @@ export const rootReducer = combineSlices(
 /** The slices that survive a restart. */
 export const PERSISTED_KEYS: (keyof ReturnType<typeof rootReducer>)[] = [
   mapSlice.reducerPath,
+  proNoticeSlice.reducerPath,
   sessionSlice.reducerPath,
   settingsSlice.reducerPath,
 ];

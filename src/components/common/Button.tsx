@@ -9,6 +9,7 @@ const VARIANT_COLORS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   tonal: { background: 'controlBackground', foreground: 'foreground' },
   pro: { background: 'proAccent', foreground: 'onProAccent' },
+  proTonal: { background: 'proControlBackground', foreground: 'onPro' },
   inverse: { background: 'foreground', foreground: 'onForeground' },
   destructive: { background: 'errorContainer', foreground: 'error' },
   floating: { background: 'cardBackground', foreground: 'foreground' },
@@ -17,6 +18,14 @@ const VARIANT_COLORS = {
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 export type ButtonVariant = keyof typeof VARIANT_COLORS;
+
+/** A disabled button is `tonal` unless it is listed here. */
+const DISABLED_VARIANTS: Partial<Record<ButtonVariant, ButtonVariant>> = {
+  text: 'text',
+  overlay: 'overlay',
+  pro: 'proTonal',
+  proTonal: 'proTonal',
+};
 
 export interface ButtonProps {
   label: string;
@@ -44,8 +53,10 @@ export function Button({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const isSmall = size === 'small';
-  const { background, foreground } = VARIANT_COLORS[isDisabled && variant !== 'text' ? 'tonal' : variant];
-  const labelColor = isDisabled ? 'outline' : foreground;
+  const { background, foreground } =
+    VARIANT_COLORS[isDisabled ? (DISABLED_VARIANTS[variant] ?? 'tonal') : variant];
+  const disabledColor = background === 'proControlBackground' ? 'onProSecondary' : 'outline';
+  const labelColor = isDisabled ? disabledColor : foreground;
 
   return (
     <PressableScale

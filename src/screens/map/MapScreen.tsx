@@ -6,6 +6,7 @@ import { countPlaces } from '../../components/map/markers/marker';
 import { useMapMarkers } from '../../components/map/markers/useMapMarkers';
 import { getMaxLegibleZoom } from '../../components/map/tileLayers';
 import { useTileStyles } from '../../components/map/useTileStyles';
+import { ProNotice } from '../../components/pro/ProNotice';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -42,7 +43,10 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
   const criteria = useMapCriteria(filterSelection);
   const source = useMapMarkers(grid, criteria);
   const { lockedCount } = countPlaces(source.visibleMarkers);
-  const { openSheetName, list, openSheet, listViewport, listCluster, closeSheet } = useMapSheets();
+  const { openSheetName, list, openSheet, listViewport, listCluster, closeSheet } = useMapSheets({
+    route,
+    navigation,
+  });
   const { selectedPin, selectPin, pressMarker } = useMarkerSelection(control, listCluster);
   const preview = usePreviewPlace(selectedPin?.id);
   const { droppedPin, removeDroppedPin } = useMapFocus({
@@ -82,6 +86,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
           <>
             <SearchBar />
             <FilterChips selection={filterSelection} onOpenFilters={() => openSheet('filters')} />
+            <ProNotice style={styles.proNotice} />
             <MapNotice
               source={source}
               hasFilters={countActiveFilters(filterSelection) > 0}
@@ -129,4 +134,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  proNotice: { marginHorizontal: 16, marginBottom: 8 },
+});

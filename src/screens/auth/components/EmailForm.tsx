@@ -6,11 +6,11 @@ import { getErrorCode } from '../../../api/apiError';
 import { useSendSignInCodeMutation } from '../../../api/generatedApi';
 import { limits } from '../../../api/generatedLimits';
 import { Button } from '../../../components/common/Button';
+import { LegalLinks } from '../../../components/common/LegalLinks';
 import { TextField } from '../../../components/common/TextField';
 import { TextLink } from '../../../components/common/TextLink';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useSignInErrorMessage } from '../hooks/useSignInErrorMessage';
-import { LegalLinks } from './LegalLinks';
 
 const formSchema = z.object({
   email: z.string().trim().toLowerCase().max(limits.SignInCodeInput.email.maxLength).check(z.email()),

@@ -11,8 +11,8 @@ import { Button } from '../../../components/common/Button';
 import { Checkbox } from '../../../components/common/Checkbox';
 import { ErrorBanner } from '../../../components/common/ErrorBanner';
 import { FieldError } from '../../../components/common/FieldError';
+import { LegalLinks } from '../../../components/common/LegalLinks';
 import { TextField } from '../../../components/common/TextField';
-import { LegalLinks } from './LegalLinks';
 import { SignInLayout } from './SignInLayout';
 
 const { minLength, maxLength } = limits.UserChanges.displayName;

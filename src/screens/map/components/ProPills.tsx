@@ -15,7 +15,7 @@ export function LockedCountPill({ lockedCount }: { lockedCount: number }): React
   return (
     <PressableScale
       hitSlop={2}
-      onPress={() => requirePro('lockedPlace')}
+      onPress={() => requirePro('lockedPlace', undefined, lockedCount)}
       style={[styles.pill, styles.proPill]}
     >
       <Icon name="lock-closed" size={14} color="proAccent" />

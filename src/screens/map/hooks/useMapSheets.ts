@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import type { TabScreenProps } from '../../../navigation/routes';
 import type { BoundingBox } from '../../../services/geo';
 import type { PlaceList } from '../components/PlaceListSheet';
 
@@ -14,9 +15,17 @@ interface MapSheets {
   closeSheet(): void;
 }
 
-export function useMapSheets(): MapSheets {
+export function useMapSheets({ route, navigation }: TabScreenProps<'Map'>): MapSheets {
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
   const [list, setList] = useState<PlaceList | null>(null);
+
+  const requestedSheet = route.params?.sheet;
+  useEffect(() => {
+    if (requestedSheet) {
+      setOpenSheetName(requestedSheet === 'none' ? null : requestedSheet);
+      navigation.setParams({ sheet: undefined });
+    }
+  }, [navigation, requestedSheet]);
 
   const openList = useCallback((source: PlaceList['source'], bbox: BoundingBox) => {
     setList({ source, bbox });

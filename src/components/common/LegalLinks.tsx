@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TextLink } from '../../../components/common/TextLink';
+import type { ColorName } from '../../styles';
+import { TextLink } from './TextLink';
 
-export function LegalLinks(): React.JSX.Element {
+export function LegalLinks({ color }: { color?: ColorName }): React.JSX.Element {
   const { t } = useTranslation('legal');
   const navigation = useNavigation();
   return (
@@ -13,6 +14,7 @@ export function LegalLinks(): React.JSX.Element {
           key={document}
           label={t(`${document}.title`)}
           variant="caption"
+          color={color}
           onPress={() => navigation.navigate('Legal', { document })}
         />
       ))}

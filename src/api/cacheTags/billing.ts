@@ -1,0 +1,5 @@
+import { pagedApi } from '../generatedPagedApi';
+
+pagedApi.enhanceEndpoints({
+  endpoints: { getSubscription: { providesTags: ['Subscription'] } },
+});
