@@ -8,7 +8,7 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const server = await startServer({ config, logger, adapters: createAdapters(config) });
+  const server = await startServer({ config, logger, adapters: createAdapters(config), host: config.HOST });
   logger.info({ port: server.port }, 'Server started');
 
   await new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve));

@@ -14,7 +14,7 @@ import type { Member } from './viewer.js';
 const CODE_LIFETIME_MINUTES = 15;
 const windowSeconds = 15 * MINUTE_SECONDS;
 const CODES_PER_EMAIL: RateLimit = { name: 'codesPerEmail', maxCount: 3, windowSeconds };
-const CODES_PER_CLIENT: RateLimit = { name: 'codesPerClient', maxCount: 300, windowSeconds };
+export const CODES_PER_CLIENT: RateLimit = { name: 'codesPerClient', maxCount: 300, windowSeconds };
 const ATTEMPTS_PER_EMAIL: RateLimit = { name: 'attemptsPerEmail', maxCount: 5, windowSeconds };
 const DAILY_ATTEMPTS_PER_EMAIL: RateLimit = {
   name: 'dailyAttempts',

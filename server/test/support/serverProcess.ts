@@ -1,0 +1,44 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import getPort from 'get-port';
+import { vi } from 'vitest';
+
+export const REQUIRED_ENVIRONMENT = {
+  PUBLIC_URL: 'https://vestige.test',
+  SMTP_URL: 'smtp://127.0.0.1:2525',
+  MAIL_FROM: 'Vestige <hello@vestige.test>',
+  TOKEN_SECRET: 'a secret for tests only',
+  HOST: '127.0.0.1',
+  PORT: '0',
+};
+
+export function waitUntilAnswering(url: string) {
+  return vi.waitUntil(
+    () =>
+      fetch(url).then(
+        response => response.ok,
+        () => false,
+      ),
+    { timeout: 90_000, interval: 200 },
+  );
+}
+
+/** Runs the production entry as a process of its own. */
+export async function startServerProcess(environment: Record<string, string>) {
+  const PORT = Number(environment.PORT) || (await getPort());
+  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    env: { ...REQUIRED_ENVIRONMENT, ...environment, PORT: String(PORT) },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+  const url = `http://127.0.0.1:${PORT}`;
+  await waitUntilAnswering(`${url}/health`);
+  return {
+    url,
+    /** Resolves with the exit code. */
+    async stopProcess(signal: NodeJS.Signals = 'SIGKILL') {
+      child.kill(signal);
+      return (await exit)[0];
+    },
+  };
+}
