@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BadgeId, ReportTargetType, ReviewItemType } from '../api/generatedApi';
 import type { BoundingBox, Coordinates } from '../services/geo';
 
 /** The action that prompted sign-in. It selects the text of the sign-in sheet. */
@@ -67,7 +68,7 @@ export type RootStackParamList = {
   AddPhotos: { placeId: string; queueEntryId?: string };
   SuggestUpdate: { placeId: string; queueEntryId?: string };
   MySubmissions: undefined;
-  Report: { targetType: 'place' | 'photo' | 'comment' | 'user'; targetId: string };
+  Report: { targetType: ReportTargetType; targetId: string };
   AddToTour: { placeId: string };
   TourDetail: { tourId: string };
   JoinTour: { code?: string } | undefined;
@@ -79,11 +80,15 @@ export type RootStackParamList = {
   Notifications: undefined;
   NotificationSettings: undefined;
   Achievements: undefined;
+  BadgeCelebration: { badgeIds: BadgeId[] };
   Profile: undefined;
   EditProfile: undefined;
   MemberProfile: { userId: string };
   ReviewQueue: undefined;
-  ReviewDetail: { itemType: 'place' | 'photo' | 'update' | 'report'; itemId: string };
+  /** `queueType` is the filter of the queue from which the next item is taken. */
+  ReviewDetail: { itemType: ReviewItemType; itemId: string; queueType?: ReviewItemType };
+  RevisePlace: { placeId: string };
+  AuditLog: undefined;
   SharedPlace: { placeId: string };
   Language: undefined;
   SafetyNotice: undefined;

@@ -15,6 +15,8 @@ const fixedColors = {
   scrim: '#0E0C0A',
   modalBackdrop: 'rgba(14, 12, 10, 0.5)',
   sliderThumb: '#FFFFFF',
+  silverMedal: '#D3D3D8',
+  bronzeMedal: '#E0AC86',
   transparent: 'transparent',
 };
 

@@ -12,6 +12,8 @@ const VARIANT_COLORS = {
   proTonal: { background: 'proControlBackground', foreground: 'onPro' },
   inverse: { background: 'foreground', foreground: 'onForeground' },
   destructive: { background: 'errorContainer', foreground: 'error' },
+  danger: { background: 'error', foreground: 'onForeground' },
+  success: { background: 'success', foreground: 'onForeground' },
   floating: { background: 'cardBackground', foreground: 'foreground' },
   overlay: { background: 'overlayFill', foreground: 'onOverlay' },
   text: { background: 'transparent', foreground: 'foreground' },

@@ -7,7 +7,7 @@ import { getUpdateDraftKey } from './draftKeys';
 import { useHeldEntry } from './hooks/useHeldEntry';
 import { useSettledPlace } from './hooks/useSettledPlace';
 import { useStoredDraft } from './hooks/useStoredDraft';
-import type { UpdateFormValues } from './updateForm';
+import type { UpdateFormValues } from '../../components/form/updateForm';
 
 export function SuggestUpdateScreen({ route }: RootScreenProps<'SuggestUpdate'>): React.JSX.Element {
   const { t } = useTranslation('submit');

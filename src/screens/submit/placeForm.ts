@@ -11,7 +11,7 @@ import {
   createTextRule,
   createYearAbandonedRule,
   type Translate,
-} from './formRules';
+} from '../../components/form/formRules';
 
 /** The submission that a form edits, in the version that the member saw. */
 export type EditTarget = Pick<SubmissionEditWrite, 'placeId' | 'version'>;

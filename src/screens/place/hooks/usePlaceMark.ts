@@ -2,7 +2,7 @@ import type { MarkType, Place } from '../../../api/generatedApi';
 import { useSignInGate } from '../../../auth/useSignInGate';
 import type { QueueEntry } from '../../../offline/queue/queueEntry';
 import { useQueueEntries } from '../../../offline/queue/useQueue';
-import { useEnqueueWrite } from './useEnqueueWrite';
+import { useEnqueueWrite } from '../../../hooks/useEnqueueWrite';
 
 interface PlaceMark {
   isMarked: boolean;

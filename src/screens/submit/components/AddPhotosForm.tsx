@@ -7,7 +7,7 @@ import { RouteSheet } from '../../../components/common/RouteSheet';
 import type { FormPhoto } from '../../../offline/photos/photo';
 import type { QueueEntry } from '../../../offline/queue/queueEntry';
 import { getPhotosDraftKey } from '../draftKeys';
-import { createPhotosRule } from '../formRules';
+import { createPhotosRule } from '../../../components/form/formRules';
 import { useCloseAfterSaving } from '../hooks/useCloseAfterSaving';
 import { useQueuedForm } from '../hooks/useQueuedForm';
 import { EntryFailure } from './EntryFailure';

@@ -8,7 +8,7 @@ import { PhotoProblems } from '../../../components/common/PhotoProblems';
 import { PhotoSourceSheet } from '../../../components/common/PhotoSourceSheet';
 import { type FormPhoto, getPhotoKey } from '../../../offline/photos/photo';
 import { usePhotoPicker } from '../../../offline/photos/usePhotoPicker';
-import { MAX_PHOTO_COUNT } from '../formRules';
+import { MAX_PHOTO_COUNT } from '../../../components/form/formRules';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoOrderButtons } from './PhotoOrderButtons';
 import { YearChips } from './YearChips';

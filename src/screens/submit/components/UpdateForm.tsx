@@ -18,10 +18,10 @@ import {
   getChangedFacts,
   toUpdateFormValues,
   type UpdateFormValues,
-} from '../updateForm';
+} from '../../../components/form/updateForm';
 import { EntryFailure } from './EntryFailure';
 import { FactFields } from './FactFields';
-import { FormTextField } from './FormTextField';
+import { FormTextField } from '../../../components/form/FormTextField';
 import { SendButton } from './SendButton';
 
 interface UpdateFormProps {

@@ -4,7 +4,7 @@ import { limits } from '../../api/generatedLimits';
 import type { PlaceFields } from '../../offline/queue/writes/submission';
 import { createTextRule, createYearAbandonedRule, type Translate } from './formRules';
 
-type Facts = Pick<PlaceFields, keyof FactChanges>;
+export type Facts = Pick<PlaceFields, keyof FactChanges>;
 
 interface FactValues {
   name: string;
@@ -21,7 +21,16 @@ export interface UpdateFormValues extends FactValues {
   original: FactValues;
 }
 
-const FACT_NAMES = ['name', 'categoryId', 'condition', 'yearAbandoned', 'description', 'history'] as const;
+export const FACT_NAMES = [
+  'name',
+  'categoryId',
+  'condition',
+  'yearAbandoned',
+  'description',
+  'history',
+] as const;
+
+export type FactName = (typeof FACT_NAMES)[number];
 
 function toFactValues({
   name,

@@ -1,6 +1,6 @@
 import React from 'react';
 import { type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { TextField, type TextFieldProps } from '../../../components/common/TextField';
+import { TextField, type TextFieldProps } from '../common/TextField';
 
 interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
   name: FieldPathByValue<Values, string>;

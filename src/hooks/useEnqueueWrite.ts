@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '../../../components/common/useSnackbar';
-import { getOfflineAccount } from '../../../offline/getOfflineAccount';
-import type { QueuedWrite } from '../../../offline/queue/writes/queuedWrite';
-import { useServices } from '../../../services/ServicesContext';
-import { useAppDispatch } from '../../../store/hooks';
+import { useSnackbar } from '../components/common/useSnackbar';
+import { getOfflineAccount } from '../offline/getOfflineAccount';
+import type { QueuedWrite } from '../offline/queue/writes/queuedWrite';
+import { useServices } from '../services/ServicesContext';
+import { useAppDispatch } from '../store/hooks';
 
-/** Returns a function that queues a write, and shows `successMessage` once it is stored. */
-export function useEnqueueWrite(): (write: QueuedWrite, successMessage?: string) => Promise<void> {
+/** Returns a function that queues a write, shows `successMessage`, and resolves with whether it was stored. */
+export function useEnqueueWrite(): (write: QueuedWrite, successMessage?: string) => Promise<boolean> {
   const { t } = useTranslation('placeDetail');
   const { crashReporter } = useServices();
   const dispatch = useAppDispatch();
@@ -19,9 +19,11 @@ export function useEnqueueWrite(): (write: QueuedWrite, successMessage?: string)
       if (successMessage) {
         showSnackbar({ message: successMessage });
       }
+      return true;
     } catch (error) {
       crashReporter.reportError(error);
       showSnackbar({ message: t('writeFailed.storage'), icon: 'alert-circle-outline' });
+      return false;
     }
   };
 }
