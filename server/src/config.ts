@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''));
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
+  PUBLIC_URL: baseUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
   TOKEN_SECRET: z.string().min(16),
@@ -28,6 +30,9 @@ const environmentSchema = z.object({
   GOOGLE_SERVICE_ACCOUNT_PATH: z.string().optional(),
   GOOGLE_NOTIFICATION_TOKEN: z.string().min(16).optional(),
   GOOGLE_API_URL: z.url().default('https://androidpublisher.googleapis.com'),
+  TRANSLATION_URL: baseUrlSchema.optional(),
+  TRANSLATION_API_KEY: z.string().optional(),
+  TRANSLATION_TIMEOUT_MS: z.coerce.number().int().min(1).default(10_000),
   S3_BUCKET_URL: z.url({ protocol: /^https?$/ }).optional(),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),

@@ -4,6 +4,8 @@ import { badgeRoutes } from './modules/badges/badges.routes.js';
 import { billingRoutes } from './modules/billing/billing.routes.js';
 import { blockRoutes } from './modules/blocks/blocks.routes.js';
 import { challengeRoutes } from './modules/challenges/challenges.routes.js';
+import { commentRoutes } from './modules/comments/comments.routes.js';
+import { feedRoutes } from './modules/feed/feed.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { mapRoutes } from './modules/map/map.routes.js';
 import { markRoutes } from './modules/marks/marks.routes.js';
@@ -19,6 +21,7 @@ import { searchRoutes } from './modules/search/search.routes.js';
 import { submissionRoutes } from './modules/submissions/submissions.routes.js';
 import { tileRoutes } from './modules/tiles/tiles.routes.js';
 import { tourRoutes } from './modules/tours/tours.routes.js';
+import { translationRoutes } from './modules/translations/translations.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
 import { leaderboardRoutes } from './modules/xp/leaderboard.routes.js';
 
@@ -28,6 +31,8 @@ export const routes: Route[] = [
   billingRoutes,
   blockRoutes,
   challengeRoutes,
+  commentRoutes,
+  feedRoutes,
   healthRoutes,
   mapRoutes,
   markRoutes,
@@ -43,6 +48,7 @@ export const routes: Route[] = [
   submissionRoutes,
   tileRoutes,
   tourRoutes,
+  translationRoutes,
   userRoutes,
   leaderboardRoutes,
 ].flat();

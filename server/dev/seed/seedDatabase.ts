@@ -1,7 +1,9 @@
 import sql from 'sql-template-tag';
 import { runTransaction, type Context } from '../../src/context.js';
 import { SEED_MEMBERS } from './data/members.js';
+import { seedComments, seedFrenchPlace } from './seedComments.js';
 import { seedFeaturedPlaces } from './seedFeaturedPlaces.js';
+import { seedFeed } from './seedFeed.js';
 import { seedGeneratedPlaces } from './seedGeneratedPlaces.js';
 import { seedImages } from './seedImages.js';
 import { seedMembers } from './seedMembers.js';
@@ -17,6 +19,9 @@ const SEED_STEPS: SeedStep[] = [
   seedGeneratedPlaces,
   seedRatings,
   seedSubmissions,
+  seedFrenchPlace,
+  seedComments,
+  seedFeed,
 ];
 
 /** Fills the database in one transaction, unless it is already seeded. */

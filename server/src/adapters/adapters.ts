@@ -5,6 +5,7 @@ import { createSmtpMailer, type Mailer } from './mailer.js';
 import type { MediaStorage } from './mediaStorage.js';
 import { createStores } from './stores/createStores.js';
 import type { Stores } from './stores/store.js';
+import { createLibreTranslator, type Translator } from './translator.js';
 
 /** The systems outside the server and its database. */
 export interface Adapters {
@@ -12,6 +13,7 @@ export interface Adapters {
   mediaStorage: MediaStorage;
   pushSender: PushSender | null;
   stores: Stores;
+  translator: Translator;
 }
 
 export function createAdapters(config: Config): Adapters {
@@ -20,5 +22,6 @@ export function createAdapters(config: Config): Adapters {
     mediaStorage: createMediaStorage(config),
     pushSender: createApnsSender(config),
     stores: createStores(config),
+    translator: createLibreTranslator(config),
   };
 }

@@ -61,6 +61,8 @@ export function updateCommentHidden(
 ): Promise<{ placeId: string } | undefined> {
   return queryFirstRow(
     database,
-    sql`UPDATE comment SET hidden = ${isHidden} WHERE id = ${commentId} AND hidden <> ${isHidden} RETURNING place_id`,
+    sql`
+      UPDATE comment SET hidden = ${isHidden}
+      WHERE id = ${commentId} AND hidden <> ${isHidden} AND deleted_at IS NULL RETURNING place_id`,
   );
 }
