@@ -14,6 +14,7 @@ import { notificationRoutes } from './modules/notifications/notifications.routes
 import { placeRoutes } from './modules/places/places.routes.js';
 import { pushRoutes } from './modules/push/push.routes.js';
 import { ratingRoutes } from './modules/ratings/ratings.routes.js';
+import { regionRoutes } from './modules/regions/regions.routes.js';
 import { reportRoutes } from './modules/reports/reports.routes.js';
 import { reviewDecisionRoutes } from './modules/review/reviewDecision.routes.js';
 import { reviewQueueRoutes } from './modules/review/reviewQueue.routes.js';
@@ -41,6 +42,7 @@ export const routes: Route[] = [
   placeRoutes,
   pushRoutes,
   ratingRoutes,
+  regionRoutes,
   reportRoutes,
   reviewDecisionRoutes,
   reviewQueueRoutes,

@@ -13,7 +13,7 @@ const zoomSchema = z
 const yearSchema = z.int().min(0).max(9999);
 
 const edgesSchema = z.tuple([lngSchema, latSchema, lngSchema, latSchema]);
-const bboxSchema = z
+export const bboxSchema = z
   .string()
   .describe('west,south,east,north. A west greater than east crosses the antimeridian')
   .transform(text => text.split(',').map(part => (part.trim() ? Number(part) : NaN)))

@@ -51,7 +51,7 @@ function listScanRanges(grid: CellGrid, { radius }: PlaceFilters): CellKeyRange[
   return intersectKeyRanges(ranges, listKeyRanges(getCoveringGrid(circleBbox)));
 }
 
-function selectArea(bbox: BoundingBox, filters: PlaceFilters): AreaSelection {
+export function selectArea(bbox: BoundingBox, filters: PlaceFilters): AreaSelection {
   return { bbox, filters, ranges: listScanRanges(getCoveringGrid(bbox), filters) };
 }
 
