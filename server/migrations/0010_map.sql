@@ -8,11 +8,12 @@ LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN floor(mercator_coordinate * (4 << zoom));
 
 -- The Morton code of a point's zoom-22 cell. The points of any cell form one range of keys.
+-- Names are qualified because pg_restore computes generated columns with an empty search_path.
 CREATE FUNCTION get_map_key(lat double precision, lng double precision) RETURNS bigint
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 DECLARE
-  x bigint := get_cell_index(get_mercator_x(lng), 22);
-  y bigint := get_cell_index(get_mercator_y(lat), 22);
+  x bigint := public.get_cell_index(public.get_mercator_x(lng), 22);
+  y bigint := public.get_cell_index(public.get_mercator_y(lat), 22);
   map_key bigint := 0;
 BEGIN
   FOR bit_index IN 0..23 LOOP
