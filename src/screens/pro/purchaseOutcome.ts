@@ -1,4 +1,5 @@
 import { isTransientError, type ApiError } from '../../api/apiError';
+import { refreshUser } from '../../api/baseQuery';
 import { recordPurchases, recordUnfinishedPurchases } from '../../store/purchaseThunks';
 import { selectIsPro, selectUserId } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
@@ -53,7 +54,9 @@ export function purchasePlan(planId: string): PurchaseThunk {
 export function confirmPurchase(): PurchaseThunk {
   return async (dispatch, getState) => {
     const errors = await dispatch(recordUnfinishedPurchases());
-    return getChargeOutcome(errors, selectIsPro(getState()));
+    // Google Play stops listing a purchase once the server has acknowledged it after a notification.
+    const { error } = await dispatch(refreshUser());
+    return getChargeOutcome(error ? [...errors, error] : errors, selectIsPro(getState()));
   };
 }
 

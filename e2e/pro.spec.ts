@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { expectSuccess, purchaseYearlyPlan, setSubscription, tapButton } from './support/paywall';
+
+async function chooseSatellite(page: Page): Promise<void> {
+  await tapButton(page, 'Map layer');
+  await page.getByRole('radio', { name: 'Satellite' }).tap();
+}
+
+test('a purchase continues to the satellite layer that opened the paywall', async ({ api, app, page }) => {
+  await app.open({ session: await api.createAccount() });
+  await chooseSatellite(page);
+
+  await purchaseYearlyPlan(page);
+  await tapButton(page, 'Continue to the satellite map');
+
+  await expect(page.locator('img[src*="/tiles/satellite/"]').first()).toBeAttached();
+});
+
+test('a shortcut after a purchase replaces the blocked action', async ({ api, app, page }) => {
+  await app.open({ session: await api.createAccount() });
+  await chooseSatellite(page);
+
+  await purchaseYearlyPlan(page);
+  await tapButton(page, 'Try the Pro filters');
+
+  await expect(page.getByRole('heading', { name: 'Filters', exact: true })).toBeVisible();
+  await expect(page.locator('img[src*="/tiles/satellite/"]')).toHaveCount(0);
+});
+
+test('a visitor signs in, subscribes and sees the locked place', async ({ api, app, page }) => {
+  const { user } = await api.createAccount();
+  const place = await api.createApprovedPlace({ proOnly: true, lat: -41.2, lng: -25.3 });
+  await app.open();
+  await app.navigate('PlaceDetail', { placeId: place.id });
+
+  await tapButton(page, /^Subscribe for/);
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(user.email);
+  await page.keyboard.press('Enter');
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await api.readSignInCode(user.email));
+  await tapButton(page, 'Continue exploring');
+
+  await expect(page.getByRole('heading', { name: place.name })).toBeVisible();
+});
+
+test('Restore purchases brings back a subscription that the server does not have', async ({
+  api,
+  app,
+  page,
+}) => {
+  const session = await api.createAccount();
+  await app.open({ session });
+  await app.navigate('Paywall', { trigger: 'general' });
+  await purchaseYearlyPlan(page);
+  await expect(page.getByText(/^Yearly · renews/)).toBeVisible();
+  await api.queryDatabase('DELETE FROM subscription WHERE user_id = $1', [session.user.id]);
+  await app.restart();
+
+  await app.navigate('Paywall', { trigger: 'general' });
+  await tapButton(page, 'Restore purchases');
+
+  await expectSuccess(page);
+});
+
+test("Manage subscription opens the store's page", async ({ api, app, page }) => {
+  await app.open({ session: await api.getSeededAccount('pro') });
+  await app.navigate('Subscription');
+
+  await tapButton(page, 'Manage subscription');
+
+  expect(await app.getSystemActions()).toEqual([
+    { type: 'openUrl', text: 'https://apps.apple.com/account/subscriptions' },
+  ]);
+});
+
+test('the notice after a lapse stays dismissed after a restart', async ({ api, app, page }) => {
+  const session = await api.createAccount('pro');
+  await setSubscription(api, session, 'ended', -1);
+  await app.open({ session });
+  await expect(page.getByText('Your Pro plan has ended')).toBeVisible();
+
+  await tapButton(page, 'Dismiss');
+  await app.restart();
+
+  await expect(page.getByRole('button', { name: 'Map layer' })).toBeVisible();
+  await expect(page.getByText('Your Pro plan has ended')).toBeHidden();
+});
