@@ -53,6 +53,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     storage: new FakeStorage(),
     systemPreferences: { getLocale: () => 'en-US' },
     tokenStorage: new FakeTokenStorage(),
+    endedSessionStorage: new FakeTokenStorage(),
     ...overrides,
   };
 }

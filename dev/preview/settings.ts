@@ -8,6 +8,7 @@ import type { AppPreset } from '../presetApp';
 /** The state of the simulated device. It is in `localStorage`, which the frame and the app share. */
 export interface DeviceSettings {
   sessionToken: string | null;
+  endedSessionTokens: string | null;
   isOnline: boolean;
   locationPermission: PermissionStatus;
   /** The user's answer when the app asks for the location permission. */
@@ -24,6 +25,7 @@ export const SETTINGS_KEY = 'preview.settings';
 
 const DEFAULT_SETTINGS: DeviceSettings = {
   sessionToken: null,
+  endedSessionTokens: null,
   isOnline: true,
   locationPermission: 'undetermined',
   locationPromptResult: 'granted',

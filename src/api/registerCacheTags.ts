@@ -2,5 +2,6 @@
 import './cacheTags/billing';
 import './cacheTags/map';
 import './cacheTags/members';
+import './cacheTags/notifications';
 import './cacheTags/places';
 import './cacheTags/submissions';

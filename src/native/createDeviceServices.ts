@@ -22,7 +22,7 @@ import { readSettings } from './readSettings';
 import { sharing } from './sharing';
 import NativeBilling from './specs/NativeBilling';
 import NativeRemotePushIOS from './specs/NativeRemotePushIOS';
-import { tokenStorage } from './tokenStorage';
+import { createTokenStorage } from './tokenStorage';
 
 export function createDeviceServices(): Services {
   const { apiUrl, buildNumber, sentryDsn, supportEmail } = readSettings();
@@ -55,6 +55,7 @@ export function createDeviceServices(): Services {
     storage,
     supportEmail,
     systemPreferences: { getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale },
-    tokenStorage,
+    tokenStorage: createTokenStorage('app.vestige.session'),
+    endedSessionStorage: createTokenStorage('app.vestige.endedSessions'),
   };
 }

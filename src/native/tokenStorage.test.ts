@@ -1,5 +1,5 @@
 import * as Keychain from 'react-native-keychain';
-import { tokenStorage } from './tokenStorage';
+import { createTokenStorage } from './tokenStorage';
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'thisDeviceOnly' },
@@ -7,6 +7,8 @@ jest.mock('react-native-keychain', () => ({
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
 }));
+
+const tokenStorage = createTokenStorage('app.vestige.session');
 
 it('returns null if the keychain has no entry', async () => {
   jest.mocked(Keychain.getGenericPassword).mockResolvedValue(false);

@@ -1,19 +1,24 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { OverlayProvider } from '../components/common/OverlayProvider';
+import { useAppSelector } from '../store/hooks';
+import { selectIsSignedIn } from '../store/sessionSlice';
 import { type Theme, useStyles } from '../styles';
 import { navigationRef } from './navigationRef';
+import { NotificationHandler } from './NotificationHandler';
 import { RootNavigator } from './RootNavigator';
 import { useLinkNavigation } from './useLinkNavigation';
 import { useSessionNavigation } from './useSessionNavigation';
 
 export function AppNavigation(): React.JSX.Element {
   const navigationTheme = useStyles(createNavigationTheme);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   useLinkNavigation();
   useSessionNavigation();
   return (
     <OverlayProvider>
       <NavigationContainer ref={navigationRef} theme={navigationTheme}>
         <RootNavigator />
+        {isSignedIn && <NotificationHandler />}
       </NavigationContainer>
     </OverlayProvider>
   );

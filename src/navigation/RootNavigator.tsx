@@ -7,6 +7,8 @@ import { ScreenOverlays } from '../components/layout/ScreenOverlays';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { LanguageScreen } from '../screens/language/LanguageScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SafetyNoticeScreen } from '../screens/onboarding/SafetyNoticeScreen';
 import { PaywallScreen } from '../screens/pro/PaywallScreen';
@@ -32,6 +34,9 @@ const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
   animation: 'fade',
   contentStyle: { backgroundColor: 'transparent' },
 };
+
+/** For screens with horizontal swipes. From iOS 26, the back gesture otherwise starts anywhere. */
+const EDGE_BACK_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
 
 function renderScreenLayout({ children }: { children: ReactNode }): React.JSX.Element {
   return <ScreenOverlays>{children}</ScreenOverlays>;
@@ -59,6 +64,8 @@ export function RootNavigator(): React.JSX.Element {
       <Stack.Group navigationKey={userId ?? undefined}>
         <Stack.Screen name="AddPhotos" component={AddPhotosScreen} options={OVERLAY_OPTIONS} />
         <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} options={EDGE_BACK_OPTIONS} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="SubmitPlace" component={SubmitPlaceScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="SuggestUpdate" component={SuggestUpdateScreen} />

@@ -37,4 +37,6 @@ export interface Services {
   supportEmail: string;
   systemPreferences: SystemPreferences;
   tokenStorage: TokenStorage;
+  /** The tokens of signed-out sessions that the server has yet to revoke, as a JSON array. */
+  endedSessionStorage: TokenStorage;
 }

@@ -1,6 +1,7 @@
 import { registerOfflineListeners } from '../offline/offlineListeners';
 import { registerLanguageListeners } from './languageListeners';
 import { registerLocationListeners } from './locationListeners';
+import { registerNotificationListeners } from './notificationListeners';
 import { registerPurchaseListeners } from './purchaseListeners';
 import { registerSessionListeners } from './sessionListeners';
 import type { StartAppListening } from './types';
@@ -8,6 +9,7 @@ import type { StartAppListening } from './types';
 export function registerListeners(startListening: StartAppListening): void {
   registerLanguageListeners(startListening);
   registerLocationListeners(startListening);
+  registerNotificationListeners(startListening);
   registerOfflineListeners(startListening);
   registerPurchaseListeners(startListening);
   registerSessionListeners(startListening);

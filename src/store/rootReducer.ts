@@ -4,6 +4,7 @@ import { queueSlice } from '../offline/queue/queueSlice';
 import { deviceSlice } from './deviceSlice';
 import { locationSlice } from './locationSlice';
 import { mapSlice } from './mapSlice';
+import { notificationsSlice } from './notificationsSlice';
 import { proNoticeSlice } from './proNoticeSlice';
 import { sessionSlice, sessionTokenSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   deviceSlice,
   locationSlice,
   mapSlice,
+  notificationsSlice,
   proNoticeSlice,
   queueSlice,
   sessionSlice,
@@ -23,6 +25,7 @@ export const rootReducer = combineSlices(
 /** The slices that survive a restart. */
 export const PERSISTED_KEYS: (keyof ReturnType<typeof rootReducer>)[] = [
   mapSlice.reducerPath,
+  notificationsSlice.reducerPath,
   proNoticeSlice.reducerPath,
   sessionSlice.reducerPath,
   settingsSlice.reducerPath,

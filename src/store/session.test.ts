@@ -4,7 +4,7 @@ import { createProSession, createSession } from '../../dev/testing/factories';
 import { startStore } from '../../dev/testing/startStore';
 import { startTestApi } from '../../dev/testing/startTestApi';
 import { api as appApi } from '../api/generatedApi';
-import { signedIn } from './actions';
+import { realtimeConnected, signedIn } from './actions';
 import { STORAGE_KEY_PREFIX } from './createStore';
 import { selectIsPro, selectIsSignedIn } from './sessionSlice';
 import { confirmEntitlement, signOut } from './sessionThunks';
@@ -104,6 +104,21 @@ describe('sign-out', () => {
 
     await store.dispatch(signOut());
 
+    const revocation = api.requests.find(request => request.path === '/auth/sign-out');
+    expect(revocation?.get('Authorization')).toBe(`Bearer ${session.token}`);
+  });
+
+  it('revokes the session of an offline sign-out at a later connection', async () => {
+    const session = createSession();
+    const { services, store } = await startStore({ session });
+    await store.dispatch(signOut());
+    const api = await startTestApi();
+    api.sessions.set(session.token, session.user);
+    const { store: restartedStore } = await startStore({ api, services });
+
+    restartedStore.dispatch(realtimeConnected());
+
+    await waitFor(async () => expect(await services.endedSessionStorage.getToken()).toBeNull());
     const revocation = api.requests.find(request => request.path === '/auth/sign-out');
     expect(revocation?.get('Authorization')).toBe(`Bearer ${session.token}`);
   });

@@ -11,6 +11,7 @@ import {
   signedOut,
   userRefreshed,
 } from './actions';
+import { revokeEndedSessions } from './sessionRevocation';
 import { selectIsPro, selectIsReviewer, selectUserId } from './sessionSlice';
 import { confirmEntitlement, restoreSession } from './sessionThunks';
 import type { RootState, StartAppListening } from './types';
@@ -38,6 +39,11 @@ export function registerSessionListeners(startListening: StartAppListening): voi
   startListening({
     matcher: isAnyOf(appStarted, appForegrounded, realtimeConnected),
     effect: (_action, { dispatch }) => dispatch(confirmEntitlement()),
+  });
+
+  startListening({
+    actionCreator: realtimeConnected,
+    effect: (_action, { dispatch }) => dispatch(revokeEndedSessions()),
   });
 
   for (const endpoint of [api.endpoints.updateMe, api.endpoints.blockMember, api.endpoints.unblockMember]) {

@@ -1,6 +1,6 @@
 import { refreshUser } from '../api/baseQuery';
-import { sendHttpRequest } from '../api/httpClient';
 import { signedOut } from './actions';
+import { revokeSession } from './sessionRevocation';
 import {
   entitlementChecked,
   selectIsSignedIn,
@@ -39,12 +39,12 @@ export function confirmEntitlement(): AppThunk<Promise<void>> {
 
 /** Ends the session on the device at once, so that it also works offline, and then on the server. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { apiUrl } }) => {
+  return async (dispatch, getState) => {
     const userId = selectUserId(getState());
-    const bearerToken = selectSessionToken(getState());
-    if (userId) {
+    const sessionToken = selectSessionToken(getState());
+    if (userId && sessionToken) {
       dispatch(signedOut({ userId, reason: 'requested' }));
-      await sendHttpRequest({ url: '/auth/sign-out', method: 'POST' }, { apiUrl, bearerToken });
+      await dispatch(revokeSession(sessionToken));
     }
   };
 }

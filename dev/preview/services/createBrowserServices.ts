@@ -27,11 +27,13 @@ const storage: KeyValueStorage = {
   getAllKeys: () => keys<string>(),
 };
 
-const tokenStorage: TokenStorage = {
-  getToken: async () => getSettings().sessionToken,
-  setToken: async sessionToken => updateSettings({ sessionToken }),
-  removeToken: async () => updateSettings({ sessionToken: null }),
-};
+function createTokenStorage(key: 'sessionToken' | 'endedSessionTokens'): TokenStorage {
+  return {
+    getToken: async () => getSettings()[key],
+    setToken: async token => updateSettings({ [key]: token }),
+    removeToken: async () => updateSettings({ [key]: null }),
+  };
+}
 
 const simulatedLocation: Location = {
   getPermission: async () => getSettings().locationPermission,
@@ -77,6 +79,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     sharing: createBrowserSharing(files),
     storage,
     systemPreferences: { getLocale: () => navigator.language },
-    tokenStorage,
+    tokenStorage: createTokenStorage('sessionToken'),
+    endedSessionStorage: createTokenStorage('endedSessionTokens'),
   };
 }

@@ -1,5 +1,4 @@
 import { createPrivateKey } from 'node:crypto';
-import { once } from 'node:events';
 import { connect, type ClientHttp2Session, type OutgoingHttpHeaders } from 'node:http2';
 import { text as readText } from 'node:stream/consumers';
 import { SignJWT } from 'jose';
@@ -45,14 +44,18 @@ function createPoster(url: string): (headers: OutgoingHttpHeaders, body: string)
 
   return async (headers, body) => {
     const session = getSession();
-    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    const request = session.request({ ':method': 'POST', ...headers }, { signal }).end(body);
+    const request = session.request(
+      { ':method': 'POST', ...headers },
+      { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) },
+    );
+    let status: number | undefined;
+    request.on('response', responseHeaders => (status = responseHeaders[':status'])).end(body);
     try {
-      const [[responseHeaders], responseText] = await Promise.all([
-        once(request, 'response', { signal }),
-        readText(request),
-      ]);
-      return { status: responseHeaders[':status'], reason: JSON.parse(responseText || '{}').reason };
+      const responseText = await readText(request);
+      if (status === undefined) {
+        throw new Error('APNs closed the connection without a response');
+      }
+      return { status, reason: JSON.parse(responseText || '{}').reason };
     } catch (error) {
       session.destroy();
       throw error;

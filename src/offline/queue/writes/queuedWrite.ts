@@ -1,4 +1,5 @@
 import type { AddedPhotosWrite } from './addedPhotos';
+import type { NotificationChangeWrite } from './notificationChange';
 import type { PlaceMarkWrite } from './placeMark';
 import type { PlaceUpdateWrite } from './placeUpdate';
 import type { RatingWrite } from './rating';
@@ -10,6 +11,7 @@ import type { WithdrawalWrite } from './withdrawal';
 /** To add a type, write its file and list it here and in `sendQueuedWrite`. */
 export type QueuedWrite =
   | AddedPhotosWrite
+  | NotificationChangeWrite
   | PlaceMarkWrite
   | PlaceUpdateWrite
   | RatingWrite

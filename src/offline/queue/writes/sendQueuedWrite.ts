@@ -1,4 +1,5 @@
 import { sendAddedPhotos } from './addedPhotos';
+import { sendNotificationChange } from './notificationChange';
 import { sendPlaceMark } from './placeMark';
 import { sendPlaceUpdate } from './placeUpdate';
 import type { QueuedWrite } from './queuedWrite';
@@ -13,6 +14,8 @@ export function sendQueuedWrite(write: QueuedWrite, context: WriteContext): Prom
   switch (write.type) {
     case 'addedPhotos':
       return sendAddedPhotos(write, context);
+    case 'notificationChange':
+      return sendNotificationChange(write, context);
     case 'placeMark':
       return sendPlaceMark(write, context);
     case 'placeUpdate':

@@ -1,0 +1,8 @@
+import { pagedApi } from '../generatedPagedApi';
+
+pagedApi.enhanceEndpoints({
+  endpoints: {
+    listNotificationsPages: { providesTags: ['Notifications'] },
+    listUnreadNotifications: { providesTags: ['Notifications'] },
+  },
+});

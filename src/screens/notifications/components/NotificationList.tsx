@@ -1,0 +1,77 @@
+import React from 'react';
+import {
+  ActivityIndicator,
+  FlatList,
+  RefreshControl,
+  StyleSheet,
+  type ListRenderItemInfo,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Notification } from '../../../api/generatedApi';
+import { useTheme } from '../../../styles';
+import { groupByDay, type ListItem } from '../groupByDay';
+import { useCurrentTime } from '../hooks/useCurrentTime';
+import type { ListPaging } from '../hooks/useNotificationList';
+import { DayHeading } from './DayHeading';
+import { NotificationRow, type RowHandlers } from './NotificationRow';
+
+/** Lets the last row scroll clear of the snackbar. */
+const SNACKBAR_CLEARANCE = 76;
+
+interface NotificationListProps extends RowHandlers {
+  notifications: Notification[];
+  paging: ListPaging;
+  onMarkAllRead?: () => void;
+}
+
+/**
+ * A `FlatList`, whose rows are in normal flow, so those below a collapsing row follow it on the UI thread.
+ * `FlashList` positions its rows from JavaScript.
+ */
+export function NotificationList({
+  notifications,
+  paging,
+  onMarkAllRead,
+  ...rowHandlers
+}: NotificationListProps): React.JSX.Element {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const now = useCurrentTime();
+
+  function renderItem({ item, index }: ListRenderItemInfo<ListItem>): React.JSX.Element {
+    return item.type === 'row' ? (
+      <NotificationRow notification={item.notification} now={now} {...rowHandlers} />
+    ) : (
+      <DayHeading
+        dayStart={item.dayStart}
+        now={now}
+        isDismissed={item.isDismissed}
+        onMarkAllRead={index === 0 ? onMarkAllRead : undefined}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      data={groupByDay(notifications)}
+      renderItem={renderItem}
+      windowSize={7}
+      onEndReached={paging.loadNextPage}
+      ListFooterComponent={
+        paging.isLoadingNextPage ? <ActivityIndicator color={colors.accent} style={styles.spinner} /> : null
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={paging.isRefreshing}
+          onRefresh={paging.refreshList}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.cardBackground}
+        />
+      }
+      contentContainerStyle={{ paddingBottom: insets.bottom + SNACKBAR_CLEARANCE }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { padding: 16 } });

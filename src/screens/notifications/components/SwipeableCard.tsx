@@ -1,0 +1,77 @@
+import React, { type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { PressableScale } from '../../../components/common/PressableScale';
+import { useStyles, type Theme } from '../../../styles';
+import { useSwipeGesture } from '../hooks/useSwipeGesture';
+import { Collapsible } from './Collapsible';
+import { SwipeAction } from './SwipeAction';
+
+const ROW_MARGIN = 16;
+
+interface SwipeableCardProps {
+  label: string;
+  isDismissed: boolean;
+  onPress(): void;
+  onLongPress(): void;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+export function SwipeableCard({
+  label,
+  isDismissed,
+  onPress,
+  onLongPress,
+  onDismiss,
+  children,
+}: SwipeableCardProps): React.JSX.Element {
+  const { t } = useTranslation('notifications');
+  const styles = useStyles(createStyles);
+  const rowWidth = useWindowDimensions().width - 2 * ROW_MARGIN;
+  const { gesture, offset } = useSwipeGesture({ rowWidth, isDismissed, onDismiss });
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  // The release that ends a swipe is not a press.
+  const isAtRest = (): boolean => Math.abs(offset.get()) < 1;
+
+  return (
+    <Collapsible isCollapsed={isDismissed} style={styles.row}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false}>
+          <SwipeAction phase="revealed" offset={offset} rowWidth={rowWidth} />
+          <SwipeAction phase="pastThreshold" offset={offset} rowWidth={rowWidth} />
+          <Animated.View style={offsetStyle}>
+            <PressableScale
+              aria-label={label}
+              disabled={isDismissed}
+              accessibilityActions={[{ name: 'dismiss', label: t('dismiss') }]}
+              onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'dismiss' && onDismiss()}
+              onPress={() => isAtRest() && onPress()}
+              onLongPress={() => isAtRest() && onLongPress()}
+              style={styles.card}
+            >
+              {children}
+            </PressableScale>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </Collapsible>
+  );
+}
+
+const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
+  StyleSheet.create({
+    row: { paddingHorizontal: ROW_MARGIN, paddingBottom: spacing.space8 },
+    card: {
+      ...shadows.shadowLow,
+      minHeight: 84,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.space12,
+      padding: spacing.space12,
+      borderRadius: radii.radius24,
+      backgroundColor: colors.cardBackground,
+    },
+  });
