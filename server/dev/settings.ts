@@ -17,6 +17,7 @@ export function getDevelopmentConfig(): Config {
     PUBLIC_URL: `http://localhost:${API_PORT}`,
     SMTP_URL: `smtp://${LOOPBACK_HOST}:${SMTP_PORT}`,
     MAIL_FROM: 'Vestige <hello@vestige.test>',
+    SUPPORT_EMAIL: 'support@vestige.test',
     TOKEN_SECRET: 'development-token-secret',
     LOG_LEVEL: 'warn',
     ...process.env,

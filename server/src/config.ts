@@ -7,6 +7,7 @@ const environmentSchema = z.object({
   PUBLIC_URL: baseUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
+  SUPPORT_EMAIL: z.email().optional(),
   TOKEN_SECRET: z.string().min(16),
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),

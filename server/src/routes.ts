@@ -1,4 +1,5 @@
 import type { Route } from './http/route.js';
+import { accountRoutes } from './modules/account/account.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { badgeRoutes } from './modules/badges/badges.routes.js';
 import { billingRoutes } from './modules/billing/billing.routes.js';
@@ -7,9 +8,11 @@ import { challengeRoutes } from './modules/challenges/challenges.routes.js';
 import { commentRoutes } from './modules/comments/comments.routes.js';
 import { feedRoutes } from './modules/feed/feed.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
+import { inviteRoutes } from './modules/invites/invites.routes.js';
 import { mapRoutes } from './modules/map/map.routes.js';
 import { markRoutes } from './modules/marks/marks.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
+import { memberRoutes } from './modules/members/members.routes.js';
 import { notificationRoutes } from './modules/notifications/notifications.routes.js';
 import { placeRoutes } from './modules/places/places.routes.js';
 import { pushRoutes } from './modules/push/push.routes.js';
@@ -27,6 +30,7 @@ import { userRoutes } from './modules/users/users.routes.js';
 import { leaderboardRoutes } from './modules/xp/leaderboard.routes.js';
 
 export const routes: Route[] = [
+  accountRoutes,
   authRoutes,
   badgeRoutes,
   billingRoutes,
@@ -35,9 +39,11 @@ export const routes: Route[] = [
   commentRoutes,
   feedRoutes,
   healthRoutes,
+  inviteRoutes,
   mapRoutes,
   markRoutes,
   mediaRoutes,
+  memberRoutes,
   notificationRoutes,
   placeRoutes,
   pushRoutes,

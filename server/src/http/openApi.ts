@@ -30,7 +30,11 @@ function describeSuccess({ response, contentType }: Route): ZodOpenApiResponsesO
 }
 
 function describeOperation(route: Route): ZodOpenApiOperationObject {
-  const { operationId, summary, access, params, query, body, upload } = route;
+  const { operationId, summary, access, params, query, body, upload, acceptsForm } = route;
+  const bodyContent = {
+    'application/json': { schema: body },
+    ...(acceptsForm && { 'application/x-www-form-urlencoded': { schema: body } }),
+  };
   return {
     operationId,
     summary,
@@ -38,7 +42,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     'x-access': access,
     ...(access === 'anonymous' && { 'x-anonymous': true }),
     requestParams: { ...(params && { path: params }), ...(query && { query }) },
-    ...(body && { requestBody: { required: true, content: { 'application/json': { schema: body } } } }),
+    ...(body && { requestBody: { required: true, content: bodyContent } }),
     ...(upload && {
       requestBody: { required: true, content: { 'multipart/form-data': { schema: uploadSchema } } },
     }),

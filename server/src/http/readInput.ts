@@ -1,11 +1,13 @@
 import { promisify } from 'node:util';
-import type { Request, Response } from 'express';
+import express, { type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
 import type { Context } from '../context.js';
 import { authorizeViewer } from '../modules/auth/authorization.service.js';
 import type { Access } from '../modules/auth/viewer.js';
 import { ApiError, createFieldError } from './apiError.js';
 import type { ObjectSchema, Parsed, RouteDeclaration, RouteInput, Schema } from './route.js';
+
+const readForm = promisify(express.urlencoded({ limit: '4kb' }));
 
 function parseInput<Input extends Schema>(schema: Input | undefined, value: unknown): Parsed<Input> {
   const result = schema?.safeParse(value);
@@ -44,6 +46,9 @@ export async function readInput<
   const viewer = await authorizeViewer(context, route.access, bearerToken);
   if (route.upload) {
     await readUpload(request, response, route.upload.maxBytes);
+  }
+  if (route.acceptsForm) {
+    await readForm(request, response);
   }
   return {
     context,

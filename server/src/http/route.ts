@@ -22,6 +22,8 @@ export interface RouteDeclaration<
   params?: Params;
   query?: Query;
   body?: Body;
+  /** Also reads `body` from an HTML form. */
+  acceptsForm?: true;
   /** Accepts a multipart request with one field, `file`. The handler calls `runIdempotently` itself. */
   upload?: { maxBytes: number };
   /** Without `response` and `contentType` the reply is 204. */

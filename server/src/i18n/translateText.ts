@@ -27,3 +27,8 @@ export function translateText(
     count: typeof values.count === 'number' ? values.count : undefined,
   });
 }
+
+/** Returns the keys directly below `key`, in the order of the English file. */
+export function listTextKeys(key: string): string[] {
+  return Object.keys(i18n.t(key, { lng: 'en', returnObjects: true }));
+}

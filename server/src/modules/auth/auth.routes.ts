@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/defineRoute.js';
 import { sessionSchema, signInCodeInputSchema, verifyCodeInputSchema } from './auth.schemas.js';
-import { sendSignInCode, signOutMember, verifySignInCode } from './auth.service.js';
+import { sendCode, signOutMember, verifySignInCode } from './auth.service.js';
 
 export const authRoutes = [
   defineRoute({
@@ -10,7 +10,7 @@ export const authRoutes = [
     summary: 'Mails a one-time code, whether or not the account exists',
     access: 'public',
     body: signInCodeInputSchema,
-    handler: ({ context, body, request }) => sendSignInCode(context, body, request.ip ?? ''),
+    handler: ({ context, body, request }) => sendCode(context, 'signIn', body, request.ip ?? ''),
   }),
   defineRoute({
     method: 'post',

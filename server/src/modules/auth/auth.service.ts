@@ -22,26 +22,35 @@ const DAILY_ATTEMPTS_PER_EMAIL: RateLimit = {
   windowSeconds: DAY_SECONDS,
 };
 
+/** Selects the text of the mail. A code is valid only for the purpose that its mail states. */
+type CodePurpose = 'signIn' | 'deleteAccount';
+
 // Keyed, because a plain hash of six digits is reversed by trying them all.
-function hashCode(context: Context, email: string, code: string): string {
-  return signText(context.config.TOKEN_SECRET, `sign-in:${email}:${code}`);
+function hashCode(context: Context, purpose: CodePurpose, email: string, code: string): string {
+  return signText(context.config.TOKEN_SECRET, `${purpose}:${email}:${code}`);
 }
 
-export async function sendSignInCode(
+export async function sendCode(
   context: Context,
+  purpose: CodePurpose,
   { email, language }: SignInCodeInput,
   clientAddress: string,
 ): Promise<void> {
   await context.rateLimiter.consumeLimit(CODES_PER_CLIENT, clientAddress);
   await context.rateLimiter.consumeLimit(CODES_PER_EMAIL, email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  await insertSignInCode(context.database, email, hashCode(context, email, code), CODE_LIFETIME_MINUTES);
+  await insertSignInCode(
+    context.database,
+    email,
+    hashCode(context, purpose, email, code),
+    CODE_LIFETIME_MINUTES,
+  );
   const values = { code, minutes: CODE_LIFETIME_MINUTES };
   try {
     await context.mailer.sendMail({
       to: email,
-      subject: translateText(language, 'mail:signIn.subject', values),
-      text: translateText(language, 'mail:signIn.text', values),
+      subject: translateText(language, `mail:${purpose}.subject`, values),
+      text: translateText(language, `mail:${purpose}.text`, values),
     });
   } catch (error) {
     // A mail outage must not lock the member out after it ends.
@@ -57,15 +66,26 @@ export async function createSession(database: Database, userId: string): Promise
   return token;
 }
 
-export async function verifySignInCode(context: Context, input: VerifyCodeInput): Promise<Session> {
-  const { email, code, language } = input;
+/** Consumes a mailed code and runs `work` in the same transaction. */
+export async function redeemCode<Result>(
+  context: Context,
+  purpose: CodePurpose,
+  { email, code }: VerifyCodeInput,
+  work: (transaction: Context) => Promise<Result>,
+): Promise<Result> {
   await context.rateLimiter.consumeLimit(ATTEMPTS_PER_EMAIL, email);
   await context.rateLimiter.consumeLimit(DAILY_ATTEMPTS_PER_EMAIL, email);
   return runTransaction(context, async transaction => {
-    if (!(await consumeSignInCode(transaction.database, email, hashCode(context, email, code)))) {
+    if (!(await consumeSignInCode(transaction.database, email, hashCode(context, purpose, email, code)))) {
       throw createFieldError('code', 'is wrong, expired or already used');
     }
-    const userId = await ensureUser(transaction.database, email, language);
+    return work(transaction);
+  });
+}
+
+export function verifySignInCode(context: Context, input: VerifyCodeInput): Promise<Session> {
+  return redeemCode(context, 'signIn', input, async transaction => {
+    const userId = await ensureUser(transaction.database, input.email, input.language);
     return {
       token: await createSession(transaction.database, userId),
       user: await getUser(transaction, userId),

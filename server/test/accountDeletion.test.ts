@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { io } from 'socket.io-client';
+import sql, { raw } from 'sql-template-tag';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { postComment } from './support/comments.js';
+import { createPhoto, createPlace, createUser, insertRow } from './support/factories.js';
+import { downloadFile, uploadImage } from './support/images.js';
+import { addApprovedPhotos, getBody, postPlace } from './support/submissions.js';
+import { createClient, queryRows, setUpTestServer, testServer } from './support/testServer.js';
+
+setUpTestServer();
+
+function deleteAccount(user) {
+  return createClient(user).delete('/me').expect(204);
+}
+
+async function findTablesContaining(texts: string[]) {
+  const tables = await queryRows(sql`
+    SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'spatial_ref_sys'`);
+  const matches = await Promise.all(
+    tables.map(({ tablename }) =>
+      queryRows(
+        sql`SELECT ${tablename}::text AS name FROM ${raw(tablename)} entry WHERE entry::text ~ ${texts.join('|')}`,
+      ),
+    ),
+  );
+  return matches.flat().map(match => match.name);
+}
+
+describe('DELETE /me', () => {
+  it("leaves the member's id, address, name and text in no table", async () => {
+    const [user, otherUser, place] = [
+      await createUser({ displayName: 'Leaving Member' }),
+      await createUser(),
+      await createPlace(),
+    ];
+    await postComment(user, place, { body: 'A farewell comment' });
+    await postPlace(user, { name: 'Farewell Mill' });
+    await addApprovedPhotos(user, place);
+    await createClient(user).post('/tours').send({ title: 'A farewell tour', theme: 'Mills' }).expect(200);
+    await createClient(otherUser).put(`/me/blocks/${user.id}`);
+    await createClient().post('/auth/code').send({ email: user.email });
+
+    await deleteAccount(user);
+
+    expect(await findTablesContaining([user.id, user.email, user.displayName, '[Ff]arewell'])).toEqual([]);
+  });
+
+  it('ends the session', async () => {
+    const user = await createUser();
+
+    await deleteAccount(user);
+
+    expect((await createClient(user).get('/me')).status).toBe(401);
+  });
+
+  it('keeps only the approved places, without an author', async () => {
+    const user = await createUser();
+    for (const status of ['approved', 'pending', 'rejected', 'withdrawn', 'removed']) {
+      await createPlace({ submittedBy: user.id, status });
+    }
+
+    await deleteAccount(user);
+
+    expect(await queryRows(sql`SELECT status, submitted_by FROM place`)).toEqual([
+      { status: 'approved', submittedBy: null },
+    ]);
+  });
+
+  it("recounts a place's ratings, photos and comments", async () => {
+    const [user, otherUser, place] = [await createUser(), await createUser(), await createPlace()];
+    for (const [member, stars, takenYear] of [
+      [user, 1, 2001],
+      [otherUser, 5, 2020],
+    ]) {
+      await insertRow('rating', { userId: member.id, placeId: place.id, stars });
+      await createPhoto(place.id, { userId: member.id, takenYear });
+      await postComment(member, place);
+    }
+
+    await deleteAccount(user);
+
+    expect(await getBody(undefined, `/places/${place.id}`)).toMatchObject({
+      ratingAvg: 5,
+      ratingCount: 1,
+      photoCount: 1,
+      firstPhotoYear: 2020,
+      commentCount: 1,
+    });
+  });
+
+  it('deletes the files of the avatar and of an unused upload', async () => {
+    const user = await createUser();
+    const uploads = [(await uploadImage(user)).body, (await uploadImage(user)).body];
+    await createClient(user).patch('/me').send({ avatarMediaId: uploads[0].id }).expect(200);
+
+    await deleteAccount(user);
+
+    for (const url of uploads.flatMap(upload => [upload.url, upload.thumbnailUrl])) {
+      await expect.poll(async () => (await downloadFile(url)).status, { timeout: 25_000 }).toBe(404);
+    }
+  });
+
+  it('closes the reports about the member', async () => {
+    const user = await createUser();
+    await insertRow('report_case', { targetType: 'member', targetId: user.id, userId: user.id });
+
+    await deleteAccount(user);
+
+    expect(await queryRows(sql`SELECT status FROM report_case`)).toEqual([{ status: 'closed' }]);
+  });
+
+  it("disconnects the member's sockets", async () => {
+    const user = await createUser();
+    const socket = io(testServer.url, { transports: ['websocket'], auth: { token: user.token } });
+    onTestFinished(() => void socket.disconnect());
+    await new Promise(resolve => socket.once('connect', resolve));
+    const disconnection = new Promise(resolve => socket.once('disconnect', resolve));
+
+    await deleteAccount(user);
+
+    expect(await disconnection).toBe('io server disconnect');
+  });
+
+  it('accepts an Idempotency-Key', async () => {
+    const response = await createClient(await createUser())
+      .delete('/me')
+      .set('Idempotency-Key', randomUUID());
+
+    expect(response.status).toBe(204);
+  });
+});
