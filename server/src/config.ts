@@ -20,6 +20,14 @@ const environmentSchema = z.object({
   STREET_ARCHIVE_PATH: z.string().optional(),
   SATELLITE_ARCHIVE_PATH: z.string().optional(),
   STORE_APP_ID: z.string().default('app.vestige'),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string()
+    .transform(list => list.toUpperCase().split(/\s*,\s*/))
+    .pipe(z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be a SHA-256 fingerprint')))
+    .optional(),
   STORE_TIMEOUT_MS: z.coerce.number().int().min(1).default(5_000),
   APPLE_ISSUER_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),

@@ -6,14 +6,18 @@ import { billingRoutes } from './modules/billing/billing.routes.js';
 import { blockRoutes } from './modules/blocks/blocks.routes.js';
 import { challengeRoutes } from './modules/challenges/challenges.routes.js';
 import { commentRoutes } from './modules/comments/comments.routes.js';
+import { discoverRoutes } from './modules/discover/discover.routes.js';
 import { feedRoutes } from './modules/feed/feed.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
+import { appAssociationRoutes } from './modules/links/appAssociation.routes.js';
+import { landingPageRoutes } from './modules/links/landingPages.routes.js';
 import { inviteRoutes } from './modules/invites/invites.routes.js';
 import { mapRoutes } from './modules/map/map.routes.js';
 import { markRoutes } from './modules/marks/marks.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
 import { memberRoutes } from './modules/members/members.routes.js';
 import { notificationRoutes } from './modules/notifications/notifications.routes.js';
+import { pageRoutes } from './modules/pages/pages.routes.js';
 import { placeRoutes } from './modules/places/places.routes.js';
 import { pushRoutes } from './modules/push/push.routes.js';
 import { ratingRoutes } from './modules/ratings/ratings.routes.js';
@@ -31,20 +35,24 @@ import { leaderboardRoutes } from './modules/xp/leaderboard.routes.js';
 
 export const routes: Route[] = [
   accountRoutes,
+  appAssociationRoutes,
   authRoutes,
   badgeRoutes,
   billingRoutes,
   blockRoutes,
   challengeRoutes,
   commentRoutes,
+  discoverRoutes,
   feedRoutes,
   healthRoutes,
+  landingPageRoutes,
   inviteRoutes,
   mapRoutes,
   markRoutes,
   mediaRoutes,
   memberRoutes,
   notificationRoutes,
+  pageRoutes,
   placeRoutes,
   pushRoutes,
   ratingRoutes,

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { FilterProps } from '../discoverFilter';
+import { GRID_MARGIN } from '../gridLayout';
+
+export function ScopeControl({ filter, onChange }: FilterProps): React.JSX.Element {
+  const { t } = useTranslation('discover');
+  const { formatDistance } = useFormatters();
+  const isNearby = filter.scope === 'nearby';
+  return (
+    <SegmentedControl
+      label={t('scope.label')}
+      value={filter.scope}
+      onChange={scope => onChange({ scope })}
+      options={[
+        { value: 'everywhere', label: t('scope.everywhere'), icon: 'earth-outline' },
+        {
+          value: 'nearby',
+          label: t('scope.nearby', { radius: formatDistance(filter.radiusKilometers * 1000) }),
+          icon: isNearby ? 'navigate' : 'navigate-outline',
+          iconColor: isNearby ? 'accent' : undefined,
+        },
+      ]}
+      style={styles.control}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ control: { marginHorizontal: GRID_MARGIN, marginVertical: 4 } });

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/common/IconButton';
+import { QueryBoundary } from '../../components/common/QueryBoundary';
+import { Skeleton } from '../../components/common/Skeleton';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { usePlace } from '../../hooks/usePlace';
+import { useSharePlace } from '../../hooks/useSharePlace';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ThemeProvider } from '../../styles';
+import { YearComparison } from './components/YearComparison';
+
+export function ThenAndNowScreen({ route }: RootScreenProps<'ThenAndNow'>): React.JSX.Element {
+  const { t } = useTranslation(['viewer', 'common']);
+  const { placeId, photoId } = route.params;
+  const sharePlace = useSharePlace();
+  const query = usePlace(placeId);
+  const loadedPlace = query.data;
+  return (
+    <ThemeProvider scheme="dark">
+      <Screen edges={['top', 'bottom']}>
+        <StackHeader
+          title={t('compare.title')}
+          subtitle={loadedPlace?.name}
+          backIcon="close"
+          buttonVariant="tonal"
+          trailing={
+            loadedPlace && (
+              <IconButton
+                icon="share-outline"
+                label={t('common:actions.share')}
+                variant="tonal"
+                onPress={() => sharePlace(loadedPlace)}
+              />
+            )
+          }
+        />
+        <QueryBoundary
+          query={query}
+          skeleton={<Skeleton height="68%" radius={0} style={styles.skeleton} />}
+          errorTitle={t('errorTitle')}
+        >
+          {place => <YearComparison key={place.id} place={place} initialPhotoId={photoId} />}
+        </QueryBoundary>
+      </Screen>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { marginTop: 8 } });
