@@ -16,10 +16,13 @@ import { SubscriptionScreen } from '../screens/pro/SubscriptionScreen';
 import { SavedPlacesScreen } from '../screens/saved/SavedPlacesScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { PlaceDetailScreen } from '../screens/place/PlaceDetailScreen';
+import { SharedPlaceScreen } from '../screens/sharedPlace/SharedPlaceScreen';
 import { MySubmissionsScreen } from '../screens/submissions/MySubmissionsScreen';
 import { AddPhotosScreen } from '../screens/submit/AddPhotosScreen';
 import { SubmitPlaceScreen } from '../screens/submit/SubmitPlaceScreen';
 import { SuggestUpdateScreen } from '../screens/submit/SuggestUpdateScreen';
+import { PhotoViewerScreen } from '../screens/viewer/PhotoViewerScreen';
+import { ThenAndNowScreen } from '../screens/viewer/ThenAndNowScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectUserId } from '../store/sessionSlice';
 import { selectIsOnboarded } from '../store/settingsSlice';
@@ -59,6 +62,12 @@ export function RootNavigator(): React.JSX.Element {
       <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
       <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="SharedPlace" component={SharedPlaceScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen
+        name="ThenAndNow"
+        component={ThenAndNowScreen}
+        options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+      />
 
       {/* These screens close when the account changes. Their drafts stay with the account that wrote them. */}
       <Stack.Group navigationKey={userId ?? undefined}>
@@ -73,6 +82,7 @@ export function RootNavigator(): React.JSX.Element {
 
       <Stack.Group screenOptions={OVERLAY_OPTIONS}>
         <Stack.Screen name="Language" component={LanguageScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>
     </Stack.Navigator>

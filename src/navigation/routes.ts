@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { BadgeId, ReportTargetType, ReviewItemType } from '../api/generatedApi';
+import type { BadgeId, ReportTargetType, ReviewItemType, DiscoverPhoto } from '../api/generatedApi';
 import type { BoundingBox, Coordinates } from '../services/geo';
 
 /** The action that prompted sign-in. It selects the text of the sign-in sheet. */
@@ -61,8 +61,9 @@ export type RootStackParamList = {
   Search: undefined;
   SavedPlaces: undefined;
   PlaceDetail: { placeId: string };
-  PhotoViewer: { placeId: string; photoId: string; origin?: WindowRectangle };
-  ThenAndNow: { placeId: string };
+  /** `preview` is shown until the place has loaded. */
+  PhotoViewer: { placeId: string; photoId: string; origin?: WindowRectangle; preview?: DiscoverPhoto };
+  ThenAndNow: { placeId: string; photoId?: string };
   Comments: { placeId: string; commentId?: string };
   SubmitPlace: { placeId?: string; queueEntryId?: string } | undefined;
   AddPhotos: { placeId: string; queueEntryId?: string };

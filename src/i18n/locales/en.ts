@@ -18,6 +18,7 @@ import report from './en/report.json';
 import review from './en/review.json';
 import saved from './en/saved.json';
 import search from './en/search.json';
+import sharedPlace from './en/sharedPlace.json';
 import submissions from './en/submissions.json';
 import submit from './en/submit.json';
 import tours from './en/tours.json';
@@ -44,6 +45,7 @@ export const en = {
   review,
   saved,
   search,
+  sharedPlace,
   submissions,
   submit,
   tours,

@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DiscoverScreen } from '../../screens/discover/DiscoverScreen';
 import { MapScreen } from '../../screens/map/MapScreen';
 import type { TabParamList } from '../routes';
 import { TabBar } from './TabBar';
@@ -13,6 +14,7 @@ export function TabNavigator(): React.JSX.Element {
   return (
     <Tab.Navigator initialRouteName="Map" tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
     </Tab.Navigator>
   );
 }

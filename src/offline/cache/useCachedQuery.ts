@@ -31,9 +31,9 @@ function isPagedData(data: unknown): data is PagedData {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function getFirstPage(data: unknown): unknown {
+function getFirstPages(data: unknown, pageCount: number): unknown {
   return isPagedData(data)
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    ? { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) }
     : data;
 }
 
@@ -57,10 +57,15 @@ function useCachedItem<Value>(key: string, isNeeded: boolean): CachedItem<Value>
 }
 
 /**
- * Saves each result of `query` under `key` (of a paged list, the first page), and returns the saved one
- * while the request is running or the server is unreachable. `key` must cover the query's arguments.
+ * Saves each result of `query` under `key` (of a paged list, the first `pageCount` pages), and returns the
+ * saved one while the request is running or the server is unreachable.
+ * `key` must cover the query's arguments.
  */
-export function useCachedQuery<Query extends QueryResult>(key: string, query: Query): CachedQuery<Query> {
+export function useCachedQuery<Query extends QueryResult>(
+  key: string,
+  query: Query,
+  pageCount = 1,
+): CachedQuery<Query> {
   const cache = useCache();
   const { currentData, error } = query;
   const isUnreachable = isApiError(error) && isTransientError(error);
@@ -71,9 +76,9 @@ export function useCachedQuery<Query extends QueryResult>(key: string, query: Qu
     if (isRefused) {
       cache.removeItem(key);
     } else if (currentData !== undefined && !isUnreachable) {
-      cache.setItem(key, getFirstPage(currentData));
+      cache.setItem(key, getFirstPages(currentData, pageCount));
     }
-  }, [cache, key, currentData, isRefused, isUnreachable]);
+  }, [cache, key, currentData, isRefused, isUnreachable, pageCount]);
 
   if (isRefused) {
     return { ...query, data: undefined, savedAt: null };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { FilterProps } from '../discoverFilter';
+import type { DiscoverFilter, FilterProps } from '../discoverFilter';
 import { GRID_MARGIN } from '../gridLayout';
 
 export function ScopeControl({ filter, onChange }: FilterProps): React.JSX.Element {
@@ -10,7 +10,7 @@ export function ScopeControl({ filter, onChange }: FilterProps): React.JSX.Eleme
   const { formatDistance } = useFormatters();
   const isNearby = filter.scope === 'nearby';
   return (
-    <SegmentedControl
+    <SegmentedControl<DiscoverFilter['scope']>
       label={t('scope.label')}
       value={filter.scope}
       onChange={scope => onChange({ scope })}

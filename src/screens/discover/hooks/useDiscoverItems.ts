@@ -4,6 +4,7 @@ import type { DiscoverItem, ListDiscoverItemsApiArg } from '../../../api/generat
 import { useListDiscoverItemsPagesInfiniteQuery } from '../../../api/generatedPagedApi';
 import { flattenPages } from '../../../api/paging';
 import type { QueryState } from '../../../components/common/QueryBoundary';
+import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
 import type { Coordinates } from '../../../services/geo';
@@ -43,6 +44,7 @@ function removeRepeats(items: DiscoverItem[]): DiscoverItem[] {
 
 export function useDiscoverItems(filter: DiscoverFilter): DiscoverItems {
   const { position } = useDeviceLocation();
+  const blockedUserIds = useBlockedUserIds();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const query = useCachedQuery(
     getListKey(filter),
@@ -50,7 +52,13 @@ export function useDiscoverItems(filter: DiscoverFilter): DiscoverItems {
     SAVED_PAGE_COUNT,
   );
   const { data } = query;
-  const items = useMemo(() => data && removeRepeats(flattenPages(data)), [data]);
+  // The request is anonymous, so the server cannot leave out blocked members.
+  const items = useMemo(
+    () =>
+      data &&
+      removeRepeats(flattenPages(data)).filter(item => item.locked || !blockedUserIds.has(item.author.id)),
+    [data, blockedUserIds],
+  );
 
   async function refreshItems(): Promise<void> {
     setIsRefreshing(true);

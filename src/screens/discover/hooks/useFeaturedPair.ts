@@ -1,4 +1,5 @@
 import { useGetFeaturedPairQuery, type FeaturedPair } from '../../../api/generatedApi';
+import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
 
 export interface FeaturedPairState {
@@ -8,5 +9,9 @@ export interface FeaturedPairState {
 
 export function useFeaturedPair(): FeaturedPairState {
   const { data, isLoading } = useCachedQuery('discover/featured', useGetFeaturedPairQuery());
-  return { pair: data?.pair ?? null, isLoading };
+  const blockedUserIds = useBlockedUserIds();
+  const pair = data?.pair ?? null;
+  const isBlocked =
+    pair && [pair.thenPhoto, pair.nowPhoto].some(({ author }) => blockedUserIds.has(author.id));
+  return { pair: isBlocked ? null : pair, isLoading };
 }

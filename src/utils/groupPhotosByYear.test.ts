@@ -1,4 +1,4 @@
-import { createPhoto } from '../../../dev/testing/factories';
+import { createPhoto } from '../../dev/testing/factories';
 import { canCompareYears, groupPhotosByYear } from './groupPhotosByYear';
 
 it('puts the newest year first and keeps the order within a year', () => {
