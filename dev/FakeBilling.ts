@@ -9,8 +9,8 @@ import type {
 import type { KeyValueStorage } from '../src/services/storage';
 import { Emitter } from './Emitter';
 
-/** `unavailable` makes the store calls reject. */
-export type BillingOutcome = PurchaseResult['status'] | 'unavailable';
+/** `unavailable` makes the store calls reject, and `unresponsive` makes them hang. */
+export type BillingOutcome = PurchaseResult['status'] | 'unavailable' | 'unresponsive';
 
 interface Transaction {
   purchase: StorePurchase;
@@ -55,12 +55,12 @@ export class FakeBilling implements Billing {
   constructor(private readonly storage: KeyValueStorage) {}
 
   async getPlans(): Promise<BillingPlan[]> {
-    this.getAvailableOutcome();
+    await this.getAvailableOutcome();
     return PLANS;
   }
 
   async purchasePlan(planId: string, userId: string): Promise<PurchaseResult> {
-    const status = this.getAvailableOutcome();
+    const status = await this.getAvailableOutcome();
     if (status === 'cancelled' || status === 'refused') {
       return { status };
     }
@@ -70,7 +70,7 @@ export class FakeBilling implements Billing {
   }
 
   async restorePurchases(): Promise<StorePurchase[]> {
-    this.getAvailableOutcome();
+    await this.getAvailableOutcome();
     return this.findPurchases('unfinished', 'finished');
   }
 
@@ -97,11 +97,11 @@ export class FakeBilling implements Billing {
     }
   }
 
-  private getAvailableOutcome(): PurchaseResult['status'] {
+  private async getAvailableOutcome(): Promise<PurchaseResult['status']> {
     if (this.outcome === 'unavailable') {
       throw new Error('FakeBilling.outcome is unavailable');
     }
-    return this.outcome;
+    return this.outcome === 'unresponsive' ? new Promise(() => undefined) : this.outcome;
   }
 
   private async readTransactions(): Promise<Record<string, Transaction>> {

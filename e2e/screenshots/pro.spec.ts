@@ -11,6 +11,12 @@ test('paywall triggers', async ({ api, app, page }) => {
   await app.captureScreenshots('paywall-small');
 });
 
+test('paywall loading', async ({ app }) => {
+  await app.open({ device: { billingOutcome: 'unresponsive' } });
+  await app.navigate('Paywall', { trigger: 'filters' });
+  await app.captureScreenshots('paywall-loading');
+});
+
 test('paywall failures', async ({ api, app, page }) => {
   await app.open({ session: await api.createAccount(), device: { billingOutcome: 'unavailable' } });
   await app.navigate('Paywall', { trigger: 'tours' });

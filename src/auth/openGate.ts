@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { navigationRef } from '../navigation/navigationRef';
 import type { RootStackParamList } from '../navigation/routes';
 
@@ -17,7 +18,7 @@ export function openGate(route: GateRoute, onClose?: () => void): void {
     return;
   }
   actionsByGate.set(route.name, onClose);
-  navigationRef.navigate(route);
+  navigationRef.dispatch(CommonActions.navigate(route.name, route.params));
   const unsubscribe = navigationRef.addListener('state', () => {
     if (!isOpen(route)) {
       unsubscribe();

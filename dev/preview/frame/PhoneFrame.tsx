@@ -73,6 +73,7 @@ export function PhoneFrame(): React.JSX.Element {
             pending: 'Pending',
             cancelled: 'Cancelled',
             refused: 'Refused',
+            unresponsive: 'No answer',
             unavailable: 'Store down',
           }}
           value={settings.billingOutcome}

@@ -13,11 +13,7 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): React.JSX.
   return (
     <Screen background="paywallBackground" edges={[]} statusBarStyle="light-content">
       <ThemeProvider scheme="dark">
-        {isPro ? (
-          <PaywallSuccess trigger={route.params.trigger} />
-        ) : (
-          <PaywallOffer {...route.params} flow={flow} />
-        )}
+        {isPro ? <PaywallSuccess {...route.params} /> : <PaywallOffer {...route.params} flow={flow} />}
       </ThemeProvider>
       <OutcomeSheet outcome={flow.outcome} onClose={flow.clearOutcome} />
     </Screen>

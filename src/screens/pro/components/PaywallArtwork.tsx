@@ -16,12 +16,18 @@ const ARTWORK = {
 
 const FADE_OPACITIES = [0.5, 0.1, 0.05, 0.5, 0.88, 1];
 
+interface PaywallArtworkProps {
+  trigger: keyof typeof ARTWORK;
+  /** The distance from the top of the screen to this component. */
+  topOffset: number;
+}
+
 /** Spans from the top of the screen to behind the headline, wherever the content below puts that. */
-export function PaywallArtwork({ trigger }: { trigger: keyof typeof ARTWORK }): React.JSX.Element {
+export function PaywallArtwork({ trigger, topOffset }: PaywallArtworkProps): React.JSX.Element {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.spacer}>
-      <View style={styles.artwork}>
+      <View style={[styles.artwork, { top: -topOffset }]}>
         <Image accessibilityIgnoresInvertColors source={ARTWORK[trigger]} style={styles.image} />
         <Gradient color={colors.paywallBackground} opacities={FADE_OPACITIES} style={styles.fade} />
       </View>
@@ -31,7 +37,7 @@ export function PaywallArtwork({ trigger }: { trigger: keyof typeof ARTWORK }): 
 
 const styles = StyleSheet.create({
   spacer: { flexGrow: 1, minHeight: 64 },
-  artwork: { position: 'absolute', top: -124, bottom: -48, left: -20, right: -20 },
+  artwork: { position: 'absolute', bottom: -48, left: -20, right: -20 },
   image: { width: '100%', height: '100%' },
   fade: { position: 'absolute', top: 0, bottom: -1, left: 0, right: 0 },
 });

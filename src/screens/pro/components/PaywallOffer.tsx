@@ -43,7 +43,11 @@ export function PaywallOffer({ trigger, lockedCount, flow }: PaywallOfferProps):
         />
       </View>
       <ScrollView bounces={false} contentContainerStyle={[styles.content, padding]}>
-        {trigger === 'satellite' ? <SatellitePreview /> : <PaywallArtwork trigger={trigger} />}
+        {trigger === 'satellite' ? (
+          <SatellitePreview />
+        ) : (
+          <PaywallArtwork trigger={trigger} topOffset={padding.paddingTop} />
+        )}
         <AppText variant="overline" color="proAccent">
           {t('name')}
         </AppText>

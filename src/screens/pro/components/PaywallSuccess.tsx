@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { useAnnouncement } from '../../../components/common/useAnnouncement';
 import { useSubscription, useSubscriptionSummary } from '../../../components/pro/useSubscription';
 import { getTabRoute } from '../../../navigation/getTabRoute';
-import type { PaywallTrigger } from '../../../navigation/routes';
+import type { RootStackParamList } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
 import { layerChosen } from '../../../store/mapSlice';
 import { useStyles, type Theme } from '../../../styles';
@@ -20,7 +20,7 @@ import { UnlockedArches } from './UnlockedArches';
 const SHORTCUTS = ['satellite', 'offlineRegions', 'filters'] as const;
 
 /** Closing it resumes the action that opened the paywall. A shortcut takes the place of that action. */
-export function PaywallSuccess({ trigger }: { trigger: PaywallTrigger }): React.JSX.Element {
+export function PaywallSuccess({ trigger, lockedCount }: RootStackParamList['Paywall']): React.JSX.Element {
   const { t } = useTranslation('paywall');
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
@@ -74,7 +74,11 @@ export function PaywallSuccess({ trigger }: { trigger: PaywallTrigger }): React.
         ))}
       </View>
       <View style={styles.actions}>
-        <Button label={t(`success.continue.${trigger}`)} variant="pro" onPress={navigation.goBack} />
+        <Button
+          label={t(`success.continue.${lockedCount ? 'general' : trigger}`)}
+          variant="pro"
+          onPress={navigation.goBack}
+        />
         <Button label={t('manage')} variant="text" onPress={() => navigation.navigate('Subscription')} />
       </View>
     </ScrollView>
