@@ -7,6 +7,8 @@ export class FakePush implements Push {
   permission: PermissionStatus = 'undetermined';
   promptResult: PermissionStatus = 'granted';
   apnsToken: string | null = null;
+  /** The tap that launched the app. The first listener receives it. */
+  launchMessage: PushMessage | null = null;
   readonly shownNotifications: LocalNotification[] = [];
   readonly messages = new Emitter<PushMessage>();
 
@@ -22,6 +24,10 @@ export class FakePush implements Push {
   }
 
   onMessage(listener: (message: PushMessage) => void): () => void {
+    if (this.launchMessage) {
+      listener(this.launchMessage);
+      this.launchMessage = null;
+    }
     return this.messages.subscribe(listener);
   }
 

@@ -1,4 +1,4 @@
-import type { Media, Place, User } from '../../src/api/generatedApi';
+import type { Media, Notification, Place, User } from '../../src/api/generatedApi';
 
 /** The data of the in-memory API. Tests read and write it directly. */
 export interface ApiState {
@@ -7,6 +7,8 @@ export interface ApiState {
   /** The unused sign-in codes by e-mail address. */
   signInCodes: Map<string, string>;
   media: Map<string, Media>;
+  /** By recipient id, newest first. */
+  notifications: Map<string, Notification[]>;
   places: Map<string, Place>;
   /** Stars by place id and then by user id. */
   ratings: Map<string, Map<string, number>>;
@@ -17,6 +19,7 @@ export function createApiState(): ApiState {
     sessions: new Map(),
     signInCodes: new Map(),
     media: new Map(),
+    notifications: new Map(),
     places: new Map(),
     ratings: new Map(),
   };

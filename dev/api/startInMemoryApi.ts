@@ -5,10 +5,17 @@ import { createAccountRouter } from './accountRoutes';
 import { createApiState, type ApiState } from './apiState';
 import { createMapRouter } from './mapRoutes';
 import { createMediaRouter } from './mediaRoutes';
+import { createNotificationRouter } from './notificationRoutes';
 import { createPlaceRouter } from './placeRoutes';
 import { RequestError, STATUS_BY_CODE } from './requestRules';
 
-const ROUTER_FACTORIES = [createAccountRouter, createMapRouter, createMediaRouter, createPlaceRouter];
+const ROUTER_FACTORIES = [
+  createAccountRouter,
+  createMapRouter,
+  createMediaRouter,
+  createNotificationRouter,
+  createPlaceRouter,
+];
 
 export interface InMemoryApi extends ApiState {
   url: string;

@@ -27,9 +27,14 @@ async function getCenter(target: Target): Promise<Point> {
 export class Touchscreen {
   constructor(private readonly page: Page) {}
 
-  async swipe(target: Target, { x = 0, y = 0 }: Partial<Point>): Promise<void> {
+  /** `beforeRelease` runs while the finger is still down. */
+  async swipe(
+    target: Target,
+    { x = 0, y = 0 }: Partial<Point>,
+    beforeRelease?: () => Promise<void>,
+  ): Promise<void> {
     const start = await getCenter(target);
-    await this.performStrokes([[start, { x: start.x + x, y: start.y + y }]], 0);
+    await this.performStrokes([[start, { x: start.x + x, y: start.y + y }]], 0, beforeRelease);
   }
 
   /** Holds before it moves and before it releases, as a reorder gesture needs. */
@@ -52,7 +57,11 @@ export class Touchscreen {
     await this.performStrokes(strokes, 0);
   }
 
-  private async performStrokes(strokes: Stroke[], holdMs: number): Promise<void> {
+  private async performStrokes(
+    strokes: Stroke[],
+    holdMs: number,
+    beforeRelease?: () => Promise<void>,
+  ): Promise<void> {
     const session = await this.page.context().newCDPSession(this.page);
     const getTouchPoints = (progress: number): Point[] =>
       strokes.map(([start, end], id) => ({
@@ -71,6 +80,7 @@ export class Touchscreen {
       await this.waitInPage(0);
     }
     await this.waitInPage(holdMs);
+    await beforeRelease?.();
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   }

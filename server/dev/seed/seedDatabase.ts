@@ -7,6 +7,7 @@ import { seedFeed } from './seedFeed.js';
 import { seedGeneratedPlaces } from './seedGeneratedPlaces.js';
 import { seedImages } from './seedImages.js';
 import { seedMembers } from './seedMembers.js';
+import { seedNotifications } from './seedNotifications.js';
 import { seedRatings } from './seedRatings.js';
 import { seedSubmissions } from './seedSubmissions.js';
 
@@ -22,6 +23,8 @@ const SEED_STEPS: SeedStep[] = [
   seedFrenchPlace,
   seedComments,
   seedFeed,
+  // Last, because it reads the rows of the other steps.
+  seedNotifications,
 ];
 
 /** Fills the database in one transaction, unless it is already seeded. */

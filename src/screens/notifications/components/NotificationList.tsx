@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Notification } from '../../../api/generatedApi';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../styles';
 import { groupByDay, type ListItem } from '../groupByDay';
 import { useCurrentTime } from '../hooks/useCurrentTime';
@@ -36,11 +37,16 @@ export function NotificationList({
 }: NotificationListProps): React.JSX.Element {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { formatRelativeTime } = useFormatters();
   const now = useCurrentTime();
 
   function renderItem({ item, index }: ListRenderItemInfo<ListItem>): React.JSX.Element {
     return item.type === 'row' ? (
-      <NotificationRow notification={item.notification} now={now} {...rowHandlers} />
+      <NotificationRow
+        notification={item.notification}
+        relativeTime={formatRelativeTime(item.notification.createdAt, now)}
+        {...rowHandlers}
+      />
     ) : (
       <DayHeading
         dayStart={item.dayStart}

@@ -20,25 +20,23 @@ export interface RowHandlers {
 
 interface NotificationRowProps extends RowHandlers {
   notification: Notification;
-  now: number;
+  relativeTime: string;
 }
 
 // Compared by value, because each refetch creates new objects for unchanged notifications.
 export const NotificationRow = memo(function NotificationRow({
   notification,
-  now,
+  relativeTime,
   onOpen,
   onDismiss,
   onShowActions,
 }: NotificationRowProps): React.JSX.Element {
   const { t } = useTranslation('notifications');
   const styles = useStyles(createStyles);
-  const { formatRelativeTime, formatNumber } = useFormatters();
+  const { formatNumber } = useFormatters();
   const { sentence, reason } = useNotificationText()(notification);
-  const { type, actor, place, badgeId, xp, isRead, createdAt } = notification;
-  const details = [formatRelativeTime(createdAt, now), xp && t('xp', { xp: formatNumber(xp) })].filter(
-    Boolean,
-  );
+  const { type, actor, place, badgeId, xp, isRead } = notification;
+  const details = [relativeTime, xp && t('xp', { xp: formatNumber(xp) })].filter(Boolean);
 
   return (
     <SwipeableCard
