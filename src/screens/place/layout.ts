@@ -1,7 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { clamp } from '../../utils/clamp';
 
-export const HEADER_HEIGHT = 56;
 /** How far the content's rounded top edge covers the hero. */
 export const HERO_OVERLAP = 28;
 

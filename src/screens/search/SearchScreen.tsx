@@ -20,7 +20,7 @@ import { MissingPlaceCard } from './components/MissingPlaceCard';
 import { RecentSearches } from './components/RecentSearches';
 import { SearchField } from './components/SearchField';
 import { SearchResults } from './components/SearchResults';
-import { usePlaceSearch } from './hooks/usePlaceSearch';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>): React.JSX.Element {
   const { t } = useTranslation('search');

@@ -8,11 +8,11 @@ import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { ProTag } from '../../../components/common/ProTag';
 import { Footer } from '../../../components/layout/Footer';
+import { HeroHeader } from '../../../components/layout/HeroHeader';
 import { Screen } from '../../../components/layout/Screen';
 import { LockedCover } from '../../../components/place/LockedCover';
 import { SafetyBanner } from '../../../components/place/SafetyBanner';
 import { useHeroHeight } from '../layout';
-import { PlaceHeader } from './PlaceHeader';
 import { PlacePanel } from './PlacePanel';
 
 interface LockedPlaceProps {
@@ -28,7 +28,7 @@ export function LockedPlace({ placeId, onUnlocked }: LockedPlaceProps): React.JS
 
   return (
     <Screen background="cardBackground" edges={[]} statusBarStyle="light-content">
-      <PlaceHeader />
+      <HeroHeader />
       <ScrollView>
         <LockedCover blurhash={summary && 'blurhash' in summary ? summary.blurhash : null} style={{ height }}>
           <Icon name="lock-closed" size={48} color="proAccent" />

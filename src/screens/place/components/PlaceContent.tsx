@@ -2,10 +2,10 @@ import React, { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../../api/generatedApi';
+import { HEADER_HEIGHT, HeroHeader } from '../../../components/layout/HeroHeader';
 import { Screen } from '../../../components/layout/Screen';
-import { HEADER_HEIGHT, HERO_OVERLAP, useHeroHeight } from '../layout';
+import { HERO_OVERLAP, useHeroHeight } from '../layout';
 import { PlaceFooter } from './PlaceFooter';
-import { PlaceHeader } from './PlaceHeader';
 import { PlaceHeaderActions } from './PlaceHeaderActions';
 import { PlaceSections } from './PlaceSections';
 
@@ -23,11 +23,11 @@ export function PlaceContent({ place, savedAt }: PlaceContentProps): React.JSX.E
 
   return (
     <Screen background="cardBackground" edges={[]} statusBarStyle={isOverPhoto ? 'light-content' : undefined}>
-      <PlaceHeader title={place.name} isOpaque={isHeroHidden}>
+      <HeroHeader title={place.name} isOpaque={isHeroHidden}>
         {place.status === 'approved' && (
           <PlaceHeaderActions place={place} variant={isHeroHidden ? 'plain' : 'overlay'} />
         )}
-      </PlaceHeader>
+      </HeroHeader>
       <ScrollView
         scrollEventThrottle={16}
         onScroll={event => setIsHeroHidden(event.nativeEvent.contentOffset.y > heroHiddenOffset)}

@@ -2,9 +2,9 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../../components/common/Skeleton';
+import { HeroHeader } from '../../../components/layout/HeroHeader';
 import { Screen } from '../../../components/layout/Screen';
 import { useHeroHeight } from '../layout';
-import { PlaceHeader } from './PlaceHeader';
 import { PlacePanel } from './PlacePanel';
 
 export function PlaceSkeleton(): React.JSX.Element {
@@ -12,7 +12,7 @@ export function PlaceSkeleton(): React.JSX.Element {
   const heroHeight = useHeroHeight();
   return (
     <Screen background="cardBackground" edges={[]} style={styles.screen}>
-      <PlaceHeader />
+      <HeroHeader />
       <View accessible role="progressbar" aria-busy aria-label={t('loading')}>
         <Skeleton height={heroHeight} radius={0} />
         <PlacePanel>

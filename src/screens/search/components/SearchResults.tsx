@@ -12,7 +12,7 @@ import { SectionHeader } from '../../../components/common/SectionHeader';
 import { useAnnouncement } from '../../../components/common/useAnnouncement';
 import { ListedPlaceRow } from '../../../components/place/ListedPlaceRow';
 import { LockedPlaceRow } from '../../../components/place/LockedPlaceRow';
-import type { SearchResult } from '../hooks/usePlaceSearch';
+import type { SearchResult } from '../../../hooks/usePlaceSearch';
 import { splitMatches } from '../splitMatches';
 
 interface SearchResultsProps extends SearchResult {

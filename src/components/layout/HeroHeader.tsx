@@ -4,19 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../../components/common/AppText';
-import { IconButton } from '../../../components/common/IconButton';
-import { motion, useStyles, type Theme } from '../../../styles';
-import { HEADER_HEIGHT } from '../layout';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { motion, useStyles, type Theme } from '../../styles';
 
-interface PlaceHeaderProps {
+export const HEADER_HEIGHT = 56;
+
+interface HeroHeaderProps {
   title?: string;
   /** The hero has scrolled away, so the header shows its own background and `title`. */
   isOpaque?: boolean;
   children?: ReactNode;
 }
 
-export function PlaceHeader({ title, isOpaque = false, children }: PlaceHeaderProps): React.JSX.Element {
+/** Floats over the photo at the top of a screen. */
+export function HeroHeader({ title, isOpaque = false, children }: HeroHeaderProps): React.JSX.Element {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
