@@ -1,5 +1,6 @@
 import type { Route } from './http/route.js';
 import { accountRoutes } from './modules/account/account.routes.js';
+import { deletionPageRoutes } from './modules/account/deletionPages.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { badgeRoutes } from './modules/badges/badges.routes.js';
 import { billingRoutes } from './modules/billing/billing.routes.js';
@@ -12,6 +13,7 @@ import { healthRoutes } from './modules/health/health.routes.js';
 import { appAssociationRoutes } from './modules/links/appAssociation.routes.js';
 import { landingPageRoutes } from './modules/links/landingPages.routes.js';
 import { inviteRoutes } from './modules/invites/invites.routes.js';
+import { legalRoutes } from './modules/legal/legal.routes.js';
 import { mapRoutes } from './modules/map/map.routes.js';
 import { markRoutes } from './modules/marks/marks.routes.js';
 import { mediaRoutes } from './modules/media/media.routes.js';
@@ -36,6 +38,7 @@ import { leaderboardRoutes } from './modules/xp/leaderboard.routes.js';
 export const routes: Route[] = [
   accountRoutes,
   appAssociationRoutes,
+  deletionPageRoutes,
   authRoutes,
   badgeRoutes,
   billingRoutes,
@@ -47,6 +50,7 @@ export const routes: Route[] = [
   healthRoutes,
   landingPageRoutes,
   inviteRoutes,
+  legalRoutes,
   mapRoutes,
   markRoutes,
   mediaRoutes,

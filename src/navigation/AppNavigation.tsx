@@ -9,10 +9,15 @@ import { RootNavigator } from './RootNavigator';
 import { useLinkNavigation } from './useLinkNavigation';
 import { useSessionNavigation } from './useSessionNavigation';
 
+/** A component of its own, because a link may show a snackbar, which needs the `OverlayProvider`. */
+function LinkHandler(): null {
+  useLinkNavigation();
+  return null;
+}
+
 export function AppNavigation(): React.JSX.Element {
   const navigationTheme = useStyles(createNavigationTheme);
   const isSignedIn = useAppSelector(selectIsSignedIn);
-  useLinkNavigation();
   useSessionNavigation();
   return (
     <OverlayProvider>
@@ -20,6 +25,7 @@ export function AppNavigation(): React.JSX.Element {
         <RootNavigator />
         {isSignedIn && <NotificationHandler />}
       </NavigationContainer>
+      <LinkHandler />
     </OverlayProvider>
   );
 }

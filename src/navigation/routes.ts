@@ -84,6 +84,8 @@ export type RootStackParamList = {
   BadgeCelebration: { badgeIds: BadgeId[] };
   Profile: undefined;
   EditProfile: undefined;
+  BlockedMembers: undefined;
+  DeleteAccount: undefined;
   MemberProfile: { userId: string };
   ReviewQueue: undefined;
   /** `queueType` is the filter of the queue from which the next item is taken. */

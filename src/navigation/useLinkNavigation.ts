@@ -3,6 +3,7 @@ import { useSignInGate } from '../auth/useSignInGate';
 import { useServices } from '../services/ServicesContext';
 import { navigationRef } from './navigationRef';
 import { type AppLink, parseLink } from './parseLink';
+import { useAcceptInvite } from './useAcceptInvite';
 
 /** A link waits while one of these is shown, so that it skips neither the safety notice nor a sign-in. */
 const BLOCKING_ROUTE_NAMES = ['Onboarding', 'SignIn'];
@@ -16,6 +17,7 @@ function canOpenLink(): boolean {
 export function useLinkNavigation(): void {
   const { links } = useServices();
   const { requireSignIn } = useSignInGate();
+  const acceptInvite = useAcceptInvite();
 
   const openLink = useEffectEvent((link: AppLink) => {
     switch (link.type) {
@@ -24,7 +26,7 @@ export function useLinkNavigation(): void {
       case 'tour':
         return requireSignIn('tour', () => navigationRef.navigate('JoinTour', { code: link.code }));
       case 'invite':
-        return requireSignIn('invite');
+        return requireSignIn('invite', () => acceptInvite(link.inviteCode));
     }
   });
 

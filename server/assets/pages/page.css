@@ -141,3 +141,20 @@ button,
 .error {
   color: var(--error);
 }
+
+section {
+  margin-top: 0.75rem;
+  text-align: start;
+}
+
+h2 {
+  font-size: 1.125rem;
+}
+
+nav {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 1rem;
+  margin-top: 0.75rem;
+}
