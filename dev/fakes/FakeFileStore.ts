@@ -32,7 +32,11 @@ export class FakeFileStore implements FileStore {
   }
 
   async hasFile(path: string): Promise<boolean> {
-    return this.findPaths(path).length > 0;
+    return this.files.has(path) || this.findPaths(path).length > 0;
+  }
+
+  async getByteCount(path: string): Promise<number> {
+    return this.getFile(path).size;
   }
 
   async listDirectory(path: string): Promise<string[]> {

@@ -19,6 +19,7 @@ export interface FileStore {
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   hasFile(path: string): Promise<boolean>;
+  getByteCount(path: string): Promise<number>;
   /** Returns the entry names, or an empty array if the directory does not exist. */
   listDirectory(path: string): Promise<string[]>;
   /** Removes a file or a directory tree. A missing `path` is not an error. */

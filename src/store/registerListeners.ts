@@ -1,4 +1,5 @@
 import { registerOfflineListeners } from '../offline/offlineListeners';
+import { registerRegionListeners } from '../offline/regions/regionListeners';
 import { registerLanguageListeners } from './languageListeners';
 import { registerLocationListeners } from './locationListeners';
 import { registerNotificationListeners } from './notificationListeners';
@@ -12,5 +13,6 @@ export function registerListeners(startListening: StartAppListening): void {
   registerNotificationListeners(startListening);
   registerOfflineListeners(startListening);
   registerPurchaseListeners(startListening);
+  registerRegionListeners(startListening);
   registerSessionListeners(startListening);
 }

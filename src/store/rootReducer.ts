@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { queueSlice } from '../offline/queue/queueSlice';
+import { regionsSlice } from '../offline/regions/regionsSlice';
 import { deviceSlice } from './deviceSlice';
 import { locationSlice } from './locationSlice';
 import { mapSlice } from './mapSlice';
@@ -17,6 +18,7 @@ export const rootReducer = combineSlices(
   notificationsSlice,
   proNoticeSlice,
   queueSlice,
+  regionsSlice,
   sessionSlice,
   sessionTokenSlice,
   settingsSlice,
@@ -27,6 +29,7 @@ export const PERSISTED_KEYS: (keyof ReturnType<typeof rootReducer>)[] = [
   mapSlice.reducerPath,
   notificationsSlice.reducerPath,
   proNoticeSlice.reducerPath,
+  regionsSlice.reducerPath,
   sessionSlice.reducerPath,
   settingsSlice.reducerPath,
 ];

@@ -1,7 +1,7 @@
 import React, { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
-import type { MapViewProps, TileLayer } from '../../services/mapView';
+import type { MapViewProps } from '../../services/mapView';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectAnonymousProToken } from '../../store/sessionSlice';
@@ -16,6 +16,7 @@ import {
   MIN_ZOOM,
 } from './tileLayers';
 import { useBundledTiles } from './useBundledTiles';
+import { useRegionLayers } from './useRegionLayers';
 import { useTileStyles } from './useTileStyles';
 
 type ForwardedProps = Pick<
@@ -28,8 +29,6 @@ interface BaseMapProps extends ForwardedProps {
   isInteractive?: boolean;
   /** Has no effect without Pro. */
   isSatellite?: boolean;
-  /** Drawn above the bundled tiles and below the server's, such as the tiles of a downloaded region. */
-  extraLayers?: TileLayer[];
   /** Lifts the attribution above a panel that covers the bottom of the map. */
   attributionInset?: number;
   onLayout?: ViewProps['onLayout'];
@@ -41,7 +40,6 @@ export function BaseMap({
   maxZoom = MAX_ZOOM,
   isInteractive = true,
   isSatellite = false,
-  extraLayers,
   attributionInset = 0,
   onLayout,
   style,
@@ -53,15 +51,16 @@ export function BaseMap({
   const styles = useStyles(createStyles);
   const tileStyles = useTileStyles();
   const bundledSource = useBundledTiles()?.[scheme];
+  const regionLayers = useRegionLayers(scheme);
   const satelliteToken = useAppSelector(state => (isSatellite ? selectAnonymousProToken(state) : null));
 
   const tileLayers = useMemo(
     () => [
       ...(bundledSource ? [createTileLayer(`bundled-${scheme}`, bundledSource, 0, BUNDLED_NATIVE_ZOOM)] : []),
-      ...(extraLayers ?? []),
+      ...regionLayers,
       ...(satelliteToken ? getSatelliteLayers(apiUrl, satelliteToken) : getStandardLayers(apiUrl, scheme)),
     ],
-    [apiUrl, bundledSource, extraLayers, satelliteToken, scheme],
+    [apiUrl, bundledSource, regionLayers, satelliteToken, scheme],
   );
 
   return (

@@ -48,6 +48,10 @@ function decodeBase64(text: string): Uint8Array {
   return bytes;
 }
 
+async function getByteCount(path: string): Promise<number> {
+  return (await FileSystem.stat(getAbsolutePath(path))).size;
+}
+
 function getUri(path: string): string {
   return `file://${encodeURI(getAbsolutePath(path))}`;
 }
@@ -58,7 +62,7 @@ export const fileStore: FileStore = {
 
   async downloadFile(url, path, options = {}) {
     await replaceFile(path, temporaryPath => fetchToFile(url, temporaryPath, options));
-    return (await FileSystem.stat(getAbsolutePath(path))).size;
+    return getByteCount(path);
   },
 
   readBytes: async path => decodeBase64(await FileSystem.readFile(getAbsolutePath(path), 'base64')),
@@ -73,6 +77,7 @@ export const fileStore: FileStore = {
 
   removePath: path => removeIfExists(getAbsolutePath(path)),
   getFreeBytes: async () => (await FileSystem.df()).internal_free,
+  getByteCount,
   getUri,
   createUploadPart: async (path, mimeType) => ({
     uri: getUri(path),

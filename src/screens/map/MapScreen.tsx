@@ -20,6 +20,7 @@ import { MapOverlay } from './components/MapOverlay';
 import { PlaceListSheet } from './components/PlaceListSheet';
 import { PreviewCard } from './components/PreviewCard';
 import { LockedCountPill, SatellitePill } from './components/ProPills';
+import { RegionOutline } from './components/RegionOutline';
 import { SearchBar } from './components/SearchBar';
 import { FilterChips } from './filters/FilterChips';
 import { countActiveFilters } from './filters/filterSelection';
@@ -71,6 +72,9 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
   return (
     <View style={styles.screen}>
       <BaseMap {...mapProps} isSatellite={isSatellite} onPress={clearSelection}>
+        {source.offlineRegions.map(region => (
+          <RegionOutline key={region.id} bbox={region.bbox} />
+        ))}
         <MapContent
           markers={source.markers}
           selectedPin={selectedPin}
@@ -127,6 +131,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
           list={list}
           criteria={criteria}
           visibleMarkers={source.visibleMarkers}
+          usesRegions={source.offlineRegions.length > 0}
           onClose={closeSheet}
         />
       )}

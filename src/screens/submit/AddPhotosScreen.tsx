@@ -1,8 +1,6 @@
 import React from 'react';
-import { useGetPlaceQuery } from '../../api/generatedApi';
 import type { RootScreenProps } from '../../navigation/routes';
-import { getPlaceCacheKey } from '../../offline/cache/cacheKeys';
-import { useCachedQuery } from '../../offline/cache/useCachedQuery';
+import { usePlaceQuery } from '../../offline/regions/usePlaceQuery';
 import type { Draft } from '../../offline/createDraftStore';
 import { AddPhotosForm } from './components/AddPhotosForm';
 import { getPhotosDraftKey } from './draftKeys';
@@ -14,7 +12,7 @@ export function AddPhotosScreen({ route }: RootScreenProps<'AddPhotos'>): React.
   const entry = useHeldEntry('addedPhotos', queueEntryId);
   const draft = useStoredDraft<Draft>(getPhotosDraftKey(placeId));
   // Only the name is used, so the form does not wait for the place.
-  const { data: place } = useCachedQuery(getPlaceCacheKey(placeId), useGetPlaceQuery({ id: placeId }));
+  const { data: place } = usePlaceQuery(placeId);
   if (draft === undefined) {
     return null;
   }

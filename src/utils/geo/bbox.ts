@@ -1,6 +1,8 @@
 import type { BoundingBox, Coordinates } from '../../services/geo';
 import { wrapLongitude } from './coordinates';
 
+export const WORLD_BBOX: BoundingBox = { west: -180, south: -90, east: 180, north: 90 };
+
 /** Degrees from `fromLng` eastwards to `toLng`, in 0..360. */
 function getEastwardOffset(fromLng: number, toLng: number): number {
   return toLng >= fromLng ? toLng - fromLng : toLng - fromLng + 360;

@@ -1,14 +1,17 @@
 import { useMemo } from 'react';
 import { useSession } from '../../../auth/useSession';
 import { useActionListener } from '../../../hooks/useActionListener';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { DownloadedRegion } from '../../../offline/regions/region';
 import { appForegrounded } from '../../../store/actions';
-import { containsCoordinates } from '../../../utils/geo/bbox';
+import { containsCoordinates, intersectsBbox } from '../../../utils/geo/bbox';
 import { layoutMarkers } from './layoutMarkers';
 import type { Marker } from './marker';
 import { getMarkerScope } from './markerCache';
 import { getRequestBbox, type MarkerGrid } from './markerGrid';
 import { useCachedMarkers } from './useCachedMarkers';
 import { useMarkerQuery, type MapCriteria, type MarkerQuery } from './useMarkerQuery';
+import { useRegionMarkers } from './useRegionMarkers';
 
 const NO_CRITERIA: MapCriteria = { filters: {} };
 
@@ -19,8 +22,10 @@ export interface MapMarkersResult {
   markers: Marker[];
   /** The markers on screen before merging, for counts and lists. */
   visibleMarkers: Marker[];
-  /** Unless it is `loaded`, the markers come from the cache. */
+  /** Unless it is `loaded`, the markers come from the cache and the downloaded regions. */
   status: MarkerStatus;
+  /** The downloaded regions on screen. Empty while the server is reachable. */
+  offlineRegions: DownloadedRegion[];
   retry(): void;
 }
 
@@ -38,7 +43,17 @@ export function useMapMarkers(grid: MarkerGrid | null, criteria = NO_CRITERIA): 
     grid && { ...criteria, bbox: getRequestBbox(grid.tileRange), zoom: grid.zoom },
   );
   const scope = getMarkerScope(criteria, isPro || isReviewer);
-  const cellMarkers = useCachedMarkers(grid?.tileRange, scope, query.currentData);
+  const cachedMarkers = useCachedMarkers(grid?.tileRange, scope, query.currentData);
+  const { markers: cellMarkers, regions } = useRegionMarkers(
+    grid,
+    criteria,
+    cachedMarkers,
+    query.currentData !== undefined,
+  );
+  const status = getStatus(query);
+  const isUnreachable = !useIsOnline() || status === 'failed';
+  const offlineRegions =
+    grid && isUnreachable ? regions.filter(region => intersectsBbox(region.bbox, grid.visibleBbox)) : [];
 
   const zoom = grid?.zoom ?? 0;
   const markers = useMemo(() => layoutMarkers(cellMarkers, zoom), [cellMarkers, zoom]);
@@ -53,5 +68,5 @@ export function useMapMarkers(grid: MarkerGrid | null, criteria = NO_CRITERIA): 
   }
   useActionListener(appForegrounded, retry);
 
-  return { markers, visibleMarkers, status: getStatus(query), retry };
+  return { markers, visibleMarkers, status, offlineRegions, retry };
 }

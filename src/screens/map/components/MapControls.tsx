@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
 import { useStyles, type Theme } from '../../../styles';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
-import { useLocate } from '../hooks/useLocate';
+import { useLocate } from '../../../hooks/useLocate';
 import { NEARBY_ZOOM, type CameraControl } from '../hooks/useMapCamera';
 
 const BUTTON_SIZE = 48;

@@ -33,6 +33,15 @@ function useNotice({ source, hasFilters, onZoomOut }: MapNoticeProps): Notice | 
   // The delay keeps a fast response from flashing the spinner.
   const isSlow = useDebouncedValue(source.status) === 'loading';
 
+  const retryAction = { label: t('common:actions.retry'), onPress: source.retry };
+  if (source.offlineRegions.length > 0) {
+    const [{ name }] = source.offlineRegions;
+    return {
+      icon: 'cloud-offline-outline',
+      message: t('notices.offlineRegion', { name, count: source.offlineRegions.length }),
+      action: isOnline ? retryAction : undefined,
+    };
+  }
   if (!isOnline) {
     return {
       icon: 'cloud-offline-outline',
@@ -40,8 +49,7 @@ function useNotice({ source, hasFilters, onZoomOut }: MapNoticeProps): Notice | 
     };
   }
   if (source.status === 'failed') {
-    const action = { label: t('common:actions.retry'), onPress: source.retry };
-    return { icon: 'alert-circle-outline', message: t('notices.error'), action };
+    return { icon: 'alert-circle-outline', message: t('notices.error'), action: retryAction };
   }
   if (source.status === 'loading') {
     return isSlow ? { message: t('notices.loading') } : null;

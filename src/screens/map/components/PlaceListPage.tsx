@@ -1,16 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import React, { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListMapPlacesQuery, type MapArea } from '../../../api/generatedApi';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { ListSkeleton } from '../../../components/common/ListSkeleton';
-import { RowGroup } from '../../../components/common/RowGroup';
 import { Separator } from '../../../components/common/Separator';
 import { useErrorMessage } from '../../../components/common/useErrorMessage';
-import { ListedPlaceRow } from '../../../components/place/ListedPlaceRow';
-
-const PAGE_SIZE = 20;
+import { PAGE_SIZE, PlaceRows } from './PlaceRows';
 
 interface PlaceListPageProps {
   area: MapArea;
@@ -22,7 +18,6 @@ interface PlaceListPageProps {
 /** One page of the places in an area, followed by the next page once the member asks for it. */
 export function PlaceListPage({ area, cursor, fallback }: PlaceListPageProps): React.JSX.Element {
   const { t } = useTranslation(['map', 'common']);
-  const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const [showsNextPage, setShowsNextPage] = useState(false);
   const query = useListMapPlacesQuery({ mapListQuery: { ...area, cursor, limit: PAGE_SIZE } });
@@ -42,27 +37,9 @@ export function PlaceListPage({ area, cursor, fallback }: PlaceListPageProps): R
       <ListSkeleton rowCount={3} rowHeight={68} />
     );
   }
-  if (page.items.length === 0) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="map-outline"
-        title={t('list.emptyTitle')}
-        message={t('list.emptyMessage')}
-      />
-    );
-  }
   return (
     <>
-      <RowGroup>
-        {page.items.map(place => (
-          <ListedPlaceRow
-            key={place.id}
-            place={place}
-            onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-          />
-        ))}
-      </RowGroup>
+      <PlaceRows places={page.items} />
       {page.nextCursor !== null &&
         (showsNextPage ? (
           <>

@@ -10,6 +10,7 @@ import { PlaceRow } from '../../../components/place/PlaceRow';
 import type { BoundingBox } from '../../../services/geo';
 import { containsCoordinates, formatBbox, padBbox } from '../../../utils/geo/bbox';
 import { PlaceListPage } from './PlaceListPage';
+import { RegionPlaceList } from './RegionPlaceList';
 
 /** About 1 m. The places on the edge of a cluster's bounds must survive the rounding of the bounds. */
 const EDGE_TOLERANCE_DEGREES = 0.00001;
@@ -24,15 +25,17 @@ interface PlaceListSheetProps {
   list: PlaceList;
   criteria: MapCriteria;
   visibleMarkers: Marker[];
+  usesRegions: boolean;
   onClose: () => void;
 }
 
-/** When the server cannot be reached, it lists the pins that the map shows from the cache. */
+/** When the server cannot be reached, it lists the places of downloaded regions, or else the cached pins. */
 export function PlaceListSheet({
   isOpen,
   list,
   criteria,
   visibleMarkers,
+  usesRegions,
   onClose,
 }: PlaceListSheetProps): React.JSX.Element {
   const { t } = useTranslation('map');
@@ -60,10 +63,14 @@ export function PlaceListSheet({
       onClose={onClose}
       contentStyle={styles.content}
     >
-      <PlaceListPage
-        area={{ ...criteria, bbox: formatBbox(bbox) }}
-        fallback={<RowGroup>{cachedRows}</RowGroup>}
-      />
+      {usesRegions ? (
+        <RegionPlaceList bbox={bbox} criteria={criteria} />
+      ) : (
+        <PlaceListPage
+          area={{ ...criteria, bbox: formatBbox(bbox) }}
+          fallback={<RowGroup>{cachedRows}</RowGroup>}
+        />
+      )}
     </Sheet>
   );
 }

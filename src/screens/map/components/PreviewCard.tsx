@@ -8,6 +8,7 @@ import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { Skeleton } from '../../../components/common/Skeleton';
+import { Tag } from '../../../components/common/Tag';
 import { useAnnouncement } from '../../../components/common/useAnnouncement';
 import { CategoryLabel } from '../../../components/place/CategoryLabel';
 import { PlaceCover } from '../../../components/place/PlaceCover';
@@ -26,7 +27,13 @@ interface PreviewCardProps extends PreviewPlace {
 }
 
 /** Shows what the pin already knows until the place has loaded. */
-export function PreviewCard({ pin, place, hasFailed, onClose }: PreviewCardProps): React.JSX.Element {
+export function PreviewCard({
+  pin,
+  place,
+  hasFailed,
+  isFromRegion,
+  onClose,
+}: PreviewCardProps): React.JSX.Element {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -70,6 +77,9 @@ export function PreviewCard({ pin, place, hasFailed, onClose }: PreviewCardProps
               </AppText>
             )}
             {place && <PreviewFacts place={place} />}
+            {isFromRegion && (
+              <Tag tone="success" icon="checkmark-circle" label={t('preview.availableOffline')} />
+            )}
             {hasFailed && <AppText color="foregroundSecondary">{t('preview.unavailable')}</AppText>}
             {!place && !hasFailed && <Skeleton width="70%" height={20} />}
           </View>

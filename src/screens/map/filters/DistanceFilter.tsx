@@ -4,7 +4,7 @@ import { Banner } from '../../../components/common/Banner';
 import { RangeSlider } from '../../../components/common/RangeSlider';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useLocate } from '../hooks/useLocate';
+import { useLocate } from '../../../hooks/useLocate';
 import { FilterField } from './FilterField';
 import type { FilterSectionProps } from './filterSelection';
 import { useFilterLabels } from './useFilterLabels';

@@ -4,6 +4,8 @@ import { useSession } from '../../../auth/useSession';
 import type { MarkerGrid } from '../../../components/map/markers/markerGrid';
 import { useMarkerQuery } from '../../../components/map/markers/useMarkerQuery';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { countPlacesByYear, filterPlaces } from '../../../offline/regions/placeQueries';
+import { useRegionPlaces } from '../../../offline/regions/useRegionPlaces';
 import type { FilterSelection } from '../../../store/mapSlice';
 import { formatBbox } from '../../../utils/geo/bbox';
 import { getCircleBbox } from '../../../utils/geo/distance';
@@ -12,7 +14,7 @@ import { useMapCriteria } from './useMapCriteria';
 export type YearBucket = GetYearHistogramApiResponse['buckets'][number];
 
 interface FilterPreview {
-  /** `undefined` while it is being counted, and when the request failed. */
+  /** `undefined` while it is being counted, and when the request failed outside the downloaded regions. */
   placeCount: number | undefined;
   yearBuckets: YearBucket[];
 }
@@ -37,6 +39,15 @@ export function useFilterPreview(selection: FilterSelection, grid: MarkerGrid | 
       : skipToken,
   );
 
+  const { places } = useRegionPlaces(countQuery.error ? area?.bbox : null);
+  if (area && places.length > 0) {
+    return {
+      placeCount: filterPlaces(places, area.bbox, latestCriteria).length,
+      yearBuckets: countPlacesByYear(
+        filterPlaces(places, area.bbox, { ...criteria, filters: filtersWithoutYears }),
+      ),
+    };
+  }
   return {
     placeCount: criteria === latestCriteria ? countQuery.currentData?.placeCount : undefined,
     yearBuckets: histogramQuery.data?.buckets ?? [],

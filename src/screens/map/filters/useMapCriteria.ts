@@ -4,6 +4,8 @@ import { useSession } from '../../../auth/useSession';
 import type { MapCriteria } from '../../../components/map/markers/useMarkerQuery';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
+import { selectRegions } from '../../../offline/regions/regionsSlice';
+import { useAppSelector } from '../../../store/hooks';
 import { removeProFilters, type FilterSelection } from '../../../store/mapSlice';
 import { createMapFilters } from './filterSelection';
 
@@ -22,7 +24,11 @@ export function useApplicableFilters(selection: FilterSelection): FilterSelectio
 /** Map requests are anonymous, so "not visited" is sent as the ids to leave out. */
 export function useMapCriteria(selection: FilterSelection): MapCriteria {
   const { position } = useDeviceLocation();
-  const visitedQuery = useListVisitedPlaceIdsQuery(undefined, { skip: !selection.excludesVisited });
+  // With a region on the device the ids are always cached, so that the filter can be switched on offline.
+  const hasRegions = useAppSelector(state => selectRegions(state).length > 0);
+  const visitedQuery = useListVisitedPlaceIdsQuery(undefined, {
+    skip: !selection.excludesVisited && !hasRegions,
+  });
   const visitedPlaceIds = useCachedQuery('visitedPlaceIds', visitedQuery).data?.placeIds;
   return useMemo(
     () => ({

@@ -1,15 +1,11 @@
 import { useState } from 'react';
 import { type Place, useGetPlaceQuery } from '../../../api/generatedApi';
 import type { QueryState } from '../../../components/common/QueryBoundary';
-import { getPlaceCacheKey } from '../../../offline/cache/cacheKeys';
-import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
+import { usePlaceQuery } from '../../../offline/regions/usePlaceQuery';
 
 /** Gives a form its starting point: the current place or, offline, the cached one. It never changes afterwards. */
 export function useSettledPlace(placeId: string): QueryState<Place> {
-  const query = useCachedQuery(
-    getPlaceCacheKey(placeId),
-    useGetPlaceQuery({ id: placeId }, { refetchOnMountOrArgChange: true }),
-  );
+  const query = usePlaceQuery(placeId, { refetchOnMountOrArgChange: true });
   const [place, setPlace] = useState<Place>();
   // The first render still holds the result from before the refetch.
   const [hasFetched, setHasFetched] = useState(false);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useSnackbar } from '../../../components/common/useSnackbar';
-import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
-import type { Coordinates } from '../../../services/geo';
-import { useServices } from '../../../services/ServicesContext';
+import { useSnackbar } from '../components/common/useSnackbar';
+import { useDeviceLocation } from './useDeviceLocation';
+import type { Coordinates } from '../services/geo';
+import { useServices } from '../services/ServicesContext';
 
 /** Returns a function that requests the device position, and tells the user why when there is none. */
 export function useLocate(): () => Promise<Coordinates | null> {
