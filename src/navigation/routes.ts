@@ -26,6 +26,9 @@ export type SignInReason =
 /** The locked feature that opened the paywall. Its benefit is listed first. */
 export type PaywallTrigger = 'general' | 'lockedPlace' | 'satellite' | 'filters' | 'offlineRegions' | 'tours';
 
+/** Selects the list of own or of joined tours. */
+export type TourRole = 'owner' | 'member';
+
 export type LegalDocument = 'terms' | 'privacy' | 'contact';
 
 /** The camera target of the map. With `placeId`, that place is selected. */
@@ -47,7 +50,7 @@ export type TabParamList = {
   Map: { focus?: MapFocus; sheet?: 'filters' | 'none' } | undefined;
   Discover: undefined;
   Feed: undefined;
-  Tours: undefined;
+  Tours: { role?: TourRole } | undefined;
 };
 
 export type DrawerParamList = {
@@ -71,7 +74,12 @@ export type RootStackParamList = {
   MySubmissions: undefined;
   Report: { targetType: ReportTargetType; targetId: string };
   AddToTour: { placeId: string };
+  /** With `placeId`, the new tour starts with that place. */
+  NewTour: { placeId?: string } | undefined;
+  EditTour: { tourId: string; title: string; theme: string };
   TourDetail: { tourId: string };
+  TourMap: { tourId: string };
+  AddTourPlaces: { tourId: string };
   JoinTour: { code?: string } | undefined;
   /** `lockedCount` is the number of locked places in the area that the member is viewing. */
   Paywall: { trigger: PaywallTrigger; lockedCount?: number };

@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DiscoverScreen } from '../../screens/discover/DiscoverScreen';
 import { MapScreen } from '../../screens/map/MapScreen';
+import { ToursScreen } from '../../screens/tours/ToursScreen';
 import type { TabParamList } from '../routes';
 import { TabBar } from './TabBar';
 
@@ -15,6 +16,7 @@ export function TabNavigator(): React.JSX.Element {
     <Tab.Navigator initialRouteName="Map" tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Discover" component={DiscoverScreen} />
+      <Tab.Screen name="Tours" component={ToursScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useSearchPlacesQuery, type PlaceSummary } from '../../../api/generatedApi';
-import type { QueryState } from '../../../components/common/QueryBoundary';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useSearchPlacesQuery, type PlaceSummary } from '../api/generatedApi';
+import type { QueryState } from '../components/common/QueryBoundary';
+import { useDebouncedValue } from './useDebouncedValue';
 
 export const MAX_SEARCH_LENGTH = 100;
 

@@ -1,0 +1,19 @@
+import type { Session } from '../../dev/presetApp';
+import type { Tour } from '../../src/api/generatedApi';
+import type { ApiClient } from './ApiClient';
+
+/** Creates a tour of the seeded places that have the names `placeNames`. */
+export async function createTour(
+  api: ApiClient,
+  owner: Session,
+  title: string,
+  placeNames: string[] = [],
+): Promise<Tour> {
+  let tour = await api.send<Tour>('POST', '/tours', owner, { title, theme: 'Railways' });
+  for (const name of placeNames) {
+    tour = await api.send<Tour>('POST', `/tours/${tour.id}/places`, owner, {
+      placeId: await api.findPlaceId(name),
+    });
+  }
+  return tour;
+}

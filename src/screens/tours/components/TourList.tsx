@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { baseApi } from '../../../api/baseApi';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { ListSkeleton } from '../../../components/common/ListSkeleton';
+import { QueryBoundary } from '../../../components/common/QueryBoundary';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { TourRole } from '../../../navigation/routes';
+import { useAppDispatch } from '../../../store/hooks';
+import { useTourLimit } from '../hooks/useTourLimit';
+import { useTourList } from '../hooks/useTourList';
+import { TourCard } from './TourCard';
+import { TourLimitMeter } from './TourLimitMeter';
+import { TourListHeader } from './TourListHeader';
+
+const ROLES: TourRole[] = ['owner', 'member'];
+const CARD_HEIGHT = 212;
+
+interface TourListProps {
+  role: TourRole;
+  onRoleChange: (role: TourRole) => void;
+}
+
+export function TourList({ role, onRoleChange }: TourListProps): React.JSX.Element {
+  const { t } = useTranslation('tours');
+  const dispatch = useAppDispatch();
+  const { formatNumber } = useFormatters();
+  const { query, savedAt, loadNextPage } = useTourList(role);
+  const { counts, remainingCount } = useTourLimit();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const header = <TourListHeader savedAt={savedAt} />;
+
+  function getTabLabel(tabRole: TourRole): string {
+    const name = t(`list.${tabRole}.tab`);
+    const tourCount = tabRole === 'owner' ? counts?.ownCount : counts?.joinedCount;
+    return tourCount ? `${name} · ${formatNumber(tourCount)}` : name;
+  }
+
+  async function refreshTours(): Promise<void> {
+    setIsRefreshing(true);
+    dispatch(baseApi.util.invalidateTags(['TourLists']));
+    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+    setIsRefreshing(false);
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('list.label')}
+        options={ROLES.map(value => ({ value, label: getTabLabel(value) }))}
+        value={role}
+        onChange={onRoleChange}
+        style={styles.tabs}
+      />
+      <QueryBoundary
+        query={query}
+        errorTitle={t('list.errorTitle')}
+        skeleton={
+          <>
+            {header}
+            <ListSkeleton rowCount={3} rowHeight={CARD_HEIGHT} />
+          </>
+        }
+        empty={
+          <>
+            {header}
+            <EmptyState
+              icon={role === 'owner' ? 'trail-sign-outline' : 'people-outline'}
+              title={t(`list.${role}.emptyTitle`)}
+              message={t(`list.${role}.emptyMessage`)}
+            />
+          </>
+        }
+      >
+        {tours => (
+          <FlashList
+            key={role}
+            data={tours}
+            keyExtractor={tour => tour.id}
+            renderItem={({ item }) => <TourCard tour={item} />}
+            ListHeaderComponent={header}
+            ListFooterComponent={
+              role === 'owner' && counts && remainingCount !== null ? (
+                <TourLimitMeter
+                  usedCount={counts.freeTourLimit - remainingCount}
+                  limit={counts.freeTourLimit}
+                />
+              ) : null
+            }
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={loadNextPage}
+            onRefresh={refreshTours}
+            refreshing={isRefreshing}
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </QueryBoundary>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginHorizontal: 16, marginTop: 4, marginBottom: 10 },
+  list: { paddingBottom: 16 },
+});
