@@ -5,4 +5,5 @@ import './cacheTags/map';
 import './cacheTags/members';
 import './cacheTags/notifications';
 import './cacheTags/places';
+import './cacheTags/review';
 import './cacheTags/submissions';

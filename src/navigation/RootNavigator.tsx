@@ -13,6 +13,11 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SafetyNoticeScreen } from '../screens/onboarding/SafetyNoticeScreen';
 import { PaywallScreen } from '../screens/pro/PaywallScreen';
 import { SubscriptionScreen } from '../screens/pro/SubscriptionScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
+import { AuditLogScreen } from '../screens/review/AuditLogScreen';
+import { ReviewDetailScreen } from '../screens/review/ReviewDetailScreen';
+import { ReviewQueueScreen } from '../screens/review/ReviewQueueScreen';
+import { RevisePlaceScreen } from '../screens/review/RevisePlaceScreen';
 import { SavedPlacesScreen } from '../screens/saved/SavedPlacesScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { PlaceDetailScreen } from '../screens/place/PlaceDetailScreen';
@@ -72,9 +77,14 @@ export function RootNavigator(): React.JSX.Element {
       {/* These screens close when the account changes. Their drafts stay with the account that wrote them. */}
       <Stack.Group navigationKey={userId ?? undefined}>
         <Stack.Screen name="AddPhotos" component={AddPhotosScreen} options={OVERLAY_OPTIONS} />
+        <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} options={EDGE_BACK_OPTIONS} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} options={OVERLAY_OPTIONS} />
+        <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} options={EDGE_BACK_OPTIONS} />
+        <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+        <Stack.Screen name="RevisePlace" component={RevisePlaceScreen} options={EDGE_BACK_OPTIONS} />
         <Stack.Screen name="SubmitPlace" component={SubmitPlaceScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="SuggestUpdate" component={SuggestUpdateScreen} />

@@ -1,22 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { useConfirm } from './useConfirm';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** Asks for confirmation before the screen is removed while `hasUnsavedChanges` is true. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): void {
-  const { t } = useTranslation('common');
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmDiscard()) {
       navigation.dispatch(data.action);
     }
   });

@@ -2,6 +2,7 @@ import { useDrawerStatus } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
 import { useGetReviewCountsQuery } from '../../api/generatedApi';
 import { CountBadge } from '../../components/common/CountBadge';
+import { getReviewItemCount } from '../../utils/getReviewItemCount';
 import { DrawerRow } from './DrawerRow';
 
 export function ReviewQueueRow({ onPress }: { onPress(): void }): React.JSX.Element {
@@ -11,12 +12,11 @@ export function ReviewQueueRow({ onPress }: { onPress(): void }): React.JSX.Elem
     skip: useDrawerStatus() === 'closed',
     refetchOnMountOrArgChange: true,
   });
-  const itemCount = Object.values(countByType).reduce((sum, count) => sum + count, 0);
   return (
     <DrawerRow
       icon="checkmark-done-outline"
       title={t('drawer.reviewQueue')}
-      trailing={<CountBadge count={itemCount} />}
+      trailing={<CountBadge count={getReviewItemCount(countByType)} />}
       onPress={onPress}
     />
   );

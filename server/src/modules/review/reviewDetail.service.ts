@@ -21,6 +21,14 @@ async function getMemberRecord(
   return record ? { ...record, ...toAuthor(config, record) } : null;
 }
 
+export async function requireMemberRecord(context: Context, userId: string): Promise<MemberRecord> {
+  const record = await getMemberRecord(context, userId);
+  if (!record) {
+    throw new ApiError('not_found', `userId ${userId} does not exist`);
+  }
+  return record;
+}
+
 export async function getSubmissionReview(
   context: Context,
   reviewer: Member,

@@ -4,13 +4,14 @@ import { idParamsSchema } from '../../http/schemas.js';
 import { listAuditEntries } from './auditLog.service.js';
 import {
   auditEntrySchema,
+  memberRecordSchema,
   reportReviewSchema,
   reviewCountsSchema,
   reviewItemSchema,
   reviewQueueQuerySchema,
   submissionReviewSchema,
 } from './review.schemas.js';
-import { getReportReview, getSubmissionReview } from './reviewDetail.service.js';
+import { getReportReview, getSubmissionReview, requireMemberRecord } from './reviewDetail.service.js';
 import { getReviewCounts, listReviewItems, MAX_REVIEW_COUNT } from './reviewQueue.service.js';
 
 export const reviewQueueRoutes = [
@@ -52,6 +53,16 @@ export const reviewQueueRoutes = [
     params: idParamsSchema,
     response: reportReviewSchema,
     handler: ({ context, viewer, params }) => getReportReview(context, viewer, params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/review/members/:id',
+    operationId: 'getMemberRecord',
+    summary: "Returns a member's review history and whether they are suspended",
+    access: 'reviewer',
+    params: idParamsSchema,
+    response: memberRecordSchema,
+    handler: ({ context, params }) => requireMemberRecord(context, params.id),
   }),
   defineRoute({
     method: 'get',

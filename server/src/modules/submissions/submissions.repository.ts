@@ -24,9 +24,16 @@ const TABLE_BY_TYPE: Record<SubmissionType, Sql> = {
   update: raw('place_update'),
 };
 
+// The photos that came with a place have no photo_submission_id.
+const selectEarnedXp = sql`(
+  SELECT coalesce(sum(amount), 0) FROM xp_entry
+  WHERE xp_entry.user_id = submission.user_id AND NOT is_reversed AND source_id = ANY(submission.id || ARRAY(
+    SELECT photo.id FROM photo
+    WHERE photo.place_id = submission.place_id AND coalesce(photo_submission_id, photo.place_id) = submission.id)))`;
+
 const selectSubmissions = sql`
   SELECT type, id, place_id, user_id, status, changes, note, reviewed_at, reject_reason, reject_note, created_at,
-    ${selectAuthorJson(sql`submission.reviewed_by`)} AS reviewer
+    ${selectAuthorJson(sql`submission.reviewed_by`)} AS reviewer, ${selectEarnedXp} AS xp
   FROM submission`;
 
 export function findSubmission(database: Database, submissionId: string): Promise<SubmissionRow | undefined> {

@@ -89,6 +89,7 @@ export const submissionSchema = z
     photos: z.array(photoSchema).describe('For the type photos, each with its own status'),
     changes: factChangesSchema.nullable().describe('For the type update'),
     note: z.string().nullable(),
+    xp: z.int().describe('What the approval earned the submitter, photos included'),
     reviewer: authorSchema.nullable(),
     reviewedAt: timestampSchema.nullable(),
     rejectReason: z.string().nullable().describe('A RejectPreset or free text'),

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Place } from '../../../api/generatedApi';
+import { useSession } from '../../../auth/useSession';
 import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
 import { IconButton, type IconButtonVariant } from '../../../components/common/IconButton';
 import { useSharePlace } from '../../../hooks/useSharePlace';
@@ -13,7 +15,9 @@ interface PlaceHeaderActionsProps {
 }
 
 export function PlaceHeaderActions({ place, variant }: PlaceHeaderActionsProps): React.JSX.Element {
-  const { t } = useTranslation(['placeDetail', 'common']);
+  const { t } = useTranslation(['placeDetail', 'common', 'review']);
+  const navigation = useNavigation();
+  const { user, isReviewer } = useSession();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const sharePlace = useSharePlace();
   const { copyCoordinates, openInMaps } = useLocationActions(place);
@@ -24,6 +28,14 @@ export function PlaceHeaderActions({ place, variant }: PlaceHeaderActionsProps):
     { label: t('location.openInMaps'), icon: 'navigate-outline', onPress: openInMaps },
     { label: t('actions.report'), icon: 'flag-outline', isDestructive: true, onPress: openReport },
   ];
+  if (isReviewer && place.submittedBy !== user?.id) {
+    actions.push({
+      label: t('review:revision.menu'),
+      description: t('review:revision.menuHint'),
+      icon: 'shield-checkmark-outline',
+      onPress: () => navigation.navigate('RevisePlace', { placeId: place.id }),
+    });
+  }
 
   return (
     <>

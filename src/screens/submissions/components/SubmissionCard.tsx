@@ -20,7 +20,7 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
   const { t } = useTranslation(['submissions', 'place']);
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const { id, type, status, photos, reviewedAt, createdAt } = submission;
+  const { id, type, status, photos, xp, reviewedAt, createdAt } = submission;
   const place = 'name' in submission.place ? submission.place : undefined;
   const title = place?.name ?? t('place:locked.title');
   const cover = photos.at(0) ?? place?.cover;
@@ -50,7 +50,7 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
             : undefined
         }
       >
-        <StatusTag status={status} />
+        <StatusTag status={status} label={xp > 0 ? t('approvedWithXp', { xp }) : undefined} />
       </CardSummary>
       {hasMixedDecisions && (
         <ThumbnailStrip

@@ -15,7 +15,7 @@ import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import type { Coordinates } from '../../../services/geo';
 import { useServices } from '../../../services/ServicesContext';
 import { type Theme, useStyles, useTheme } from '../../../styles';
-import { DUPLICATE_RADIUS_METERS } from '../hooks/useNearbyPlaces';
+import { DUPLICATE_RADIUS_METERS } from '../../../components/place/duplicateRadius';
 import { usePinLocation } from '../hooks/usePinLocation';
 import { CenterPin } from './CenterPin';
 import { StepHeader } from './StepHeader';

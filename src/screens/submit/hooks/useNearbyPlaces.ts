@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useListDuplicatePlacesQuery } from '../../../api/generatedApi';
+import { DUPLICATE_RADIUS_METERS } from '../../../components/place/duplicateRadius';
 import { useCache } from '../../../offline/cache/useCache';
 import type { Coordinates } from '../../../services/geo';
 import { findCachedPlaces, type NearbyPlaceItem } from '../findCachedPlaces';
-
-export const DUPLICATE_RADIUS_METERS = 100;
 
 /** Returns the approved places near `pin`: from the cache, until the server has answered. */
 export function useNearbyPlaces({ lat, lng }: Coordinates): NearbyPlaceItem[] {

@@ -1,0 +1,59 @@
+import React, { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { flattenPages, type Page } from '../../../api/paging';
+import { QueryBoundary } from '../../../components/common/QueryBoundary';
+import { ConnectionBanner } from './ConnectionBanner';
+
+interface PagedListProps<Item> {
+  query: {
+    currentData?: { pages: Page<Item>[] };
+    error?: unknown;
+    isFetching: boolean;
+    hasNextPage: boolean;
+    fetchNextPage: () => unknown;
+    refetch: () => unknown;
+  };
+  errorTitle: string;
+  empty: ReactNode;
+  renderItem: (item: Item) => React.JSX.Element;
+}
+
+export function PagedList<Item extends { id: string }>({
+  query,
+  errorTitle,
+  empty,
+  renderItem,
+}: PagedListProps<Item>): React.JSX.Element {
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <QueryBoundary
+      query={{ ...query, data: query.currentData && flattenPages(query.currentData) }}
+      errorTitle={errorTitle}
+      empty={empty}
+    >
+      {items => (
+        <FlatList
+          data={items}
+          keyExtractor={item => item.id}
+          renderItem={({ item }) => renderItem(item)}
+          ListHeaderComponent={<ConnectionBanner error={query.error} onRetry={query.refetch} />}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
+          refreshing={isRefreshing}
+          onRefresh={refreshList}
+          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 8, paddingHorizontal: 16 } });

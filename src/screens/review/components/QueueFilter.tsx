@@ -1,0 +1,50 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useGetReviewCountsQuery, type ReviewItemType } from '../../../api/generatedApi';
+import { Chip } from '../../../components/common/Chip';
+import { getReviewItemCount } from '../../../utils/getReviewItemCount';
+import { REFETCH_ON_MOUNT } from '../queryOptions';
+
+const TYPES = [undefined, 'place', 'photos', 'update', 'report'] as const;
+
+interface QueueFilterProps {
+  /** `undefined` selects the whole queue. */
+  selectedType: ReviewItemType | undefined;
+  onSelect: (type: ReviewItemType | undefined) => void;
+}
+
+export function QueueFilter({ selectedType, onSelect }: QueueFilterProps): React.JSX.Element {
+  const { t } = useTranslation('review');
+  const { data: counts } = useGetReviewCountsQuery(undefined, REFETCH_ON_MOUNT);
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('queue.filter')}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.chips}
+    >
+      {TYPES.map(type => {
+        const label = t(`queue.filters.${type ?? 'all'}`);
+        return (
+          <Chip
+            key={label}
+            role="radio"
+            label={
+              counts ? t('queue.filterCount', { label, total: getReviewItemCount(counts, type) }) : label
+            }
+            isSelected={type === selectedType}
+            onPress={() => onSelect(type)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 8, paddingHorizontal: 16, paddingVertical: 4 },
+});

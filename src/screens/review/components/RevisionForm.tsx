@@ -1,0 +1,60 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemovePlaceMutation, useRevisePlaceMutation, type Place } from '../../../api/generatedApi';
+import { useGuardedClose } from '../../../components/common/useGuardedClose';
+import { useDecisionRequest } from '../hooks/useDecisionRequest';
+import { usePlaceEdits } from '../hooks/usePlaceEdits';
+import { useUpholdConfirmation } from '../hooks/useUpholdConfirmation';
+import { ButtonRow } from './ButtonRow';
+import { DecisionBanners } from './DecisionBanners';
+import { DetailLayout } from './DetailLayout';
+import { PhotoStrip } from './PhotoStrip';
+import { PlaceEditor } from './PlaceEditor';
+import { SubmissionWarnings } from './SubmissionWarnings';
+
+export function RevisionForm({ place }: { place: Place }): React.JSX.Element {
+  const { t } = useTranslation('review');
+  const edits = usePlaceEdits(place);
+  const closeScreen = useGuardedClose(edits.hasEdits);
+  const confirmUphold = useUpholdConfirmation();
+  const [revisePlace] = useRevisePlaceMutation();
+  const [removePlace] = useRemovePlaceMutation();
+  const { isSending, error, trackDecision } = useDecisionRequest(closeScreen);
+  const { id, version } = place;
+
+  function saveRevision(): Promise<void> {
+    const placeRevision = { version, changes: edits.changes, proOnly: edits.editedPlace.proOnly };
+    return trackDecision(revisePlace({ id, placeRevision }), t('revision.saved'));
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    if (await confirmUphold('place')) {
+      await trackDecision(removePlace({ id, removal: {} }), t('revision.removed'));
+    }
+  }
+
+  return (
+    <DetailLayout
+      footer={
+        <>
+          <DecisionBanners error={error} hasNewVersion={edits.hasNewVersion} />
+          <ButtonRow
+            buttons={[
+              {
+                label: t('report.uphold.place'),
+                variant: 'destructive',
+                isDisabled: isSending,
+                onPress: confirmRemoval,
+              },
+              { label: t('revision.save'), isDisabled: isSending || !edits.hasEdits, onPress: saveRevision },
+            ]}
+          />
+        </>
+      }
+    >
+      <PhotoStrip photos={place.photos} />
+      <SubmissionWarnings facts={edits.editedPlace} />
+      <PlaceEditor edits={edits} />
+    </DetailLayout>
+  );
+}
