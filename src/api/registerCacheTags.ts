@@ -7,3 +7,4 @@ import './cacheTags/notifications';
 import './cacheTags/places';
 import './cacheTags/review';
 import './cacheTags/submissions';
+import './cacheTags/tours';

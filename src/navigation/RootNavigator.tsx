@@ -28,6 +28,13 @@ import { SubmitPlaceScreen } from '../screens/submit/SubmitPlaceScreen';
 import { SuggestUpdateScreen } from '../screens/submit/SuggestUpdateScreen';
 import { PhotoViewerScreen } from '../screens/viewer/PhotoViewerScreen';
 import { ThenAndNowScreen } from '../screens/viewer/ThenAndNowScreen';
+import { AddToTourScreen } from '../screens/tours/AddToTourScreen';
+import { AddTourPlacesScreen } from '../screens/tours/AddTourPlacesScreen';
+import { EditTourScreen } from '../screens/tours/EditTourScreen';
+import { JoinTourScreen } from '../screens/tours/JoinTourScreen';
+import { NewTourScreen } from '../screens/tours/NewTourScreen';
+import { TourDetailScreen } from '../screens/tours/TourDetailScreen';
+import { TourMapScreen } from '../screens/tours/TourMapScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectUserId } from '../store/sessionSlice';
 import { selectIsOnboarded } from '../store/settingsSlice';
@@ -77,10 +84,20 @@ export function RootNavigator(): React.JSX.Element {
       {/* These screens close when the account changes. Their drafts stay with the account that wrote them. */}
       <Stack.Group navigationKey={userId ?? undefined}>
         <Stack.Screen name="AddPhotos" component={AddPhotosScreen} options={OVERLAY_OPTIONS} />
+        <Stack.Screen name="AddToTour" component={AddToTourScreen} options={OVERLAY_OPTIONS} />
+        <Stack.Screen name="AddTourPlaces" component={AddTourPlacesScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+        <Stack.Screen name="EditTour" component={EditTourScreen} options={OVERLAY_OPTIONS} />
+        <Stack.Screen
+          name="JoinTour"
+          component={JoinTourScreen}
+          options={OVERLAY_OPTIONS}
+          getId={({ params }) => params?.code}
+        />
         <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
-        <Stack.Screen name="Notifications" component={NotificationsScreen} options={EDGE_BACK_OPTIONS} />
+        <Stack.Screen name="NewTour" component={NewTourScreen} options={OVERLAY_OPTIONS} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} options={EDGE_BACK_OPTIONS} />
         <Stack.Screen name="Report" component={ReportScreen} options={OVERLAY_OPTIONS} />
         <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} options={EDGE_BACK_OPTIONS} />
         <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
@@ -88,6 +105,8 @@ export function RootNavigator(): React.JSX.Element {
         <Stack.Screen name="SubmitPlace" component={SubmitPlaceScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="SuggestUpdate" component={SuggestUpdateScreen} />
+        <Stack.Screen name="TourDetail" component={TourDetailScreen} />
+        <Stack.Screen name="TourMap" component={TourMapScreen} />
       </Stack.Group>
 
       <Stack.Group screenOptions={OVERLAY_OPTIONS}>
