@@ -123,6 +123,43 @@ for (const [serverName, test] of Object.entries({
       expect(summary).toEqual({ ratingAvg: 4.5, ratingCount: 2 });
     });
 
+    test('a reply to a reply joins the thread', async ({ api }) => {
+      const [author, { id: placeId }] = [await api.createAccount(), await api.createApprovedPlace()];
+      const postComment = parentId =>
+        api.send('POST', '/comments', author, { placeId, parentId, body: 'Yes.' });
+      const parent = await postComment(null);
+
+      const reply = await postComment((await postComment(parent.id)).id);
+
+      expect(reply).toMatchObject({ parentId: parent.id, body: 'Yes.', author: { id: author.user.id } });
+    });
+
+    test('a blank comment is a validation error on the body', async ({ api }) => {
+      const request = api.send('POST', '/comments', await api.createAccount(), {
+        placeId: randomUUID(),
+        body: ' ',
+      });
+
+      await expectError(request, 400, { code: 'validation', fields: { body: expect.any(String) } });
+    });
+
+    test('a failed translation returns the original', async ({ api }) => {
+      const description = 'A ring kiln that no translator has seen before.';
+      const { id } = await api.createApprovedPlace({ description });
+
+      const translation = await api.send('GET', `/translations?sourceId=${id}&targetLang=ja`);
+
+      expect(translation).toEqual({ sourceId: id, sourceLang: 'en', text: description, isTranslated: false });
+    });
+
+    test('the translation of a Pro-only place requires Pro', async ({ api }) => {
+      const { id } = await api.createApprovedPlace({ proOnly: true });
+
+      await expectError(api.send('GET', `/translations?sourceId=${id}&targetLang=de`), 402, {
+        code: 'pro_required',
+      });
+    });
+
     test('the map has the pins of the bbox that match the filters', async ({ api }) => {
       const { id } = await api.createApprovedPlace({ lat: -40.5, lng: -20.5, categoryId: 'civic' });
       await api.createApprovedPlace({ lat: -40.2, lng: -20.2, categoryId: 'medical' });

@@ -1,4 +1,4 @@
-import type { Media, Notification, Place, User } from '../../src/api/generatedApi';
+import type { Comment, Media, Notification, Place, User } from '../../src/api/generatedApi';
 
 /** The data of the in-memory API. Tests read and write it directly. */
 export interface ApiState {
@@ -12,6 +12,9 @@ export interface ApiState {
   places: Map<string, Place>;
   /** Stars by place id and then by user id. */
   ratings: Map<string, Map<string, number>>;
+  comments: Map<string, Comment>;
+  /** Translated texts by `<targetLang>/<original>`. Any other text fails to translate. */
+  translations: Map<string, string>;
 }
 
 export function createApiState(): ApiState {
@@ -22,5 +25,7 @@ export function createApiState(): ApiState {
     notifications: new Map(),
     places: new Map(),
     ratings: new Map(),
+    comments: new Map(),
+    translations: new Map(),
   };
 }

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import express, { type ErrorRequestHandler, type Request, type Router } from 'express';
 import { createAccountRouter } from './accountRoutes';
 import { createApiState, type ApiState } from './apiState';
+import { createCommentRouter } from './commentRoutes';
 import { createMapRouter } from './mapRoutes';
 import { createMediaRouter } from './mediaRoutes';
 import { createNotificationRouter } from './notificationRoutes';
@@ -11,6 +12,7 @@ import { RequestError, STATUS_BY_CODE } from './requestRules';
 
 const ROUTER_FACTORIES = [
   createAccountRouter,
+  createCommentRouter,
   createMapRouter,
   createMediaRouter,
   createNotificationRouter,

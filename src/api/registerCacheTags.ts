@@ -1,5 +1,6 @@
 // Each file declares which tags the endpoints of one area provide and invalidate.
 import './cacheTags/billing';
+import './cacheTags/community';
 import './cacheTags/discover';
 import './cacheTags/map';
 import './cacheTags/members';

@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 import { ScreenOverlays } from '../components/layout/ScreenOverlays';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { CommentsScreen } from '../screens/comments/CommentsScreen';
 import { LanguageScreen } from '../screens/language/LanguageScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
@@ -66,6 +67,7 @@ export function RootNavigator(): React.JSX.Element {
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
     >
+      <Stack.Screen name="Comments" component={CommentsScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Main" component={DrawerNavigator} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />

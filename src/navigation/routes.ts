@@ -67,7 +67,7 @@ export type RootStackParamList = {
   /** `preview` is shown until the place has loaded. */
   PhotoViewer: { placeId: string; photoId: string; origin?: WindowRectangle; preview?: DiscoverPhoto };
   ThenAndNow: { placeId: string; photoId?: string };
-  Comments: { placeId: string; commentId?: string };
+  Comments: { placeId: string; commentId?: string; isComposing?: boolean };
   SubmitPlace: { placeId?: string; queueEntryId?: string } | undefined;
   AddPhotos: { placeId: string; queueEntryId?: string };
   SuggestUpdate: { placeId: string; queueEntryId?: string };

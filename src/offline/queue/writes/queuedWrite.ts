@@ -1,5 +1,6 @@
 import type { AddedPhotosWrite } from './addedPhotos';
 import type { NotificationChangeWrite } from './notificationChange';
+import type { CommentWrite } from './comment';
 import type { PlaceMarkWrite } from './placeMark';
 import type { PlaceUpdateWrite } from './placeUpdate';
 import type { RatingWrite } from './rating';
@@ -11,6 +12,7 @@ import type { WithdrawalWrite } from './withdrawal';
 /** To add a type, write its file and list it here and in `sendQueuedWrite`. */
 export type QueuedWrite =
   | AddedPhotosWrite
+  | CommentWrite
   | NotificationChangeWrite
   | PlaceMarkWrite
   | PlaceUpdateWrite

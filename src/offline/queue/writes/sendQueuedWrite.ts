@@ -1,5 +1,6 @@
 import { sendAddedPhotos } from './addedPhotos';
 import { sendNotificationChange } from './notificationChange';
+import { sendComment } from './comment';
 import { sendPlaceMark } from './placeMark';
 import { sendPlaceUpdate } from './placeUpdate';
 import type { QueuedWrite } from './queuedWrite';
@@ -14,6 +15,8 @@ export function sendQueuedWrite(write: QueuedWrite, context: WriteContext): Prom
   switch (write.type) {
     case 'addedPhotos':
       return sendAddedPhotos(write, context);
+    case 'comment':
+      return sendComment(write, context);
     case 'notificationChange':
       return sendNotificationChange(write, context);
     case 'placeMark':

@@ -9,6 +9,7 @@ import { PressableScale } from '../../../components/common/PressableScale';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { MIN_TOUCH_SIZE, useStyles, type Theme } from '../../../styles';
 import { usePlaceNavigation } from '../hooks/usePlaceNavigation';
+import { LatestComments } from './LatestComments';
 
 interface CommentsSectionProps {
   place: Place;
@@ -31,6 +32,7 @@ export function CommentsSection({ place: { id, commentCount } }: CommentsSection
             : undefined
         }
       />
+      {hasComments && <LatestComments placeId={id} />}
       <PressableScale onPress={openCommentsToWrite} style={styles.prompt}>
         <Avatar user={user} size={36} />
         <View style={styles.field}>

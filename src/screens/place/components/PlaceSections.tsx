@@ -20,13 +20,20 @@ interface PlaceSectionsProps {
 // Memoised so that the header's change during a scroll does not render the sections again.
 export const PlaceSections = memo(({ place, savedAt }: PlaceSectionsProps): React.JSX.Element => {
   const { t } = useTranslation('placeDetail');
+  const { id: sourceId, description, descriptionLang, history, historyLang } = place;
   return (
     <>
       <PlaceHero place={place} />
       <PlacePanel>
         <PlaceOverview place={place} savedAt={savedAt} />
-        <TextSection title={t('about')} text={place.description} />
-        <TextSection title={t('history')} text={place.history} />
+        <TextSection
+          title={t('about')}
+          source={{ sourceId, field: 'description', text: description, lang: descriptionLang }}
+        />
+        <TextSection
+          title={t('history')}
+          source={{ sourceId, field: 'history', text: history ?? '', lang: historyLang ?? descriptionLang }}
+        />
         <YearGallery place={place} />
         {place.status === 'approved' && (
           <>

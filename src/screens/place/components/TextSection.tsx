@@ -1,9 +1,9 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 import { TextLink } from '../../../components/common/TextLink';
+import { TranslatedText, type TextSource } from '../../../components/community/TranslatedText';
 
 const COLLAPSED_LINE_COUNT = 4;
 /** Longer text exceeds `COLLAPSED_LINE_COUNT` on every phone. */
@@ -11,25 +11,23 @@ const MAX_UNCOLLAPSED_LENGTH = 260;
 
 interface TextSectionProps {
   title: string;
-  text: string | null;
+  source: TextSource;
 }
 
-export function TextSection({ title, text }: TextSectionProps): React.JSX.Element | null {
+export function TextSection({ title, source }: TextSectionProps): React.JSX.Element | null {
   const { t } = useTranslation('placeDetail');
   const [isExpanded, setIsExpanded] = useState(false);
-  if (!text) {
+  if (!source.text) {
     return null;
   }
-  const isCollapsible = text.length > MAX_UNCOLLAPSED_LENGTH;
+  const isCollapsible = source.text.length > MAX_UNCOLLAPSED_LENGTH;
   return (
     <View style={styles.section}>
       <SectionHeader title={title} />
-      <AppText
-        variant="bodyLarge"
+      <TranslatedText
+        source={source}
         numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
-      >
-        {text}
-      </AppText>
+      />
       {isCollapsible && (
         <TextLink
           label={t(isExpanded ? 'readLess' : 'readMore')}

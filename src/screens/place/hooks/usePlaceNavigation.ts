@@ -15,7 +15,6 @@ interface PlaceNavigation {
 export function usePlaceNavigation(placeId: string): PlaceNavigation {
   const { navigate } = useNavigation();
   const { requireSignIn } = useSignInGate();
-  const openComments = (): void => navigate('Comments', { placeId });
 
   return {
     openAddPhotos: () => requireSignIn('addPhotos', () => navigate('AddPhotos', { placeId })),
@@ -24,7 +23,8 @@ export function usePlaceNavigation(placeId: string): PlaceNavigation {
     openReport: () =>
       requireSignIn('report', () => navigate('Report', { targetType: 'place', targetId: placeId })),
     openThenAndNow: () => navigate('ThenAndNow', { placeId }),
-    openComments,
-    openCommentsToWrite: () => requireSignIn('comment', openComments),
+    openComments: () => navigate('Comments', { placeId }),
+    openCommentsToWrite: () =>
+      requireSignIn('comment', () => navigate('Comments', { placeId, isComposing: true })),
   };
 }

@@ -1,0 +1,59 @@
+import type { AppDispatch } from '../store/types';
+import { baseApi } from './baseApi';
+import { sendApiRequest, type ApiResult } from './baseQuery';
+import type { Language, ListTranslationsApiResponse, TranslatedField } from './generatedApi';
+
+const BATCH_DELAY_MS = 30;
+const MAX_BATCH_SIZE = 20;
+
+export interface TranslationRequest {
+  sourceId: string;
+  field: TranslatedField;
+  targetLang: Language;
+  /** Not sent. As part of the cache key, it makes an edited text a new request. */
+  original: string;
+}
+
+interface Batch {
+  sourceIds: string[];
+  response: Promise<ApiResult<ListTranslationsApiResponse>>;
+}
+
+const openBatches = new Map<string, Batch>();
+
+/** Texts that appear within `BATCH_DELAY_MS` of each other share one request. */
+function joinBatch(dispatch: AppDispatch, { sourceId, field, targetLang }: TranslationRequest): Batch {
+  const key = `${field}/${targetLang}`;
+  const openBatch = openBatches.get(key);
+  if (openBatch && openBatch.sourceIds.length < MAX_BATCH_SIZE) {
+    openBatch.sourceIds.push(sourceId);
+    return openBatch;
+  }
+  const batch: Batch = {
+    sourceIds: [sourceId],
+    response: new Promise<void>(resolve => setTimeout(resolve, BATCH_DELAY_MS)).then(() => {
+      openBatches.delete(key);
+      const params = { sourceIds: batch.sourceIds.join(','), field, targetLang };
+      return dispatch(sendApiRequest<ListTranslationsApiResponse>({ url: '/translations/batch', params }));
+    }),
+  };
+  openBatches.set(key, batch);
+  return batch;
+}
+
+export const { useTranslateTextQuery } = baseApi.injectEndpoints({
+  endpoints: build => ({
+    translateText: build.query<{ original: string; text: string }, TranslationRequest>({
+      async queryFn(request, { dispatch }) {
+        const { data, error } = await joinBatch(dispatch, request).response;
+        const translation = data?.items.find(item => item.sourceId === request.sourceId);
+        if (translation?.isTranslated) {
+          return { data: { original: request.original, text: translation.text } };
+        }
+        // Unlike a result, an error is requested again the next time the text appears.
+        const message = `sourceId ${request.sourceId} was not translated to ${request.targetLang}`;
+        return { error: error ?? { code: 'unavailable', status: null, message } };
+      },
+    }),
+  }),
+});

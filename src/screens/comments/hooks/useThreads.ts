@@ -1,0 +1,54 @@
+import { baseApi } from '../../../api/baseApi';
+import type { CommentThread } from '../../../api/generatedApi';
+import { useListCommentsPagesInfiniteQuery } from '../../../api/generatedPagedApi';
+import { flattenPages } from '../../../api/paging';
+import { useSession } from '../../../auth/useSession';
+import type { NextPageQuery } from '../../../components/common/NextPageFooter';
+import type { QueryState } from '../../../components/common/QueryBoundary';
+import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
+import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
+import { useQueueEntries } from '../../../offline/queue/useQueue';
+import { useRealtimeConnect, useRealtimeEvent, useRealtimePlace } from '../../../realtime/realtimeHooks';
+import { useAppDispatch } from '../../../store/hooks';
+import { isEntryListed, listThreadComments, removeBlockedComments, type CommentEntry } from '../threads';
+
+export interface Threads {
+  query: QueryState<CommentThread[]> & NextPageQuery & { savedAt: number | null };
+  /** The member's unsent comments on the place, oldest first. */
+  entries: CommentEntry[];
+  isRequestedCommentMissing: boolean;
+  loadNextPage(): void;
+}
+
+export function useThreads(placeId: string, commentId: string | undefined): Threads {
+  const dispatch = useAppDispatch();
+  const { user } = useSession();
+  const blockedUserIds = useBlockedUserIds();
+  // The key omits `commentId`, which changes only the order, so that any saved list serves offline.
+  const query = useCachedQuery(
+    `comments/${placeId}`,
+    useListCommentsPagesInfiniteQuery({ id: placeId, commentId }, { refetchOnMountOrArgChange: true }),
+  );
+
+  function refetchComments(): void {
+    dispatch(baseApi.util.invalidateTags(['Comments', { type: 'Place', id: placeId }]));
+  }
+  useRealtimePlace(placeId);
+  useRealtimeEvent('comment:new', event => event.placeId === placeId && refetchComments());
+  useRealtimeConnect(refetchComments);
+
+  const threads = removeBlockedComments(flattenPages(query.data), blockedUserIds);
+  const comments = listThreadComments(threads);
+  const ownComments = comments.filter(comment => comment.userId === user?.id);
+  return {
+    query: { ...query, data: query.data && threads },
+    entries: useQueueEntries('comment').filter(
+      entry => entry.write.placeId === placeId && !isEntryListed(entry, ownComments),
+    ),
+    isRequestedCommentMissing:
+      commentId !== undefined &&
+      query.currentData !== undefined &&
+      !comments.some(({ id }) => id === commentId),
+    loadNextPage: () => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage(),
+  };
+}
