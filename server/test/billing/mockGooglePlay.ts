@@ -42,7 +42,7 @@ export async function startMockGooglePlay() {
         response.status(purchase ? 200 : 400).json(purchase ? toResource(purchase) : {});
       })
       .post(`${PURCHASES_PATH}/subscriptions/:productId/tokens/:token\\:acknowledge`, (request, response) => {
-        purchases.get(request.params['token']).isAcknowledged = true;
+        purchases.get(request.params.token).isAcknowledged = true;
         response.status(204).end();
       }),
   );

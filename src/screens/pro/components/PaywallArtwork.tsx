@@ -14,7 +14,7 @@ const ARTWORK = {
   tours: toursArtwork,
 };
 
-const FADE_OPACITIES = [0.5, 0.1, 0.05, 0.5, 0.88, 1];
+const FADE_OPACITIES = [0.7, 0.15, 0.05, 0.5, 0.88, 1];
 
 interface PaywallArtworkProps {
   trigger: keyof typeof ARTWORK;

@@ -56,7 +56,7 @@ export function SearchResults({ text, places, onPlacePress }: SearchResultsProps
               <LockedPlaceRow
                 title={t('pro.title')}
                 subtitle={t('pro.message')}
-                onPress={() => requirePro('lockedPlace')}
+                onPress={() => requirePro('general')}
               />
             )}
           </RowGroup>
