@@ -20,6 +20,8 @@ export interface OpenOptions {
   camera?: MapCamera;
   settings?: AppPreset['settings'];
   device?: Partial<DeviceSettings>;
+  /** By default, a badge celebration is closed when it covers the target of an action. */
+  keepsCelebrations?: boolean;
 }
 
 const MAX_SCREENSHOT_ATTEMPTS = 8;
@@ -55,6 +57,7 @@ export class AppDriver {
     camera,
     settings,
     device,
+    keepsCelebrations = false,
   }: OpenOptions = {}): Promise<void> {
     const deviceSettings: Partial<DeviceSettings> = {
       preset: { session: session ?? null, settings: { isOnboarded, lastViewedArea: camera, ...settings } },
@@ -67,6 +70,13 @@ export class AppDriver {
       ([key, value]) => localStorage.setItem(key, value),
       [SETTINGS_KEY, JSON.stringify(deviceSettings)],
     );
+    const celebration = this.page.getByRole('dialog', { name: 'New badge' });
+    await this.page.removeLocatorHandler(celebration);
+    if (!keepsCelebrations) {
+      await this.page.addLocatorHandler(celebration, () =>
+        celebration.getByRole('button', { name: 'Done' }).tap(),
+      );
+    }
     await this.restart(link);
   }
 

@@ -86,6 +86,16 @@ describe('GET /review/submissions/:id', () => {
   });
 });
 
+describe('GET /review/members/:id', () => {
+  it('tells that a member is suspended', async () => {
+    const member = await createUser({ suspendedAt: new Date() });
+
+    const record = await getBody(await createReviewer(), `/review/members/${member.id}`);
+
+    expect(record).toMatchObject({ id: member.id, isSuspended: true });
+  });
+});
+
 describe('hasEntryInstructions', () => {
   it.each([
     'Climb over the wall at the back.',

@@ -168,3 +168,18 @@ describe('GET /leaderboard', () => {
     });
   });
 });
+
+describe('the XP of a submission', () => {
+  it('counts a place with its own photos, apart from photos added later', async () => {
+    const { owner, place } = await createPendingPlace({ photoCount: 2 });
+    await approvePlace(await createReviewer(), place);
+    await addApprovedPhotos(owner, place, 3);
+
+    const { items } = await getBody(owner, '/me/submissions');
+
+    expect(items).toMatchObject([
+      { type: 'photos', xp: 30 },
+      { type: 'place', xp: 70 },
+    ]);
+  });
+});

@@ -1,4 +1,5 @@
 // Each file declares which tags the endpoints of one area provide and invalidate.
+import './cacheTags/achievements';
 import './cacheTags/billing';
 import './cacheTags/community';
 import './cacheTags/discover';

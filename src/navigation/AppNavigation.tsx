@@ -3,6 +3,7 @@ import { OverlayProvider } from '../components/common/OverlayProvider';
 import { useAppSelector } from '../store/hooks';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { type Theme, useStyles } from '../styles';
+import { BadgeHandler } from './BadgeHandler';
 import { navigationRef } from './navigationRef';
 import { NotificationHandler } from './NotificationHandler';
 import { RootNavigator } from './RootNavigator';
@@ -24,6 +25,7 @@ export function AppNavigation(): React.JSX.Element {
       <NavigationContainer ref={navigationRef} theme={navigationTheme}>
         <RootNavigator />
         {isSignedIn && <NotificationHandler />}
+        {isSignedIn && <BadgeHandler />}
       </NavigationContainer>
       <LinkHandler />
     </OverlayProvider>

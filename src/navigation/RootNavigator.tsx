@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ScreenOverlays } from '../components/layout/ScreenOverlays';
+import { AchievementsScreen } from '../screens/achievements/AchievementsScreen';
+import { BadgeCelebrationScreen } from '../screens/achievements/BadgeCelebrationScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { CommentsScreen } from '../screens/comments/CommentsScreen';
 import { LanguageScreen } from '../screens/language/LanguageScreen';
@@ -85,10 +87,12 @@ export function RootNavigator(): React.JSX.Element {
 
       {/* These screens close when the account changes. Their drafts stay with the account that wrote them. */}
       <Stack.Group navigationKey={userId ?? undefined}>
+        <Stack.Screen name="Achievements" component={AchievementsScreen} />
         <Stack.Screen name="AddPhotos" component={AddPhotosScreen} options={OVERLAY_OPTIONS} />
         <Stack.Screen name="AddToTour" component={AddToTourScreen} options={OVERLAY_OPTIONS} />
         <Stack.Screen name="AddTourPlaces" component={AddTourPlacesScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+        <Stack.Screen name="BadgeCelebration" component={BadgeCelebrationScreen} options={OVERLAY_OPTIONS} />
         <Stack.Screen name="EditTour" component={EditTourScreen} options={OVERLAY_OPTIONS} />
         <Stack.Screen
           name="JoinTour"

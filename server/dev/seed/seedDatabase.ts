@@ -1,6 +1,8 @@
 import sql from 'sql-template-tag';
 import { runTransaction, type Context } from '../../src/context.js';
 import { SEED_MEMBERS } from './data/members.js';
+import { seedAchievements } from './seedAchievements.js';
+import { seedAdditions } from './seedAdditions.js';
 import { seedComments, seedFrenchPlace } from './seedComments.js';
 import { seedFeaturedPlaces } from './seedFeaturedPlaces.js';
 import { seedFeed } from './seedFeed.js';
@@ -9,6 +11,7 @@ import { seedImages } from './seedImages.js';
 import { seedMembers } from './seedMembers.js';
 import { seedNotifications } from './seedNotifications.js';
 import { seedRatings } from './seedRatings.js';
+import { seedReports } from './seedReports.js';
 import { seedSubmissions } from './seedSubmissions.js';
 
 type SeedStep = (context: Context) => Promise<void>;
@@ -23,6 +26,9 @@ const SEED_STEPS: SeedStep[] = [
   seedFrenchPlace,
   seedComments,
   seedFeed,
+  seedAdditions,
+  seedReports,
+  seedAchievements,
   // Last, because it reads the rows of the other steps.
   seedNotifications,
 ];
