@@ -21,6 +21,11 @@ import { AuditLogScreen } from '../screens/review/AuditLogScreen';
 import { ReviewDetailScreen } from '../screens/review/ReviewDetailScreen';
 import { ReviewQueueScreen } from '../screens/review/ReviewQueueScreen';
 import { RevisePlaceScreen } from '../screens/review/RevisePlaceScreen';
+import { BlockedMembersScreen } from '../screens/profile/BlockedMembersScreen';
+import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { MemberProfileScreen } from '../screens/profile/MemberProfileScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { SavedPlacesScreen } from '../screens/saved/SavedPlacesScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { PlaceDetailScreen } from '../screens/place/PlaceDetailScreen';
@@ -72,6 +77,7 @@ export function RootNavigator(): React.JSX.Element {
       <Stack.Screen name="Comments" component={CommentsScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Main" component={DrawerNavigator} />
+      <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
@@ -100,6 +106,9 @@ export function RootNavigator(): React.JSX.Element {
           options={OVERLAY_OPTIONS}
           getId={({ params }) => params?.code}
         />
+        <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
         <Stack.Screen name="NewTour" component={NewTourScreen} options={OVERLAY_OPTIONS} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
@@ -108,6 +117,7 @@ export function RootNavigator(): React.JSX.Element {
         <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} options={EDGE_BACK_OPTIONS} />
         <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
         <Stack.Screen name="RevisePlace" component={RevisePlaceScreen} options={EDGE_BACK_OPTIONS} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="SubmitPlace" component={SubmitPlaceScreen} />
         <Stack.Screen name="Subscription" component={SubscriptionScreen} />
         <Stack.Screen name="SuggestUpdate" component={SuggestUpdateScreen} />
