@@ -1,6 +1,7 @@
 import type { Session } from '../../dev/presetApp';
 import type { Tour } from '../../src/api/generatedApi';
 import type { ApiClient } from './ApiClient';
+import type { AppDriver } from './AppDriver';
 
 /** Creates a tour of the seeded places that have the names `placeNames`. */
 export async function createTour(
@@ -16,4 +17,9 @@ export async function createTour(
     });
   }
   return tour;
+}
+
+export async function openToursTab(app: AppDriver, session?: Session): Promise<void> {
+  await app.open({ session });
+  await app.page.getByRole('tab', { name: 'Tours' }).tap();
 }

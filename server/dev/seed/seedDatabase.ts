@@ -13,6 +13,7 @@ import { seedNotifications } from './seedNotifications.js';
 import { seedRatings } from './seedRatings.js';
 import { seedReports } from './seedReports.js';
 import { seedSubmissions } from './seedSubmissions.js';
+import { seedTours } from './seedTours.js';
 
 type SeedStep = (context: Context) => Promise<void>;
 
@@ -23,6 +24,7 @@ const SEED_STEPS: SeedStep[] = [
   seedGeneratedPlaces,
   seedRatings,
   seedSubmissions,
+  seedTours,
   seedFrenchPlace,
   seedComments,
   seedFeed,

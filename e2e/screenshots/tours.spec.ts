@@ -1,0 +1,94 @@
+import { expect, test } from '../support/fixtures';
+import { setSubscription, tapButton } from '../support/paywall';
+import { createTour, openToursTab } from '../support/tours';
+
+const TOUR_LIST_URL = /\/tours\?/;
+
+test('tours list and its sheets', async ({ app, api, page }) => {
+  await openToursTab(app, await api.getSeededAccount('member'));
+  await expect(page.getByText('Quiet Stones')).toBeVisible();
+  await app.captureScreenshots('tours-list');
+  await tapButton(page, 'Enter a code');
+  await page.getByRole('textbox', { name: 'Invite code' }).fill('ab12co');
+  await tapButton(page, 'Join tour');
+  await expect(page.getByText('Tour not found')).toBeVisible();
+  await app.captureScreenshots('tours-join');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().tap();
+  await page.getByRole('radio', { name: 'Joined' }).tap();
+  await tapButton(page, 'After Closing Time');
+  await app.captureScreenshots('tours-detail-locked');
+});
+
+test('tours detail of the owner', async ({ app, api, page }) => {
+  await openToursTab(app, await api.getSeededAccount('member'));
+  await tapButton(page, 'Close to Home');
+  await app.captureScreenshots('tours-detail');
+  await tapButton(page, 'Show on a map');
+  await app.captureScreenshots('tours-map');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Add a place');
+  await page.getByRole('searchbox').fill('hal');
+  await expect(page.getByRole('checkbox', { name: 'Halvorn' })).toBeChecked();
+  await app.captureScreenshots('tours-add-places');
+  await tapButton(page, 'Done');
+  await page.getByRole('button', { name: 'More options', exact: true }).tap();
+  await app.captureScreenshots('tours-menu');
+  await tapButton(page, 'Export as GPX');
+  await expect.poll(() => app.getSystemActions()).toEqual([{ type: 'shareFile', text: 'vestige-tour.gpx' }]);
+  await tapButton(page, '4 members');
+  await app.captureScreenshots('tours-members');
+});
+
+test('tours from a place', async ({ app, api, page }) => {
+  const session = await api.createAccount();
+  await createTour(api, session, 'Iron and Steam', ['Brackwater Colliery']);
+  await createTour(api, session, 'Quiet Stones', ['Wrenhollow Abbey', 'Aldenmere Belfry']);
+  await app.open({ session });
+  await app.navigate('PlaceDetail', { placeId: await api.findPlaceId('Halvorn Power Plant') });
+  await tapButton(page, 'Add to tour');
+  await page.getByRole('checkbox', { name: 'Iron and Steam' }).tap();
+  await expect(page.getByRole('checkbox', { name: /Iron and Steam.*2 places/ })).toBeChecked();
+  await app.captureScreenshots('tours-add-to-tour');
+  await tapButton(page, 'New tour');
+  await page.getByRole('textbox', { name: 'Title' }).fill('End of the Line');
+  await page.getByRole('radio', { name: 'Railways' }).tap();
+  await app.captureScreenshots('tours-new');
+  await tapButton(page, 'Create tour');
+  await expect(page.getByText('Added to End of the Line')).toBeVisible();
+});
+
+test('tours without content', async ({ app, api, page }) => {
+  await openToursTab(app);
+  await app.captureScreenshots('tours-visitor');
+  await page.route(TOUR_LIST_URL, () => undefined);
+  await openToursTab(app, await api.createAccount());
+  await app.captureScreenshots('tours-loading');
+  await page.route(TOUR_LIST_URL, route => route.fulfill({ status: 500 }));
+  await page.getByRole('radio', { name: 'Joined' }).tap();
+  await app.captureScreenshots('tours-error');
+  await page.unroute(TOUR_LIST_URL);
+  await tapButton(page, 'Try again');
+  await app.captureScreenshots('tours-empty');
+});
+
+test('tours after Pro has ended, and offline on a small phone', async ({ app, api, page }) => {
+  const session = await api.createAccount('pro');
+  await createTour(api, session, 'First Finds');
+  await createTour(api, session, 'Quiet Stones', ['Wrenhollow Abbey']);
+  await createTour(api, session, 'Empty Sidings');
+  await createTour(api, session, 'Stillgelegte Eisenbahnausbesserungswerke', [
+    'Velmoor Junction',
+    'Lunaris Fun Park',
+  ]);
+  await setSubscription(api, session, 'ended', -1);
+  await openToursTab(app, session);
+  await expect(page.getByText('Your Pro plan has ended')).toBeVisible();
+  await app.captureScreenshots('tours-lapsed');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await tapButton(page, 'Stillgelegte');
+  await app.captureScreenshots('tours-small-detail');
+  await app.setOnline(false);
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Stillgelegte');
+  await app.captureScreenshots('tours-offline');
+});
