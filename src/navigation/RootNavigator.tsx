@@ -26,6 +26,8 @@ import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { MemberProfileScreen } from '../screens/profile/MemberProfileScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { DrawRegionScreen } from '../screens/regions/DrawRegionScreen';
+import { OfflineRegionsScreen } from '../screens/regions/OfflineRegionsScreen';
 import { SavedPlacesScreen } from '../screens/saved/SavedPlacesScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { PlaceDetailScreen } from '../screens/place/PlaceDetailScreen';
@@ -75,9 +77,11 @@ export function RootNavigator(): React.JSX.Element {
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="Comments" component={CommentsScreen} />
+      <Stack.Screen name="DrawRegion" component={DrawRegionScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Main" component={DrawerNavigator} />
       <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
+      <Stack.Screen name="OfflineRegions" component={OfflineRegionsScreen} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
