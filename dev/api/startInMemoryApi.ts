@@ -4,6 +4,7 @@ import express, { type ErrorRequestHandler, type Request, type Router } from 'ex
 import { createAccountRouter } from './accountRoutes';
 import { createApiState, type ApiState } from './apiState';
 import { createCommentRouter } from './commentRoutes';
+import { createDiscoverRouter } from './discoverRoutes';
 import { createMapRouter } from './mapRoutes';
 import { createMediaRouter } from './mediaRoutes';
 import { createNotificationRouter } from './notificationRoutes';
@@ -13,6 +14,7 @@ import { RequestError, STATUS_BY_CODE } from './requestRules';
 const ROUTER_FACTORIES = [
   createAccountRouter,
   createCommentRouter,
+  createDiscoverRouter,
   createMapRouter,
   createMediaRouter,
   createNotificationRouter,

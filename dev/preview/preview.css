@@ -34,6 +34,12 @@ body .leaflet-container {
   outline: none;
 }
 
+/* A phone keeps a covered screen laid out. Without a layout, a virtualised list loses its scroll position. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .status-bar,
 .clock,
 .home-indicator {

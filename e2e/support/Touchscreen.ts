@@ -46,6 +46,18 @@ export class Touchscreen {
     await this.drag(target, target);
   }
 
+  /** Sends all events without waiting for the page, so that a slow machine does not separate the taps. */
+  async doubleTap(target: Target): Promise<void> {
+    const point = await getCenter(target);
+    const session = await this.page.context().newCDPSession(this.page);
+    await Promise.all(
+      (['touchStart', 'touchEnd', 'touchStart', 'touchEnd'] as const).map(type =>
+        session.send('Input.dispatchTouchEvent', { type, touchPoints: type === 'touchStart' ? [point] : [] }),
+      ),
+    );
+    await session.detach();
+  }
+
   /** A `scale` above 1 zooms in. */
   async pinch(target: Target, scale: number): Promise<void> {
     const { x, y } = await getCenter(target);

@@ -40,6 +40,7 @@ export function usePagerPan({
 }: PagerPanOptions): PagerPan {
   const { scale, offsetX, offsetY } = transform;
   const mode = useSharedValue<'pan' | 'page' | 'close'>('page');
+  const touchStart = useSharedValue({ x: 0, y: 0 });
   const pagePosition = useSharedValue(pageIndex);
   const dragY = useSharedValue(0);
 
@@ -52,11 +53,13 @@ export function usePagerPan({
 
   const panGesture = Gesture.Pan()
     .averageTouches(true)
-    .onStart(({ numberOfPointers, velocityX, velocityY }) => {
+    .onBegin(({ x, y }) => touchStart.set({ x, y }))
+    .onStart(({ numberOfPointers, x, y }) => {
       if (numberOfPointers > 1 || scale.get() > 1) {
         mode.set('pan');
       } else {
-        mode.set(Math.abs(velocityY) > Math.abs(velocityX) ? 'close' : 'page');
+        const isVertical = Math.abs(y - touchStart.get().y) > Math.abs(x - touchStart.get().x);
+        mode.set(isVertical ? 'close' : 'page');
       }
     })
     .onChange(({ changeX, changeY, translationX, translationY }) => {

@@ -92,18 +92,20 @@ export function findNearestCovers(
   const center = sql`ST_Point(${lng}, ${lat}, 4326)::geography`;
   const location =
     access === 'locked' ? sql`ST_Point(obfuscated_lng, obfuscated_lat, 4326)::geography` : sql`location`;
-  // Ordering the inner query by id too would sort the whole circle. WITH TIES keeps equal distances together.
+  // The inner query walks the index outwards and stops at `rowCount`. A radius or an id order inside it would
+  // let the planner sort the whole circle. WITH TIES keeps equal distances together for the outer order.
   return database.queryRows(sql`
     SELECT photo_id, id AS place_id, json_build_array(distance, id) AS sort_key
     FROM (
       SELECT id, ${location} <-> ${center} AS distance FROM place
-      WHERE ${isPhotographed} AND ST_DWithin(${location}, ${center}, ${radiusMeters}, false)
+      WHERE ${isPhotographed}
         ${access === 'all' ? empty : sql`AND pro_only = ${access === 'locked'}`}
         ${categoryId ? sql`AND category_id = ${categoryId}` : empty}
         ${afterKey ? sql`AND (${location} <-> ${center}, id) > (${join(afterKey)})` : empty}
       ORDER BY distance FETCH FIRST ${rowCount} ROWS WITH TIES
     ) AS candidate
     ${joinCover}
+    WHERE distance <= ${radiusMeters}
     ORDER BY distance, id LIMIT ${rowCount}`);
 }
 

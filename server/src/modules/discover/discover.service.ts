@@ -25,10 +25,10 @@ interface Ordering {
 
 function getOrdering({ sort, lat, lng, radius }: DiscoverQuery): Ordering {
   if (lat !== undefined && lng !== undefined) {
+    const radiusMeters = radius * 1000;
     return {
-      keySchema: z.tuple([z.number(), idSchema]),
-      findRows: (database, selection) =>
-        findNearestCovers(database, selection, { lat, lng, radiusMeters: radius * 1000 }),
+      keySchema: z.tuple([z.number().max(radiusMeters), idSchema]),
+      findRows: (database, selection) => findNearestCovers(database, selection, { lat, lng, radiusMeters }),
     };
   }
   return sort === 'rating'

@@ -26,7 +26,6 @@ export function PhotoGrid({ items, list, children }: PhotoGridProps): React.JSX.
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<DiscoverItem>>(null);
   useScrollToTop(listRef);
-  const hasNextPageFailed = list.hasNextPage && list.savedAt !== null && !list.query.isFetching;
 
   return (
     <FlashList
@@ -58,7 +57,7 @@ export function PhotoGrid({ items, list, children }: PhotoGridProps): React.JSX.
           {list.isLoadingNextPage && (
             <ActivityIndicator aria-label={t('common:loading')} color={colors.foregroundSecondary} />
           )}
-          {hasNextPageFailed && (
+          {list.hasNextPage && !list.query.isFetching && (
             <Button
               label={t('loadMore')}
               icon="refresh"

@@ -1,0 +1,156 @@
+import type { Locator, Page, Request } from '@playwright/test';
+import type { DiscoverItem } from '../src/api/generatedApi';
+import { expect, test } from './support/fixtures';
+
+const PLACE_NAME = 'Halvorn Power Plant';
+
+function getGrid(page: Page): Locator {
+  return page.getByRole('list', { name: 'Photos' });
+}
+
+async function openDiscover(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Discover' }).tap();
+  await expect(getGrid(page).getByRole('listitem').first()).toBeVisible();
+}
+
+async function getBox(locator: Locator): Promise<{ x: number; y: number; width: number; height: number }> {
+  const box = await locator.boundingBox();
+  if (!box) {
+    throw new Error(`${locator} is not visible`);
+  }
+  return box;
+}
+
+test('a Pro member’s nearby request has rounded coordinates and no session token', async ({
+  app,
+  api,
+  page,
+}) => {
+  const session = await api.createAccount('pro');
+  const requests: Request[] = [];
+  page.on('request', request => /[?&]lat=/.test(request.url()) && requests.push(request));
+  await app.open({ session, device: { position: { lat: 52.39123, lng: 13.06456 } } });
+  await openDiscover(page);
+
+  await page.getByRole('radio', { name: /^Near me/ }).tap();
+
+  await expect(page.getByText(/photos nearby/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Lunaris Fun Park/ })).toBeAttached();
+  expect(requests.map(request => new URL(request.url()).search)).toEqual(['?lat=52.39&lng=13.06&radius=25']);
+  expect(JSON.stringify(await requests[0].allHeaders())).not.toContain(session.token);
+});
+
+test('the viewer zooms, pages and closes by gesture', async ({ app, api, page }) => {
+  const placeId = await api.findPlaceId(PLACE_NAME);
+  const photo = page.getByRole('img', { name: /^Photo \d of 3/ });
+  const getPhotoWidth = async (): Promise<number> => Math.round((await getBox(photo)).width);
+  const center = { x: 195, y: 360 };
+  await app.open();
+  await app.navigate('PlaceDetail', { placeId });
+  await page.getByRole('button', { name: /^Photo 1 of 3/ }).tap();
+  await expect(page.getByRole('heading', { name: '1 of 3' })).toBeVisible();
+  await expect.poll(getPhotoWidth).toBe(390);
+
+  await test.step('a pinch zooms in', async () => {
+    await app.touch.pinch(center, 3);
+    await expect.poll(getPhotoWidth).toBeGreaterThan(600);
+  });
+  await test.step('a drag pans the zoomed photo instead of paging', async () => {
+    const { x } = await getBox(photo);
+    await app.touch.swipe(center, { x: -150 });
+    await expect.poll(async () => (await getBox(photo)).x).toBeLessThan(x - 50);
+    await expect(page.getByRole('heading', { name: '1 of 3' })).toBeVisible();
+  });
+  await test.step('a double tap zooms out', async () => {
+    await app.touch.doubleTap(center);
+    await expect.poll(getPhotoWidth).toBe(390);
+  });
+  await test.step('a swipe shows the next photo', async () => {
+    await app.touch.swipe({ x: 340, y: 360 }, { x: -280 });
+    await expect(page.getByRole('heading', { name: '2 of 3' })).toBeVisible();
+  });
+  await test.step('a drag down closes the viewer', async () => {
+    await app.touch.swipe(center, { y: 220 });
+    await expect(page.getByRole('button', { name: 'View place' })).toBeHidden();
+  });
+});
+
+test('the grid keeps its scroll position after a place was opened from the viewer', async ({ app, page }) => {
+  await app.open();
+  await openDiscover(page);
+  const tile = getGrid(page).getByRole('listitem').nth(5);
+  await tile.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  const scrollTop = await getGrid(page).evaluate(grid => grid.scrollTop);
+  expect(scrollTop).toBeGreaterThan(0);
+
+  await page.touchscreen.tap(100, 470);
+  await page.getByRole('button', { name: 'View place' }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+
+  await expect.poll(() => getGrid(page).evaluate(grid => grid.scrollTop)).toBe(scrollTop);
+});
+
+test('the divider of the featured pair follows a drag in Then and now', async ({ app, page }) => {
+  await app.open();
+  await openDiscover(page);
+  await page.getByRole('button', { name: /^Then and now: / }).tap();
+  const divider = page.getByRole('slider', { name: /^Divider between/ });
+  await expect(divider).toHaveAttribute('aria-valuenow', '50');
+
+  await app.touch.swipe(divider, { x: 117 });
+
+  await expect(divider).toHaveAttribute('aria-valuenow', '80');
+});
+
+test('scrolling 2,000 tiles keeps fewer than 40 mounted and loads only thumbnails', async ({
+  app,
+  api,
+  page,
+}) => {
+  test.slow();
+  const { items } = await api.send<{ items: DiscoverItem[] }>('GET', '/discover?limit=100');
+  const pageCount = 20;
+  let lastPageIndex = 0;
+  await page.route(`${api.url}/discover?*`, route => {
+    lastPageIndex = Number(new URL(route.request().url()).searchParams.get('cursor'));
+    return route.fulfill({
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: {
+        items: items.map(item => ({ ...item, id: `${item.id}-${lastPageIndex}` })),
+        nextCursor: lastPageIndex + 1 < pageCount ? String(lastPageIndex + 1) : null,
+      },
+    });
+  });
+  const mediaSizes = new Set<string | undefined>();
+  page.on(
+    'request',
+    request => request.url().includes('/media/') && mediaSizes.add(request.url().split('-').at(-1)),
+  );
+  await app.open();
+  await openDiscover(page);
+
+  const mountedCounts: number[] = [];
+  await expect(async () => {
+    await getGrid(page).evaluate(grid => (grid.scrollTop = grid.scrollHeight));
+    mountedCounts.push(await getGrid(page).getByRole('listitem').count());
+    expect(lastPageIndex).toBe(pageCount - 1);
+  }).toPass({ intervals: [100], timeout: 240_000 });
+
+  expect(Math.max(...mountedCounts)).toBeLessThan(40);
+  expect([...mediaSizes]).toEqual(['thumbnail.jpg']);
+});
+
+test('a link opens its place from a cold start, and a notice from a warm start', async ({
+  app,
+  api,
+  page,
+}) => {
+  await app.open({ link: `/p/${await api.findPlaceId(PLACE_NAME)}` });
+  await expect(page.getByRole('heading', { name: PLACE_NAME })).toBeVisible();
+
+  await app.openLink(`/p/${await api.findPlaceId('Lunaris Fun Park')}`);
+  await expect(page.getByRole('heading', { name: 'This place is in the full archive' })).toBeVisible();
+
+  await app.openLink('/p/00000000-0000-4000-8000-000000000000');
+  await expect(page.getByRole('heading', { name: 'This place is no longer listed' })).toBeVisible();
+});
