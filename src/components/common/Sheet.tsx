@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import React, { useContext, useEffect, useState } from 'react';
+import React, { useContext, useEffect, useId, useState } from 'react';
 import { SheetCountContext } from './overlayContexts';
 import { SheetPanel, type SheetContentProps } from './sheet/SheetPanel';
 import { useBackButton } from './useBackButton';
@@ -15,6 +15,8 @@ interface SheetProps extends SheetContentProps {
  */
 export function Sheet({ isOpen = true, ...contentProps }: SheetProps): React.JSX.Element | null {
   const [isMounted, setIsMounted] = useState(isOpen);
+  // The portal host renders its children without keys, so one sheet would inherit another's state.
+  const panelKey = useId();
   const changeSheetCount = useContext(SheetCountContext);
   useBackButton(isOpen, contentProps.onClose);
 
@@ -42,7 +44,7 @@ export function Sheet({ isOpen = true, ...contentProps }: SheetProps): React.JSX
 
   return (
     <Portal>
-      <SheetPanel {...contentProps} isOpen={isOpen} onHidden={handleHidden} />
+      <SheetPanel key={panelKey} {...contentProps} isOpen={isOpen} onHidden={handleHidden} />
     </Portal>
   );
 }

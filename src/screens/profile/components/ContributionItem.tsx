@@ -17,7 +17,7 @@ export function ContributionItem({ item }: { item: Contribution }): React.JSX.El
 
   if ('locked' in item) {
     return (
-      <Card padding="compact" style={styles.item}>
+      <Card padding="rows" style={styles.item}>
         <ListedPlaceRow
           place={item}
           onPress={() => navigation.navigate('PlaceDetail', { placeId: item.id })}

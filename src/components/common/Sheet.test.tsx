@@ -1,0 +1,34 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+function Counter({ onPress }: { onPress: () => void }): React.JSX.Element {
+  const [pressCount, setPressCount] = useState(0);
+  function countPress(): void {
+    setPressCount(pressCount + 1);
+    onPress();
+  }
+  return <Button label={`Count ${pressCount}`} onPress={countPress} />;
+}
+
+function StackedSheets(): React.JSX.Element {
+  const [hasFirstSheet, setHasFirstSheet] = useState(true);
+  return (
+    <>
+      {hasFirstSheet && <Sheet onClose={jest.fn()}>{null}</Sheet>}
+      <Sheet onClose={jest.fn()}>
+        <Counter onPress={() => setHasFirstSheet(false)} />
+      </Sheet>
+    </>
+  );
+}
+
+it('keeps the state of a sheet when the sheet below it unmounts', async () => {
+  await renderWithProviders(<StackedSheets />);
+
+  fireEvent.press(screen.getByText('Count 0'));
+
+  expect(screen.getByText('Count 1')).toBeOnTheScreen();
+});
