@@ -55,7 +55,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     tiles,
   };
 
-  await jobRunner.startWorkers(jobs.map(job => ({ ...job, runJob: data => job.runJob(context, data) })));
+  await jobRunner.startWorkers(
+    context.database,
+    jobs.map(job => ({ ...job, runJob: data => job.runJob(context, data) })),
+  );
   const httpServer = createServer(createApp(context, routes, middleware));
   acceptSockets(socketServer.io, context);
   socketServer.attachServer(httpServer);

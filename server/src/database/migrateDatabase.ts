@@ -4,14 +4,13 @@ import { runner } from 'node-pg-migrate';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Returns the names of the migrations that were applied. */
-export async function migrateDatabase(databaseUrl: string, { checkOrder = true } = {}): Promise<string[]> {
+export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
     migrationsTable: 'migration',
     singleTransaction: true,
-    checkOrder,
     log: () => undefined,
   });
   return migrations.map(migration => migration.name);

@@ -1,6 +1,7 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from '../database/database.js';
+import { runWithQueueLock } from './jobLock.repository.js';
 
 export interface JobQueue {
   /** The job commits with `database`, so a rolled-back change never runs it. */
@@ -15,7 +16,7 @@ export interface JobWorker {
 }
 
 export interface JobRunner extends JobQueue {
-  startWorkers(workers: JobWorker[]): Promise<void>;
+  startWorkers(database: Database, workers: JobWorker[]): Promise<void>;
   stopWorkers(): Promise<void>;
 }
 
@@ -26,7 +27,6 @@ export function createJobRunner(databaseUrl: string, logger: Logger): JobRunner 
   boss.on('error', error => logger.warn({ err: error }, 'Job queue failed'));
 
   async function startWorker({ name, schedule, runJob }: JobWorker): Promise<void> {
-    await boss.createQueue(name, { name, ...RETRY_OPTIONS });
     const workerId = await boss.work<object>(name, async jobs => {
       // Otherwise pg-boss waits for its polling interval after each job, however many are queued.
       boss.notifyWorker(workerId);
@@ -48,8 +48,13 @@ export function createJobRunner(databaseUrl: string, logger: Logger): JobRunner 
         db: { executeSql: async (text, values) => ({ rows: await database.queryRows({ text, values }) }) },
       });
     },
-    async startWorkers(workers) {
-      await boss.start();
+    async startWorkers(database, workers) {
+      await runWithQueueLock(database, async () => {
+        await boss.start();
+        for (const { name } of workers) {
+          await boss.createQueue(name, { name, ...RETRY_OPTIONS });
+        }
+      });
       for (const worker of workers) {
         await startWorker(worker);
       }
