@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures';
 const EUROPE = { lat: 48.5, lng: 12, zoom: 5 };
 const POTSDAM = { lat: 52.39, lng: 13.06, zoom: 10 };
 const isMapRequest = (url: URL): boolean => url.pathname === '/places';
+const isSavedRequest = (url: URL): boolean => url.pathname === '/me/marks/saved';
 
 function tapButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).first().tap();
@@ -148,4 +149,20 @@ test('saved places', async ({ app, api, page }) => {
   await app.navigate('SavedPlaces');
   await expect(page.getByText('You’re offline')).toBeVisible();
   await app.captureScreenshots('saved-offline');
+});
+
+test('saved places while loading', async ({ app, api, page }) => {
+  await page.route(isSavedRequest, () => undefined);
+  await app.open({ session: await api.createAccount() });
+  await app.navigate('SavedPlaces');
+  await expect(page.getByText('Visited', { exact: true })).toBeVisible();
+  await app.captureScreenshots('saved-loading');
+});
+
+test('saved places after an error', async ({ app, api, page }) => {
+  await page.route(isSavedRequest, route => route.abort());
+  await app.open({ session: await api.createAccount() });
+  await app.navigate('SavedPlaces');
+  await expect(page.getByText('Your places didn’t load')).toBeVisible();
+  await app.captureScreenshots('saved-error');
 });

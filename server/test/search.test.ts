@@ -44,6 +44,11 @@ describe('GET /places/search', () => {
     ['two swapped letters', 'Velmoor Sanatorium', 'vlemoor'],
     ['a typo before an unfinished word', 'Velmoor Sanatorium', 'velmoar sana'],
     ['a typo in Cyrillic', 'Усадьба Гребнево', 'грибнево'],
+    ['a wrong kanji', '摩耶観光ホテル', '摩那観光'],
+    ['a wrong first kanji', '摩耶観光ホテル', '麻耶観光'],
+    ['a missing kana', '奈良ドリームランド', 'ドリムランド'],
+    ['an extra kana', '奈良ドリームランド', 'ドリームムランド'],
+    ['two swapped kana', '摩耶観光ホテル', '観光テホル'],
   ])('finds a name by %s', async (_variation, name, query) => {
     await createNamedPlaces(name, 'Brackwater Colliery');
 
@@ -60,6 +65,12 @@ describe('GET /places/search', () => {
     await createNamedPlaces('山中工場', '中山工場');
 
     expect(await searchNames('中山')).toEqual(['中山工場']);
+  });
+
+  it('corrects only one typo in Japanese', async () => {
+    await createNamedPlaces('摩耶観光ホテル');
+
+    expect(await searchNames('摩那観行ホテル')).toEqual([]);
   });
 
   it('ranks the whole name, then its start, then the start of a word', async () => {

@@ -4,7 +4,7 @@ import { SIMULATED_POSITION } from '../../../dev/fakes/FakeLocation';
 import { createCluster, createPin, createPlaceSummary } from '../../../dev/testing/mapFixtures';
 import { getMapCamera, panMap, pressButton, START_CAMERA, startMapApi } from '../../../dev/testing/mapScreen';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { getTabRoute } from '../../navigation/getTabRoute';
+import { navigateToTab } from '../../navigation/navigateToTab';
 import { navigationRef } from '../../navigation/navigationRef';
 import { selectLastViewedArea } from '../../store/settingsSlice';
 
@@ -146,7 +146,7 @@ describe('camera', () => {
   it('goes to the focus parameter', async () => {
     await renderApp({ settings });
 
-    act(() => navigationRef.navigate(getTabRoute({ screen: 'Map', params: { focus: LISBON } })));
+    act(() => navigateToTab(navigationRef, { screen: 'Map', params: { focus: LISBON } }));
 
     await waitFor(() => expect(getMapCamera()).toEqual(LISBON));
   });

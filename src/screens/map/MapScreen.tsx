@@ -89,7 +89,11 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
         header={
           <>
             <SearchBar />
-            <FilterChips selection={filterSelection} onOpenFilters={() => openSheet('filters')} />
+            <FilterChips
+              selection={filterSelection}
+              onOpenFilters={() => openSheet('filters')}
+              onOpenList={() => grid && listViewport(grid.visibleBbox)}
+            />
             <ProNotice style={styles.proNotice} />
             <MapNotice
               source={source}
@@ -107,7 +111,6 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
               isSatellite={isSatellite}
               isCompact={selectedPin !== null}
               onOpenLayers={() => openSheet('layers')}
-              onOpenList={() => grid && listViewport(grid.visibleBbox)}
             />
           </>
         }

@@ -23,9 +23,9 @@ describe('getClusterCamera', () => {
     expect(getClusterCamera(createCluster({ bbox: [13, 52, 13.001, 52.001] }), 5, size, MAX_ZOOM)).toBeNull();
   });
 
-  it('returns null at the highest zoom', () => {
+  it.each([MAX_ZOOM, MAX_ZOOM - 0.0001])('returns null when the map reports its highest zoom as %s', zoom => {
     expect(
-      getClusterCamera(createCluster({ bbox: [13, 52, 13.01, 52.01] }), MAX_ZOOM, size, MAX_ZOOM),
+      getClusterCamera(createCluster({ bbox: [13, 52, 13.01, 52.01] }), zoom, size, MAX_ZOOM),
     ).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
 import { getClusterBbox, MAX_MARKER_SIZE, PIN_SIZE, type Cluster } from '../../components/map/markers/marker';
+import { getMarkerZoom } from '../../components/map/markers/markerGrid';
 import type { Coordinates } from '../../services/geo';
 import type { MapCamera } from '../../services/mapView';
 import { getBboxCorners } from '../../utils/geo/bbox';
@@ -26,8 +27,7 @@ export function getClusterCamera(
   const bbox = getClusterBbox(cluster);
   const extent = getScreenOffset(...getBboxCorners(bbox), maxZoom);
   const canSeparate = Math.abs(extent.x) >= PIN_SIZE.width || Math.abs(extent.y) >= PIN_SIZE.height;
-  // Markers are regrouped only at whole zoom levels.
-  const nextZoom = Math.floor(currentZoom) + 1;
+  const nextZoom = getMarkerZoom(currentZoom) + 1;
   if (!canSeparate || nextZoom > maxZoom) {
     return null;
   }

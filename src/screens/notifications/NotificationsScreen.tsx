@@ -11,7 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
-import { getTabRoute } from '../../navigation/getTabRoute';
+import { navigateToTab } from '../../navigation/navigateToTab';
 import type { RootScreenProps } from '../../navigation/routes';
 import { NotificationActionSheet } from './components/NotificationActionSheet';
 import { NotificationList } from './components/NotificationList';
@@ -66,7 +66,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
             action={{
               label: t('browseFeed'),
               variant: 'tonal',
-              onPress: () => navigation.navigate(getTabRoute({ screen: 'Feed' })),
+              onPress: () => navigateToTab(navigation, { screen: 'Feed' }),
             }}
             style={styles.empty}
           />

@@ -13,7 +13,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListedPlaceRow } from '../../components/place/ListedPlaceRow';
-import { getTabRoute } from '../../navigation/getTabRoute';
+import { navigateToTab } from '../../navigation/navigateToTab';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useMarkedPlaces } from './useMarkedPlaces';
 
@@ -66,7 +66,7 @@ export function SavedPlacesScreen({ navigation }: RootScreenProps<'SavedPlaces'>
             action={{
               label: t('explore'),
               icon: 'map-outline',
-              onPress: () => navigation.navigate(getTabRoute({ screen: 'Map' })),
+              onPress: () => navigateToTab(navigation, { screen: 'Map' }),
             }}
           />
         }

@@ -5,8 +5,9 @@ import { useListMarkedPlacesPagesInfiniteQuery } from '../../api/generatedPagedA
 import { flattenPages } from '../../api/paging';
 import type { QueryState } from '../../components/common/QueryBoundary';
 import { useSnackbar } from '../../components/common/useSnackbar';
+import { useEnqueueWrite } from '../../hooks/useEnqueueWrite';
 import { useCachedQuery } from '../../offline/cache/useCachedQuery';
-import { useQueue, useQueueEntries } from '../../offline/queue/useQueue';
+import { useQueueEntries } from '../../offline/queue/useQueue';
 
 interface MarkedPlaces {
   query: QueryState<ListedPlace[]>;
@@ -19,7 +20,7 @@ interface MarkedPlaces {
 export function useMarkedPlaces(mark: MarkType): MarkedPlaces {
   const { t } = useTranslation('saved');
   const showSnackbar = useSnackbar();
-  const { enqueueWrite } = useQueue();
+  const enqueueWrite = useEnqueueWrite();
   const query = useCachedQuery(`marks/${mark}`, useListMarkedPlacesPagesInfiniteQuery({ type: mark }));
   const queuedEntries = useQueueEntries('placeMark').filter(
     ({ write, error }) => write.mark === mark && !error,
@@ -31,12 +32,14 @@ export function useMarkedPlaces(mark: MarkType): MarkedPlaces {
   const removedIds = removal.data === query.data ? removal.placeIds : new Set<string>();
   const isListed = ({ id }: ListedPlace): boolean => queuedMarks.get(id) ?? !removedIds.has(id);
 
-  function setMark(placeId: string, isMarked: boolean): void {
-    enqueueWrite({ type: 'placeMark', placeId, mark, isMarked });
+  function setMark(placeId: string, isMarked: boolean): Promise<boolean> {
+    return enqueueWrite({ type: 'placeMark', placeId, mark, isMarked });
   }
 
-  function removeMark(placeId: string): void {
-    setMark(placeId, false);
+  async function removeMark(placeId: string): Promise<void> {
+    if (!(await setMark(placeId, false))) {
+      return;
+    }
     setRemoval({ data: query.data, placeIds: new Set(removedIds).add(placeId) });
     showSnackbar({
       message: t(`${mark}.removed`),

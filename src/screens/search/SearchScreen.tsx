@@ -10,7 +10,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { ListSkeleton } from '../../components/common/ListSkeleton';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/layout/Screen';
-import { getTabRoute } from '../../navigation/getTabRoute';
+import { navigateToTab } from '../../navigation/navigateToTab';
 import type { MapFocus, RootScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { searchUsed } from '../../store/mapSlice';
@@ -36,7 +36,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): React.J
 
   function showOnMap(focus: MapFocus): void {
     dispatch(searchUsed(coordinates ? formatCoordinates(coordinates) : text));
-    navigation.navigate(getTabRoute({ screen: 'Map', params: { focus } }));
+    navigateToTab(navigation, { screen: 'Map', params: { focus } });
   }
 
   return (

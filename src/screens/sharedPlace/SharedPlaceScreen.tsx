@@ -7,7 +7,7 @@ import { useGetPlaceSummaryQuery } from '../../api/generatedApi';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { getTabRoute } from '../../navigation/getTabRoute';
+import { navigateToTab } from '../../navigation/navigateToTab';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../styles';
 import { LockedNotice } from './LockedNotice';
@@ -28,7 +28,7 @@ export function SharedPlaceScreen({ route, navigation }: RootScreenProps<'Shared
   const isRemoved = errorCode === 'not_found' || errorCode === 'validation';
   // After any other failure too, because Place detail has the saved copy and the retry.
   const shouldOpenPlace = isFocused && !isFetching && !isRemoved && !place?.locked;
-  const showMap = (): void => navigation.navigate(getTabRoute({ screen: 'Map' }));
+  const showMap = (): void => navigateToTab(navigation, { screen: 'Map' });
 
   useEffect(() => {
     if (shouldOpenPlace) {

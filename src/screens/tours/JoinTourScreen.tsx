@@ -11,7 +11,7 @@ import { CodeInput } from '../../components/common/CodeInput';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { normalizeCode } from '../../components/common/normalizeCode';
 import { RouteSheet } from '../../components/common/RouteSheet';
-import { getTabRoute } from '../../navigation/getTabRoute';
+import { navigateToTab } from '../../navigation/navigateToTab';
 import type { RootScreenProps } from '../../navigation/routes';
 
 const CODE_LENGTH = limits.TourCodeInput.code.maxLength;
@@ -42,7 +42,7 @@ export function JoinTourScreen({ navigation, route }: RootScreenProps<'JoinTour'
     const { data: tour } = await joinTour({ tourCodeInput: { code } });
     if (tour && navigation.isFocused()) {
       const role = tour.ownerId === user?.id ? 'owner' : 'member';
-      navigation.navigate(getTabRoute({ screen: 'Tours', params: { role } }));
+      navigateToTab(navigation, { screen: 'Tours', params: { role } });
       navigation.navigate('TourDetail', { tourId: tour.id });
     }
   }

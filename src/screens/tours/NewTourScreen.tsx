@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddTourPlaceMutation, useCreateTourMutation, type Tour } from '../../api/generatedApi';
 import { useSnackbar } from '../../components/common/useSnackbar';
-import { getTabRoute } from '../../navigation/getTabRoute';
+import { navigateToTab } from '../../navigation/navigateToTab';
 import type { RootScreenProps } from '../../navigation/routes';
 import { TourFormSheet } from './components/TourFormSheet';
 import { useFailureSnackbar } from './hooks/useFailureSnackbar';
@@ -17,7 +17,7 @@ export function NewTourScreen({ navigation, route }: RootScreenProps<'NewTour'>)
 
   async function handleSaved({ id, title }: Tour): Promise<void> {
     if (!placeId) {
-      navigation.navigate(getTabRoute({ screen: 'Tours', params: { role: 'owner' } }));
+      navigateToTab(navigation, { screen: 'Tours', params: { role: 'owner' } });
       navigation.navigate('TourDetail', { tourId: id });
       return;
     }

@@ -69,7 +69,9 @@ export async function getRegionEstimate(
   const mediaIds = await findPhotoMediaIds(context.database, placeIds);
   const tiles = listRegionTiles(bbox, context.tiles.styles.light.maxNativeZoom);
   const [tileBytes, textBytes, photoBytes] = await Promise.all([
-    estimateBytes(tiles, TILE_SAMPLE_SIZE, sample => sumFileBytes(sample.map(context.tiles.loadTile))),
+    estimateBytes(tiles, TILE_SAMPLE_SIZE, sample =>
+      sumFileBytes(sample.map(tile => context.tiles.loadTile(tile))),
+    ),
     estimateBytes(placeIds, PLACE_SAMPLE_SIZE, async sample =>
       Buffer.byteLength(JSON.stringify(await loadPlaces(context, viewer, sample))),
     ),

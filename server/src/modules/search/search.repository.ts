@@ -9,8 +9,8 @@ const MAX_CANDIDATE_COUNT = 200;
 export interface NameQuery {
   /** The result of `normalizeSearchText`, which has no wildcard of `LIKE`. */
   text: string;
-  /** A name must contain one substring of each term. */
-  substringsByTerm: string[][];
+  /** A name must contain one substring of each group. In a substring, `_` matches any character. */
+  substringGroups: string[][];
 }
 
 export async function normalizeSearchText(database: Database, input: string): Promise<string> {
@@ -35,11 +35,11 @@ export async function findSimilarWords(database: Database, word: string): Promis
 export async function findMatchingPlaceIds(
   database: Database,
   viewer: Viewer,
-  { text, substringsByTerm }: NameQuery,
+  { text, substringGroups }: NameQuery,
   rowCount: number,
 ): Promise<string[]> {
   const prefix = text.trimEnd();
-  const termPredicates = substringsByTerm.map(substrings =>
+  const groupPredicates = substringGroups.map(substrings =>
     join(
       substrings.map(substring => sql`search_name LIKE ${`%${substring}%`}`),
       ' OR ',
@@ -54,7 +54,7 @@ export async function findMatchingPlaceIds(
       (${selectCandidates} AND search_name COLLATE "C" LIKE ${`${prefix}%`}
         ORDER BY search_name COLLATE "C" LIMIT ${rowCount})
       UNION
-      (${selectCandidates} AND ${join(termPredicates, ' AND ')} LIMIT ${MAX_CANDIDATE_COUNT})
+      (${selectCandidates} AND ${join(groupPredicates, ' AND ')} LIMIT ${MAX_CANDIDATE_COUNT})
     ) AS candidate
     ORDER BY search_name = ${text} DESC, starts_with(search_name, ${prefix}) DESC,
       strpos(search_name, ${prefix}) > 0 DESC, similarity(search_name, ${text}) DESC, rating_count DESC, id

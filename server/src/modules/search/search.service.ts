@@ -3,12 +3,15 @@ import type { Viewer } from '../auth/viewer.js';
 import type { PlaceSummary } from '../places/places.schemas.js';
 import { getListedPlaces } from '../visibility/visibility.service.js';
 import { findMatchingPlaceIds, findSimilarWords, normalizeSearchText } from './search.repository.js';
+import { listHalves, listTypoPatterns } from './typoPatterns.js';
 
 export const MAX_RESULT_COUNT = 20;
 
 const MAX_TERM_COUNT = 8;
 /** A shorter term has too many neighbours for a correction to be useful. */
 const MIN_CORRECTED_LENGTH = 4;
+/** Each kana or kanji of a corrected term adds four patterns to the query. */
+const MAX_CORRECTED_JAPANESE_LENGTH = 12;
 /** A shorter term matches only the start of a word, because it has no trigram of its own. */
 const MIN_SUBSTRING_LENGTH = 3;
 
@@ -19,13 +22,26 @@ function toSubstring(term: string): string {
   return term.length < MIN_SUBSTRING_LENGTH || term.includes(' ') ? ` ${term}` : term;
 }
 
-async function listCorrectedSubstrings({ database }: Context, term: string): Promise<string[]> {
+function correctJapaneseTerm(term: string): string[][] {
+  const characters = term.split(' ');
+  if (characters.length < MIN_CORRECTED_LENGTH || characters.length > MAX_CORRECTED_JAPANESE_LENGTH) {
+    return [[toSubstring(term)]];
+  }
+  // Given the patterns alone, the planner expects enough matches to prefer a scan of the whole table.
+  return [listHalves(characters), listTypoPatterns(characters)];
+}
+
+/** Returns the `substringGroups` that match `term` with up to one typo. */
+async function correctTerm({ database }: Context, term: string): Promise<string[][]> {
+  if (term.includes(' ')) {
+    return correctJapaneseTerm(term);
+  }
   const words = term.length < MIN_CORRECTED_LENGTH ? [] : await findSimilarWords(database, term);
-  return [toSubstring(term), ...words.map(word => ` ${word} `)];
+  return [[toSubstring(term), ...words.map(word => ` ${word} `)]];
 }
 
 /**
- * Every term must occur in the name. If no name matches, each term may also be a word with one typo.
+ * Every term must occur in the name. If no name matches, each term may have one typo.
  * Locked places are not counted: a count for each prefix would spell out their names.
  */
 export async function searchPlaces(context: Context, viewer: Viewer, query: string): Promise<PlaceSummary[]> {
@@ -34,14 +50,13 @@ export async function searchPlaces(context: Context, viewer: Viewer, query: stri
   if (terms.length === 0) {
     return [];
   }
-  const findPlaceIds = (substringsByTerm: string[][]): Promise<string[]> =>
-    findMatchingPlaceIds(context.database, viewer, { text, substringsByTerm }, MAX_RESULT_COUNT);
+  const findPlaceIds = (substringGroups: string[][]): Promise<string[]> =>
+    findMatchingPlaceIds(context.database, viewer, { text, substringGroups }, MAX_RESULT_COUNT);
 
   let placeIds = await findPlaceIds(terms.map(term => [toSubstring(term)]));
   if (placeIds.length === 0) {
-    placeIds = await findPlaceIds(
-      await Promise.all(terms.map(term => listCorrectedSubstrings(context, term))),
-    );
+    const corrections = await Promise.all(terms.map(term => correctTerm(context, term)));
+    placeIds = await findPlaceIds(corrections.flat());
   }
   const places = await getListedPlaces(context, viewer, placeIds);
   return places.filter(place => !place.locked);

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import type { Logger } from 'pino';
 import type { Config } from '../../config.js';
 import { MAP_DATA_DIRECTORY, validateSatelliteArchive, validateStreetArchive } from './archives.js';
+import { limitClientRenders } from './clientRenderLimit.js';
 import { createRenderPool } from './renderPool.js';
 import { openTileDiskCache } from './tileDiskCache.js';
 import { createTileLoader, type TileLoader } from './tileLoader.js';
@@ -13,6 +14,8 @@ import { describeTileStyles } from './tileStyles.js';
 
 const RENDERER_DIRECTORY = fileURLToPath(new URL('./rendering', import.meta.url));
 const MAX_PENDING_TILES_PER_WORKER = 128;
+/** The tiles of two phone screens. */
+const MAX_PENDING_TILES_PER_CLIENT = 48;
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
 
 export interface TileProvider {
@@ -46,11 +49,16 @@ export async function createTileProvider(config: Config, logger: Logger): Promis
     [streetArchivePath, satelliteArchivePath].filter(path => path !== undefined),
   );
   const cache = await openTileDiskCache(config.TILE_CACHE_DIRECTORY, config.TILE_CACHE_MEGABYTES * 1_000_000);
-  const { renderTile, close } = createRenderPool({
+  const pool = createRenderPool({
     archivePaths: { streetArchivePath, satelliteArchivePath },
     workerCount: config.TILE_WORKER_COUNT,
     maxPendingCount: MAX_PENDING_TILES_PER_WORKER * config.TILE_WORKER_COUNT,
     idleTimeoutMs: WORKER_IDLE_TIMEOUT_MS,
   });
-  return { styles, loadTile: createTileLoader({ cache, dataVersion, renderTile, logger }), close };
+  const renderTile = limitClientRenders(pool.renderTile, MAX_PENDING_TILES_PER_CLIENT);
+  return {
+    styles,
+    loadTile: createTileLoader({ cache, dataVersion, renderTile, logger }),
+    close: pool.close,
+  };
 }

@@ -25,8 +25,8 @@ export const tileRoutes = [
     params: tileParamsSchema,
     query: tileQuerySchema,
     contentType: 'image/webp',
-    handler: async ({ context, params, query }) => ({
-      body: await getTileImage(context, params, query.token),
+    handler: async ({ context, params, query, request }) => ({
+      body: await getTileImage(context, params, request.ip ?? '', query.token),
       headers: { 'Cache-Control': params.style === 'satellite' ? PRO_CACHE_CONTROL : PUBLIC_CACHE_CONTROL },
     }),
   }),

@@ -3,7 +3,12 @@ import { createFieldError } from '../../http/apiError.js';
 import { isValidAnonymousProToken } from '../auth/anonymousProToken.js';
 import type { TileRequest } from './tileCoordinates.js';
 
-export async function getTileImage(context: Context, tile: TileRequest, token = ''): Promise<Buffer> {
+export async function getTileImage(
+  context: Context,
+  tile: TileRequest,
+  clientAddress: string,
+  token = '',
+): Promise<Buffer> {
   if (tile.style === 'satellite' && !isValidAnonymousProToken(context.config.TOKEN_SECRET, token)) {
     throw createFieldError(
       'token',
@@ -11,5 +16,5 @@ export async function getTileImage(context: Context, tile: TileRequest, token = 
       'pro_required',
     );
   }
-  return context.tiles.loadTile(tile);
+  return context.tiles.loadTile(tile, clientAddress);
 }

@@ -50,6 +50,11 @@ function createGrid(bbox: BoundingBox, zoom: number): MarkerGrid {
     : { zoom, tileRange, visibleBbox: getRequestBbox(cells) };
 }
 
+/** Markers are regrouped only at whole zoom levels. */
+export function getMarkerZoom(cameraZoom: number): number {
+  return Math.max(0, Math.floor(cameraZoom + ZOOM_TOLERANCE));
+}
+
 export function getMarkerGrid({ camera, bbox }: MapViewport): MarkerGrid {
-  return createGrid(normalizeBbox(bbox), Math.max(0, Math.floor(camera.zoom + ZOOM_TOLERANCE)));
+  return createGrid(normalizeBbox(bbox), getMarkerZoom(camera.zoom));
 }

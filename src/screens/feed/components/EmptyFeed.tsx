@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { getTabRoute } from '../../../navigation/getTabRoute';
+import { navigateToTab } from '../../../navigation/navigateToTab';
 
 interface EmptyFeedProps {
   /** Set while a filter is active. */
@@ -20,7 +20,7 @@ export function EmptyFeed({ onClearFilter }: EmptyFeedProps): React.JSX.Element 
       action={{
         label: t('empty.explore'),
         icon: 'map-outline',
-        onPress: () => navigation.navigate(getTabRoute({ screen: 'Map' })),
+        onPress: () => navigateToTab(navigation, { screen: 'Map' }),
       }}
       secondaryAction={onClearFilter && { label: t('empty.showAll'), onPress: onClearFilter }}
     />

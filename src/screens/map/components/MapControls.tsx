@@ -2,9 +2,9 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
+import { useLocate } from '../../../hooks/useLocate';
 import { useStyles, type Theme } from '../../../styles';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
-import { useLocate } from '../../../hooks/useLocate';
 import { NEARBY_ZOOM, type CameraControl } from '../hooks/useMapCamera';
 
 const BUTTON_SIZE = 48;
@@ -12,10 +12,9 @@ const BUTTON_SIZE = 48;
 interface MapControlsProps {
   control: CameraControl;
   isSatellite: boolean;
-  /** Makes room for the preview card: leaves out zoom and list, and in a short window every button. */
+  /** Makes room for the preview card: leaves out zoom, and in a short window every button. */
   isCompact: boolean;
   onOpenLayers: () => void;
-  onOpenList: () => void;
 }
 
 export function MapControls({
@@ -23,7 +22,6 @@ export function MapControls({
   isSatellite,
   isCompact,
   onOpenLayers,
-  onOpenList,
 }: MapControlsProps): React.JSX.Element | null {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
@@ -43,20 +41,11 @@ export function MapControls({
   return (
     <View style={styles.controls}>
       {!isCompact && (
-        <>
-          <View style={styles.zoom}>
-            <IconButton icon="add" label={t('controls.zoomIn')} onPress={() => control.zoomBy(1)} />
-            <View style={styles.divider} />
-            <IconButton icon="remove" label={t('controls.zoomOut')} onPress={() => control.zoomBy(-1)} />
-          </View>
-          <IconButton
-            icon="list-outline"
-            label={t('controls.list')}
-            variant="floating"
-            size={BUTTON_SIZE}
-            onPress={onOpenList}
-          />
-        </>
+        <View style={styles.zoom}>
+          <IconButton icon="add" label={t('controls.zoomIn')} onPress={() => control.zoomBy(1)} />
+          <View style={styles.divider} />
+          <IconButton icon="remove" label={t('controls.zoomOut')} onPress={() => control.zoomBy(-1)} />
+        </View>
       )}
       <IconButton
         icon={isSatellite ? 'layers' : 'layers-outline'}

@@ -5,7 +5,9 @@ import { Gradient } from '../../../components/common/Gradient';
 import { FocusedStatusBar } from '../../../components/layout/FocusedStatusBar';
 import { useStyles, useTheme, type Theme } from '../../../styles';
 
-const GRADIENT_OPACITIES = [0.95, 0.7, 0];
+const GRADIENT_OPACITIES = [0.97, 0.92, 0.85, 0.65, 0];
+/** Reaches past the chips, so that markers fade out behind them. */
+const GRADIENT_HEIGHT = 140;
 
 interface MapOverlayProps {
   isSatellite: boolean;
@@ -26,7 +28,7 @@ export function MapOverlay({ isSatellite, header, controls, card }: MapOverlayPr
       <Gradient
         color={isSatellite ? colors.scrim : colors.screenBackground}
         opacities={GRADIENT_OPACITIES}
-        style={styles.gradient}
+        style={[styles.gradient, { height: insets.top + GRADIENT_HEIGHT }]}
       />
       {header}
       <View style={styles.footer}>
@@ -40,7 +42,7 @@ export function MapOverlay({ isSatellite, header, controls, card }: MapOverlayPr
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     overlay: { pointerEvents: 'box-none' },
-    gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 120 },
+    gradient: { position: 'absolute', top: 0, left: 0, right: 0 },
     // The bottom inset keeps the map's attribution visible.
     footer: {
       position: 'absolute',

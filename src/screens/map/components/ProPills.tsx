@@ -56,6 +56,7 @@ const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
       borderRadius: radii.radius20,
       backgroundColor: colors.cardBackground,
     },
-    proPill: { backgroundColor: colors.proBackground },
+    // Clusters have the same fill, so the edge separates the pill from one behind it.
+    proPill: { borderWidth: 1.5, borderColor: colors.cardBackground, backgroundColor: colors.proBackground },
     label: { flexShrink: 1 },
   });

@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
+import { IconButton } from '../../../components/common/IconButton';
 import { CATEGORY_ICONS, CATEGORY_IDS } from '../../../components/place/categories';
 import { useAppDispatch } from '../../../store/hooks';
 import { filtersChanged, type FilterSelection } from '../../../store/mapSlice';
@@ -9,12 +10,15 @@ import { useTheme } from '../../../styles';
 import { countActiveFilters, toggleValue } from './filterSelection';
 import { useActiveFilterChips } from './useActiveFilterChips';
 
+const CHIP_HEIGHT = 36;
+
 interface FilterChipsProps {
   selection: FilterSelection;
   onOpenFilters: () => void;
+  onOpenList: () => void;
 }
 
-export function FilterChips({ selection, onOpenFilters }: FilterChipsProps): React.JSX.Element {
+export function FilterChips({ selection, onOpenFilters, onOpenList }: FilterChipsProps): React.JSX.Element {
   const { t } = useTranslation(['map', 'place']);
   const dispatch = useAppDispatch();
   const { categoryColors } = useTheme();
@@ -26,6 +30,13 @@ export function FilterChips({ selection, onOpenFilters }: FilterChipsProps): Rea
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
+      <IconButton
+        icon="list-outline"
+        label={t('controls.list')}
+        variant="floating"
+        size={CHIP_HEIGHT}
+        onPress={onOpenList}
+      />
       <Chip
         isFloating
         icon="options-outline"
@@ -63,5 +74,5 @@ export function FilterChips({ selection, onOpenFilters }: FilterChipsProps): Rea
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   // The vertical padding keeps the shadows inside the scroll view's bounds.
-  chips: { gap: 8, paddingHorizontal: 16, paddingTop: 10, paddingBottom: 14 },
+  chips: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingTop: 10, paddingBottom: 14 },
 });

@@ -9,7 +9,7 @@ import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
 import { useAnnouncement } from '../../../components/common/useAnnouncement';
 import { useSubscription, useSubscriptionSummary } from '../../../components/pro/useSubscription';
-import { getTabRoute } from '../../../navigation/getTabRoute';
+import { navigateToTab } from '../../../navigation/navigateToTab';
 import type { RootStackParamList } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
 import { layerChosen } from '../../../store/mapSlice';
@@ -37,9 +37,10 @@ export function PaywallSuccess({ trigger, lockedCount }: RootStackParamList['Pay
     if (shortcut === 'satellite') {
       dispatch(layerChosen('satellite'));
     }
-    navigation.navigate(
-      getTabRoute({ screen: 'Map', params: { sheet: shortcut === 'filters' ? 'filters' : 'none' } }),
-    );
+    navigateToTab(navigation, {
+      screen: 'Map',
+      params: { sheet: shortcut === 'filters' ? 'filters' : 'none' },
+    });
   }
 
   return (

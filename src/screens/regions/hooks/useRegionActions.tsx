@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import type { SheetAction } from '../../../components/common/ActionSheet';
 import { useConfirm } from '../../../components/common/useConfirm';
 import { MAX_ZOOM } from '../../../components/map/tileLayers';
-import { getTabRoute } from '../../../navigation/getTabRoute';
+import { navigateToTab } from '../../../navigation/navigateToTab';
 import {
   getVersionBytes,
   type Region,
@@ -42,7 +42,7 @@ export function useRegionActions(region: Region): RegionActions {
 
   function showOnMap(): void {
     const focus = fitCamera(region.bbox, windowSize, { padding: MAP_PADDING, maxZoom: MAX_ZOOM });
-    navigation.navigate(getTabRoute({ screen: 'Map', params: { focus } }));
+    navigateToTab(navigation, { screen: 'Map', params: { focus } });
   }
 
   async function confirmDeletion(savedVersion: RegionVersion): Promise<void> {

@@ -8,7 +8,7 @@ import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { QueryBoundary, type QueryState } from '../../../components/common/QueryBoundary';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
-import { getTabRoute } from '../../../navigation/getTabRoute';
+import { navigateToTab } from '../../../navigation/navigateToTab';
 
 interface TourFallbackProps {
   query: QueryState<Tour>;
@@ -29,7 +29,7 @@ export function TourFallback({ query }: TourFallbackProps): React.JSX.Element {
           message={t('detail.goneMessage')}
           action={{
             label: t('detail.backToTours'),
-            onPress: () => navigation.navigate(getTabRoute({ screen: 'Tours' })),
+            onPress: () => navigateToTab(navigation, { screen: 'Tours' }),
           }}
         />
       ) : (
