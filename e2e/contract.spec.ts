@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { startInMemoryApi } from '../dev/api/startInMemoryApi';
-import { createPlace, createSession } from '../dev/testing/factories';
+import { createPlace, createSession, createTour } from '../dev/testing/factories';
 import { ApiClient, createEmail } from './support/ApiClient';
 import { expect, test as baseTest } from './support/fixtures';
 
@@ -18,6 +18,12 @@ class InMemoryClient extends ApiClient {
 
   async readSignInCode(email) {
     return this.server.signInCodes.get(email);
+  }
+
+  async createTour(owner, title) {
+    const tour = createTour(owner.user, { title });
+    this.server.tours.set(tour.inviteCode, tour);
+    return tour;
   }
 
   async createApprovedPlace(fields = {}) {
@@ -172,6 +178,21 @@ for (const [serverName, test] of Object.entries({
         clusters: [],
         places: [{ id, locked: false, cellX: 907, cellY: 1276 }],
       });
+    });
+
+    test('a tour code in lower case adds the member after the owner', async ({ api }) => {
+      const [owner, member] = [await api.createAccount(), await api.createAccount()];
+      const { id, inviteCode } = await api.createTour(owner, 'End of the Line');
+
+      const tour = await api.send('POST', '/tours/join', member, { code: inviteCode.toLowerCase() });
+
+      expect(tour).toMatchObject({ id, members: [{ id: owner.user.id }, { id: member.user.id }] });
+    });
+
+    test('a wrong tour code is not found', async ({ api }) => {
+      const request = api.send('POST', '/tours/join', await api.createAccount(), { code: '000000' });
+
+      await expectError(request, 404, { code: 'not_found', message: 'Tour not found' });
     });
   });
 }

@@ -1,4 +1,4 @@
-import type { Comment, Media, Notification, Place, User } from '../../src/api/generatedApi';
+import type { Comment, Media, Notification, Place, Tour, User } from '../../src/api/generatedApi';
 
 /** The data of the in-memory API. Tests read and write it directly. */
 export interface ApiState {
@@ -15,6 +15,8 @@ export interface ApiState {
   comments: Map<string, Comment>;
   /** Translated texts by `<targetLang>/<original>`. Any other text fails to translate. */
   translations: Map<string, string>;
+  /** By invite code. */
+  tours: Map<string, Tour>;
 }
 
 export function createApiState(): ApiState {
@@ -27,5 +29,6 @@ export function createApiState(): ApiState {
     ratings: new Map(),
     comments: new Map(),
     translations: new Map(),
+    tours: new Map(),
   };
 }

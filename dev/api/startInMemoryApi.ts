@@ -10,6 +10,7 @@ import { createMediaRouter } from './mediaRoutes';
 import { createNotificationRouter } from './notificationRoutes';
 import { createPlaceRouter } from './placeRoutes';
 import { RequestError, STATUS_BY_CODE } from './requestRules';
+import { createTourRouter } from './tourRoutes';
 
 const ROUTER_FACTORIES = [
   createAccountRouter,
@@ -19,6 +20,7 @@ const ROUTER_FACTORIES = [
   createMediaRouter,
   createNotificationRouter,
   createPlaceRouter,
+  createTourRouter,
 ];
 
 export interface InMemoryApi extends ApiState {

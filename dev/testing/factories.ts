@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Photo, Place, User } from '../../src/api/generatedApi';
+import type { Photo, Place, Tour, User } from '../../src/api/generatedApi';
 import type { Session } from '../presetApp';
 
 export function createUser(overrides: Partial<User> = {}): User {
@@ -93,6 +93,20 @@ export function createPhoto(overrides: Partial<Photo> = {}): Photo {
     status: 'approved',
     author: { id: randomUUID(), displayName: 'Test Author', avatarUrl: null },
     createdAt: '2024-01-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function createTour(owner: User, overrides: Partial<Tour> = {}): Tour {
+  return {
+    id: randomUUID(),
+    ownerId: owner.id,
+    title: 'Iron and Steam',
+    theme: 'Railways',
+    inviteCode: 'AB12CD',
+    places: [],
+    members: [owner],
+    createdAt: new Date().toISOString(),
     ...overrides,
   };
 }

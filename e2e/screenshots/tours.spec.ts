@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { setSubscription, tapButton } from '../support/paywall';
-import { createTour, openToursTab } from '../support/tours';
+import { openToursTab } from '../support/tours';
 
 const TOUR_LIST_URL = /\/tours\?/;
 
@@ -41,8 +41,8 @@ test('tours detail of the owner', async ({ app, api, page }) => {
 
 test('tours from a place', async ({ app, api, page }) => {
   const session = await api.createAccount();
-  await createTour(api, session, 'Iron and Steam', ['Brackwater Colliery']);
-  await createTour(api, session, 'Quiet Stones', ['Wrenhollow Abbey', 'Aldenmere Belfry']);
+  await api.createTour(session, 'Iron and Steam', ['Brackwater Colliery']);
+  await api.createTour(session, 'Quiet Stones', ['Wrenhollow Abbey', 'Aldenmere Belfry']);
   await app.open({ session });
   await app.navigate('PlaceDetail', { placeId: await api.findPlaceId('Halvorn Power Plant') });
   await tapButton(page, 'Add to tour');
@@ -73,10 +73,10 @@ test('tours without content', async ({ app, api, page }) => {
 
 test('tours after Pro has ended, and offline on a small phone', async ({ app, api, page }) => {
   const session = await api.createAccount('pro');
-  await createTour(api, session, 'First Finds');
-  await createTour(api, session, 'Quiet Stones', ['Wrenhollow Abbey']);
-  await createTour(api, session, 'Empty Sidings');
-  await createTour(api, session, 'Stillgelegte Eisenbahnausbesserungswerke', [
+  await api.createTour(session, 'First Finds');
+  await api.createTour(session, 'Quiet Stones', ['Wrenhollow Abbey']);
+  await api.createTour(session, 'Empty Sidings');
+  await api.createTour(session, 'Stillgelegte Eisenbahnausbesserungswerke', [
     'Velmoor Junction',
     'Lunaris Fun Park',
   ]);

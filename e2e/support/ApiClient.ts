@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import { Client, type QueryResultRow } from 'pg';
 import { getPorts } from '../../dev/ports';
 import type { Session } from '../../dev/presetApp';
+import type { Tour } from '../../src/api/generatedApi';
 import { SERVER_DIRECTORY } from './processes';
 
 export type AccountType = 'member' | 'pro' | 'reviewer';
@@ -108,6 +109,16 @@ export class ApiClient {
       proOnly,
     });
     return place;
+  }
+
+  /** Creates a tour of the places that have the names `placeNames`. */
+  async createTour(owner: Session, title: string, placeNames: string[] = []): Promise<Tour> {
+    let tour = await this.send<Tour>('POST', '/tours', owner, { title, theme: 'Railways' });
+    for (const name of placeNames) {
+      const placeId = await this.findPlaceId(name);
+      tour = await this.send<Tour>('POST', `/tours/${tour.id}/places`, owner, { placeId });
+    }
+    return tour;
   }
 
   async findPlaceId(name: string): Promise<string> {

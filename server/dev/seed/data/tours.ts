@@ -29,7 +29,7 @@ export const SEED_TOURS: Record<string, SeedTour> = {
     ageDays: 12,
     owner: 'mara',
     members: ['aiko', 'jonas', 'nadia'],
-    places: ['halvorn', 'velmoor', 'brackwater', 'norrick', 'stOrla'],
+    places: ['halvorn', 'stOrla', 'velmoor', 'norrick', 'brackwater'],
   },
   quietStones: {
     title: 'Quiet Stones',

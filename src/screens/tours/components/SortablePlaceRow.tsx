@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Sortable, { useItemContext } from 'react-native-sortables';
 import type { ListedPlace } from '../../../api/generatedApi';
 import { IconButton } from '../../../components/common/IconButton';
+import { useDistanceText } from '../../../hooks/useDistanceText';
 import { useStyles, type Theme } from '../../../styles';
 import { usePlaceName } from '../hooks/usePlaceName';
 import { TourPlaceRow } from './TourPlaceRow';
@@ -23,6 +24,7 @@ export function SortablePlaceRow({
 }: SortablePlaceRowProps): React.JSX.Element {
   const { t } = useTranslation('tours');
   const styles = useStyles(createStyles);
+  const distanceText = useDistanceText(place);
   const getPlaceName = usePlaceName();
   const { activationAnimationProgress } = useItemContext();
   const liftStyle = useAnimatedStyle(() => ({ opacity: activationAnimationProgress.get() }));
@@ -30,7 +32,7 @@ export function SortablePlaceRow({
   return (
     <View style={styles.row}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.liftedBackground, liftStyle]} />
-      <TourPlaceRow place={place} position={position} />
+      <TourPlaceRow place={place} position={position} detail={distanceText} />
       {onHandlePress && (
         <Sortable.Handle style={styles.handle}>
           <IconButton

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import React, { useState } from 'react';
+import React, { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { baseApi } from '../../../api/baseApi';
@@ -26,12 +27,19 @@ interface TourListProps {
 
 export function TourList({ role, onRoleChange }: TourListProps): React.JSX.Element {
   const { t } = useTranslation('tours');
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { formatNumber } = useFormatters();
   const { query, savedAt, loadNextPage } = useTourList(role);
   const { counts, remainingCount } = useTourLimit();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const header = <TourListHeader savedAt={savedAt} />;
+
+  // Other members delete, rename and join tours while the tab stays mounted.
+  useEffect(
+    () => navigation.addListener('focus', () => dispatch(baseApi.util.invalidateTags(['TourLists']))),
+    [dispatch, navigation],
+  );
 
   function getTabLabel(tabRole: TourRole): string {
     const name = t(`list.${tabRole}.tab`);
@@ -55,24 +63,17 @@ export function TourList({ role, onRoleChange }: TourListProps): React.JSX.Eleme
         onChange={onRoleChange}
         style={styles.tabs}
       />
+      {!query.data?.length && header}
       <QueryBoundary
         query={query}
         errorTitle={t('list.errorTitle')}
-        skeleton={
-          <>
-            {header}
-            <ListSkeleton rowCount={3} rowHeight={CARD_HEIGHT} />
-          </>
-        }
+        skeleton={<ListSkeleton rowCount={3} rowHeight={CARD_HEIGHT} />}
         empty={
-          <>
-            {header}
-            <EmptyState
-              icon={role === 'owner' ? 'trail-sign-outline' : 'people-outline'}
-              title={t(`list.${role}.emptyTitle`)}
-              message={t(`list.${role}.emptyMessage`)}
-            />
-          </>
+          <EmptyState
+            icon={role === 'owner' ? 'trail-sign-outline' : 'people-outline'}
+            title={t(`list.${role}.emptyTitle`)}
+            message={t(`list.${role}.emptyMessage`)}
+          />
         }
       >
         {tours => (

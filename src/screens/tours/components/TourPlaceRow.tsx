@@ -6,7 +6,6 @@ import { AppText } from '../../../components/common/AppText';
 import { ListRow } from '../../../components/common/ListRow';
 import { ProTag } from '../../../components/common/ProTag';
 import { CategoryLabel } from '../../../components/place/CategoryLabel';
-import { useDistanceText } from '../../../hooks/useDistanceText';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenPlace } from '../hooks/useOpenPlace';
 import { usePlaceName } from '../hooks/usePlaceName';
@@ -16,12 +15,13 @@ interface TourPlaceRowProps {
   place: ListedPlace;
   /** Starts at 1. */
   position: number;
+  /** Follows the category, such as a distance. */
+  detail?: string | null;
 }
 
-export function TourPlaceRow({ place, position }: TourPlaceRowProps): React.JSX.Element {
+export function TourPlaceRow({ place, position, detail }: TourPlaceRowProps): React.JSX.Element {
   const { t } = useTranslation('place');
   const { formatNumber } = useFormatters();
-  const distanceText = useDistanceText(place);
   const getPlaceName = usePlaceName();
   const openPlace = useOpenPlace();
 
@@ -33,7 +33,7 @@ export function TourPlaceRow({ place, position }: TourPlaceRowProps): React.JSX.
         place.locked ? (
           t('locked.hint')
         ) : (
-          <CategoryLabel categoryId={place.categoryId} detail={distanceText} variant="caption" />
+          <CategoryLabel categoryId={place.categoryId} detail={detail} variant="caption" />
         )
       }
       leading={
