@@ -40,6 +40,11 @@ body .leaflet-container {
   visibility: hidden;
 }
 
+/* A phone's multiline input starts at one line and grows with its text. */
+textarea[dir='auto'] {
+  field-sizing: content;
+}
+
 .status-bar,
 .clock,
 .home-indicator {

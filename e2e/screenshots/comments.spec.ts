@@ -51,13 +51,17 @@ test('comments at a reply on a small phone, signed out', async ({ app, api, page
 
 test('comments loading, failed, empty and refused', async ({ app, api, page }) => {
   await app.open({ session: await api.createAccount() });
-  const heldRoute = new Promise(resolve => page.route(COMMENTS_URL, resolve, { times: 1 }));
-  await app.navigate('Comments', { placeId: await api.findPlaceId('Marrowby Castle') });
-  await app.captureScreenshots('comments-loading');
-  await (await heldRoute).fulfill(SERVER_ERROR);
+  const placeId = await api.findPlaceId('Marrowby Castle');
+  await page.route(COMMENTS_URL, route => route.fulfill(SERVER_ERROR));
+  await app.navigate('Comments', { placeId });
   await expect(page.getByText('Comments didn’t load')).toBeVisible();
   await app.captureScreenshots('comments-error');
+  let releaseResponses;
+  const release = new Promise(resolve => (releaseResponses = resolve));
+  await page.route(COMMENTS_URL, route => release.then(() => route.continue()));
   await page.getByRole('button', { name: 'Try again' }).tap();
+  await app.captureScreenshots('comments-loading');
+  releaseResponses();
   await expect(page.getByText('No comments yet')).toBeVisible();
   await app.captureScreenshots('comments-empty');
   const refusal = {

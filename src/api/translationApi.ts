@@ -1,5 +1,6 @@
+import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { AppDispatch } from '../store/types';
-import { baseApi } from './baseApi';
+import type { ApiError } from './apiError';
 import { sendApiRequest, type ApiResult } from './baseQuery';
 import type { Language, ListTranslationsApiResponse, TranslatedField } from './generatedApi';
 
@@ -12,6 +13,11 @@ export interface TranslationRequest {
   targetLang: Language;
   /** Not sent. As part of the cache key, it makes an edited text a new request. */
   original: string;
+}
+
+interface TranslationResult {
+  original: string;
+  text: string;
 }
 
 interface Batch {
@@ -41,19 +47,28 @@ function joinBatch(dispatch: AppDispatch, { sourceId, field, targetLang }: Trans
   return batch;
 }
 
-export const { useTranslateTextQuery } = baseApi.injectEndpoints({
+async function translateText(
+  request: TranslationRequest,
+  { dispatch }: BaseQueryApi,
+): Promise<ApiResult<TranslationResult>> {
+  const { data, error } = await joinBatch(dispatch, request).response;
+  const translation = data?.items.find(item => item.sourceId === request.sourceId);
+  if (translation?.isTranslated) {
+    return { data: { original: request.original, text: translation.text } };
+  }
+  // Unlike a result, an error is requested again the next time the text appears.
+  const message = `sourceId ${request.sourceId} was not translated to ${request.targetLang}`;
+  return { error: error ?? { code: 'unavailable', status: null, message } };
+}
+
+// Separate from `baseApi`, which defers every tag invalidation while any of its queries is pending.
+export const translationApi = createApi({
+  reducerPath: 'translationApi',
+  baseQuery: fakeBaseQuery<ApiError>(),
+  refetchOnReconnect: true,
   endpoints: build => ({
-    translateText: build.query<{ original: string; text: string }, TranslationRequest>({
-      async queryFn(request, { dispatch }) {
-        const { data, error } = await joinBatch(dispatch, request).response;
-        const translation = data?.items.find(item => item.sourceId === request.sourceId);
-        if (translation?.isTranslated) {
-          return { data: { original: request.original, text: translation.text } };
-        }
-        // Unlike a result, an error is requested again the next time the text appears.
-        const message = `sourceId ${request.sourceId} was not translated to ${request.targetLang}`;
-        return { error: error ?? { code: 'unavailable', status: null, message } };
-      },
-    }),
+    translateText: build.query<TranslationResult, TranslationRequest>({ queryFn: translateText }),
   }),
 });
+
+export const { useTranslateTextQuery } = translationApi;

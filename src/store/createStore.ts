@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import { rememberEnhancer, rememberReducer } from 'redux-remember';
 import { baseApi } from '../api/baseApi';
 import '../api/registerCacheTags';
+import { translationApi } from '../api/translationApi';
 import type { Services } from '../services/services';
 import { registerListeners } from './registerListeners';
 import { PERSISTED_KEYS, rootReducer } from './rootReducer';
@@ -34,7 +35,7 @@ export function createStore(services: Services): AppStore {
         serializableCheck: false,
       })
         .prepend(listeners.middleware)
-        .concat(baseApi.middleware),
+        .concat(baseApi.middleware, translationApi.middleware),
     // The enhancer is outermost so that its rehydration action passes through the listeners.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().prepend(

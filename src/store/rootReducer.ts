@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
+import { translationApi } from '../api/translationApi';
 import { queueSlice } from '../offline/queue/queueSlice';
 import { regionsSlice } from '../offline/regions/regionsSlice';
 import { deviceSlice } from './deviceSlice';
@@ -22,6 +23,7 @@ export const rootReducer = combineSlices(
   sessionSlice,
   sessionTokenSlice,
   settingsSlice,
+  translationApi,
 );
 
 /** The slices that survive a restart. */

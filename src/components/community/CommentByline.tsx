@@ -27,6 +27,6 @@ export function CommentByline({ name, createdAt, kind }: CommentBylineProps): Re
 }
 
 const styles = StyleSheet.create({
-  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   name: { flexShrink: 1, fontWeight: '700' },
 });

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   placeholder: { paddingVertical: 7, fontStyle: 'italic' },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   byline: { flex: 1 },
-  replyLink: { alignSelf: 'flex-start', marginTop: 6 },
+  replyLink: { alignSelf: 'flex-start', marginTop: 10 },
 });
