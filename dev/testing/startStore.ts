@@ -15,10 +15,15 @@ export interface StoreOptions extends AppPreset {
 
 const stores: AppStore[] = [];
 
-// RTK Query's eviction timers would keep Jest running.
-afterEach(() => {
-  act(() => stores.splice(0).forEach(store => store.dispatch(baseApi.util.resetApiState())));
-});
+// RTK Query's eviction timers, and the retries of an unsent write, would keep Jest running.
+afterEach(() =>
+  act(async () => {
+    for (const store of stores.splice(0)) {
+      store.dispatch(baseApi.util.resetApiState());
+      await store.dispatch((_dispatch, _getState, { offline }) => offline.account?.queue.close());
+    }
+  }),
+);
 
 export function resetStoreAfterTest(store: AppStore): void {
   stores.push(store);

@@ -44,9 +44,12 @@ test('notifications', async ({ api, app, page }) => {
   await app.touch.swipe(row, { x: -185 }, () => app.captureScreenshots('notifications-threshold'));
   await app.captureScreenshots('notifications-undo');
 
-  await app.touch.longPress(getNotificationRow(page, 'Aiko Moriyane joined'));
-  await app.captureScreenshots('notifications-actions');
-  await page.getByRole('button', { name: 'Mark as read' }).tap();
+  const markRead = page.getByRole('button', { name: 'Mark as read' });
+  await app.touch.swipe(getNotificationRow(page, 'Aiko Moriyane joined'), {}, async () => {
+    await expect(markRead).toBeVisible();
+    await app.captureScreenshots('notifications-actions');
+  });
+  await markRead.tap();
 
   await app.setOnline(false);
   await app.restart();

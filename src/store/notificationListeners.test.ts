@@ -21,7 +21,6 @@ it('asks for the permission at the first submission, and not before', async () =
   await queue.enqueueWrite(createSubmissionWrite('Old Mill', 0));
 
   await waitFor(() => expect(registerDevice).toHaveBeenCalledTimes(1));
-  await queue.close();
 });
 
 it('sends the device token on connection once the permission is granted', async () => {

@@ -5,7 +5,9 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const timestampSchema = z.string().meta({ format: 'date-time' });
 
 /** PostgreSQL has no year 0. */
-export const timestampInputSchema = z.iso.datetime().regex(/^(?!0000)/);
+export const timestampInputSchema = z.iso
+  .datetime()
+  .refine(text => !text.startsWith('0000'), 'must be after year 0');
 
 /** Members' text: trimmed, normalised, and free of characters that PostgreSQL cannot store. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {

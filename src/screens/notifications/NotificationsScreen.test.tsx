@@ -54,7 +54,7 @@ describe('rows', () => {
     ],
     [
       { type: 'badge', badgeId: 'timeKeeper' },
-      /You earned a new badge: Time Keeper/,
+      /You earned a new badge:\sTime Keeper/,
       () => ({ name: 'Achievements' }),
     ],
     [

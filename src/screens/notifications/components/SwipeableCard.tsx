@@ -42,7 +42,7 @@ export function SwipeableCard({
         <View collapsable={false}>
           <SwipeAction phase="revealed" offset={offset} rowWidth={rowWidth} />
           <SwipeAction phase="pastThreshold" offset={offset} rowWidth={rowWidth} />
-          <Animated.View style={offsetStyle}>
+          <Animated.View style={[styles.card, offsetStyle]}>
             <PressableScale
               aria-label={label}
               disabled={isDismissed}
@@ -50,7 +50,7 @@ export function SwipeableCard({
               onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'dismiss' && onDismiss()}
               onPress={() => isAtRest() && onPress()}
               onLongPress={() => isAtRest() && onLongPress()}
-              style={styles.card}
+              style={styles.content}
             >
               {children}
             </PressableScale>
@@ -66,12 +66,14 @@ const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
     row: { paddingHorizontal: ROW_MARGIN, paddingBottom: spacing.space8 },
     card: {
       ...shadows.shadowLow,
+      borderRadius: radii.radius24,
+      backgroundColor: colors.cardBackground,
+    },
+    content: {
       minHeight: 84,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.space12,
       padding: spacing.space12,
-      borderRadius: radii.radius24,
-      backgroundColor: colors.cardBackground,
     },
   });
