@@ -25,7 +25,11 @@ export function useBlockMember(): (member: NamedMember) => void {
     });
     if (isConfirmed) {
       const { error } = await blockMember({ id });
-      showSnackbar({ message: error ? getErrorMessage(error) : t('block.blocked', { name }) });
+      showSnackbar(
+        error
+          ? { message: getErrorMessage(error), icon: 'alert-circle-outline' }
+          : { message: t('block.blocked', { name }) },
+      );
     }
   }
 
