@@ -59,7 +59,7 @@ test('review reports', async ({ app, page }) => {
   await app.captureScreenshots('review-report');
 
   await app.navigate('AuditLog');
-  await expect(page.getByText('Rosenhag Manor')).toBeVisible();
+  await expect(page.getByText('Place approved').first()).toBeVisible();
   await app.captureScreenshots('review-audit-log');
 });
 

@@ -29,12 +29,12 @@ const CHALLENGES = [
   },
 ];
 
-/** The XP of the last seven days is dated in this week, so that the weekly leaderboard is filled on a Monday too. */
+/** The XP of the last 30 days is dated in this week, so that the weekly leaderboard is filled on a Monday too. */
 async function seedXp({ database }: Context): Promise<void> {
   await database.queryRows(sql`
     INSERT INTO xp_entry (user_id, source_type, source_id, amount, created_at)
     SELECT user_id, source_type, id, amount,
-      CASE WHEN earned_at > now() - interval '7 days' THEN greatest(earned_at, date_trunc('week', now(), 'UTC')) ELSE earned_at END
+      CASE WHEN earned_at > now() - interval '30 days' THEN greatest(earned_at, date_trunc('week', now(), 'UTC')) ELSE earned_at END
     FROM (
       SELECT submitted_by AS user_id, 'place' AS source_type, id, ${PLACE_XP}::int AS amount, created_at AS earned_at
       FROM place WHERE status = 'approved'

@@ -18,7 +18,7 @@ export function AchievementsScreen(): React.JSX.Element {
   const { user } = useSession();
   const [tab, setTab] = useState<(typeof TABS)[number]>('progress');
 
-  // A comment earns XP without a notification.
+  // A removal takes XP back without a notification.
   useEffect(() => {
     dispatch(refreshUser());
   }, [dispatch]);

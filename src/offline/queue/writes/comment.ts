@@ -1,3 +1,4 @@
+import { refreshUser } from '../../../api/baseQuery';
 import type { Comment, CommentInput, CommentThread } from '../../../api/generatedApi';
 import { pagedApi } from '../../../api/generatedPagedApi';
 import type { Page } from '../../../api/paging';
@@ -46,6 +47,8 @@ export async function sendComment(
   const input: CommentInput = { placeId, body, parentId, kind };
   const comment = await sendRequest<Comment>({ method: 'POST', url: '/comments', body: input });
   dispatch(addToLoadedLists(comment));
+  // A comment earns XP.
+  dispatch(refreshUser());
   dispatch(
     pagedApi.util.invalidateTags(['Achievements', 'Comments', 'Feed', { type: 'Place', id: placeId }]),
   );

@@ -8,15 +8,16 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { BaseMap } from '../../../components/map/BaseMap';
 import { PlaceMarker } from '../../../components/map/PlaceMarker';
 import { SelectedPlaceMarker } from '../../../components/map/SelectedPlaceMarker';
+import { DUPLICATE_RADIUS_METERS } from '../../../components/place/duplicateRadius';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useStyles, type Theme } from '../../../styles';
+import { useServices } from '../../../services/ServicesContext';
+import { useStyles, useTheme, type Theme } from '../../../styles';
 import { getEnclosingBbox } from '../../../utils/geo/bbox';
 import { fitCamera } from '../../../utils/geo/camera';
-import { getDistanceMeters } from '../../../utils/geo/distance';
 import { DetailSection } from './DetailSection';
 import { PlaceLink } from './PlaceLink';
 
-const MAP_HEIGHT = 220;
+const MAP_HEIGHT = 240;
 const MAX_ZOOM = 16;
 /** Shows the surroundings of a place that has no neighbour. */
 const OVERVIEW_ZOOM = 11;
@@ -30,12 +31,14 @@ export function NearbyPlaces({
 }): React.JSX.Element {
   const { t } = useTranslation('review');
   const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const { MapCircle } = useServices().map;
   const { width } = useWindowDimensions();
   const { formatDistance } = useFormatters();
   const camera = fitCamera(
     getEnclosingBbox([place, ...nearbyPlaces]),
     { width, height: MAP_HEIGHT },
-    { padding: 70, maxZoom: nearbyPlaces.length > 0 ? MAX_ZOOM : OVERVIEW_ZOOM },
+    { padding: 90, maxZoom: nearbyPlaces.length > 0 ? MAX_ZOOM : OVERVIEW_ZOOM },
   );
 
   return (
@@ -43,6 +46,12 @@ export function NearbyPlaces({
       <Card padding="none">
         <View style={styles.map}>
           <BaseMap key={`${place.lat},${place.lng}`} initialCamera={camera}>
+            <MapCircle
+              center={place}
+              radiusMeters={DUPLICATE_RADIUS_METERS}
+              strokeColor={colors.accent}
+              fillColor={colors.transparent}
+            />
             {nearbyPlaces.map(nearby => (
               <PlaceMarker
                 key={nearby.id}
@@ -65,11 +74,7 @@ export function NearbyPlaces({
           )}
           <RowGroup>
             {nearbyPlaces.map(nearby => (
-              <PlaceLink
-                key={nearby.id}
-                place={nearby}
-                detail={formatDistance(getDistanceMeters(place, nearby))}
-              />
+              <PlaceLink key={nearby.id} place={nearby} detail={formatDistance(nearby.distanceMeters)} />
             ))}
           </RowGroup>
         </View>

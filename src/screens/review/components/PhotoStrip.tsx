@@ -97,7 +97,9 @@ export function PhotoStrip({
             onClose={() => setOpenPhotoId(undefined)}
           >
             <View style={styles.pagerAction}>
-              {openImage.isRejected && <Tag tone="error" label={t('photos.rejected')} />}
+              {openImage.isRejected && (
+                <Tag tone="error" label={t('photos.rejected')} style={styles.pagerTag} />
+              )}
               {renderDecisionButton(openImage)}
             </View>
           </ZoomablePager>
@@ -121,6 +123,7 @@ const createStyles = ({ radii, spacing }: Theme) =>
       gap: spacing.space4,
     },
     tileAction: { position: 'absolute', right: spacing.space8, bottom: spacing.space8, maxWidth: '90%' },
+    pagerTag: { alignSelf: 'center' },
     pagerAction: {
       flexDirection: 'row',
       alignItems: 'center',

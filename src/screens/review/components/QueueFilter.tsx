@@ -1,6 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useGetReviewCountsQuery, type ReviewItemType } from '../../../api/generatedApi';
 import { Chip } from '../../../components/common/Chip';
 import { getReviewItemCount } from '../../../utils/getReviewItemCount';
@@ -18,14 +18,7 @@ export function QueueFilter({ selectedType, onSelect }: QueueFilterProps): React
   const { t } = useTranslation('review');
   const { data: counts } = useGetReviewCountsQuery(undefined, REFETCH_ON_MOUNT);
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('queue.filter')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.chips}
-    >
+    <View role="radiogroup" aria-label={t('queue.filter')} style={styles.chips}>
       {TYPES.map(type => {
         const label = t(`queue.filters.${type ?? 'all'}`);
         return (
@@ -40,11 +33,10 @@ export function QueueFilter({ selectedType, onSelect }: QueueFilterProps): React
           />
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 8, paddingHorizontal: 16, paddingVertical: 4 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16, paddingVertical: 4 },
 });

@@ -4,6 +4,7 @@ import type { SubmissionReview } from '../../../api/generatedApi';
 import { Banner } from '../../../components/common/Banner';
 import { Card } from '../../../components/common/Card';
 import { useDiscardGuard } from '../../../components/common/useDiscardGuard';
+import { getDistanceMeters } from '../../../utils/geo/distance';
 import { usePlaceEdits } from '../hooks/usePlaceEdits';
 import { ChangeComparison } from './ChangeComparison';
 import { DetailLayout } from './DetailLayout';
@@ -30,6 +31,10 @@ export function SubmissionContent({ review, onDecided }: SubmissionContentProps)
   const photos = isNewPlace ? place.photos : submission.photos;
   // The owner can remove a marked photo while the reviewer reads.
   const rejectedPhotoIds = photos.map(photo => photo.id).filter(id => markedPhotoIds.includes(id));
+  // The server measured from the submitted position, which the reviewer may have moved.
+  const neighbors = nearbyPlaces
+    .map(nearby => ({ ...nearby, distanceMeters: getDistanceMeters(edits.editedPlace, nearby) }))
+    .sort((first, second) => first.distanceMeters - second.distanceMeters);
   useDiscardGuard(edits.hasEdits && submission.status === 'pending');
 
   function toggleRejection(photoId: string): void {
@@ -50,7 +55,7 @@ export function SubmissionContent({ review, onDecided }: SubmissionContentProps)
       <PhotoStrip photos={photos} rejectedIds={rejectedPhotoIds} onToggleRejection={toggleRejection} />
       {isNewPlace ? (
         <>
-          <SubmissionWarnings facts={edits.editedPlace} nearestPlace={nearbyPlaces.at(0)} />
+          <SubmissionWarnings facts={edits.editedPlace} nearestPlace={neighbors.at(0)} />
           <PlaceEditor edits={edits} />
         </>
       ) : (
@@ -67,7 +72,7 @@ export function SubmissionContent({ review, onDecided }: SubmissionContentProps)
       {submission.note ? (
         <Banner tone="neutral" icon="chatbubble-outline" title={t('detail.note')} message={submission.note} />
       ) : null}
-      <NearbyPlaces place={edits.editedPlace} nearbyPlaces={nearbyPlaces} />
+      <NearbyPlaces place={edits.editedPlace} nearbyPlaces={neighbors} />
       {submitter && (
         <DetailSection title={t('member.submitter')}>
           <MemberRecordCard member={submitter} />
