@@ -82,7 +82,7 @@ test('tours after Pro has ended, and offline on a small phone', async ({ app, ap
   ]);
   await setSubscription(api, session, 'ended', -1);
   await openToursTab(app, session);
-  await expect(page.getByText('Your Pro plan has ended')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your Pro plan has ended' })).toBeVisible();
   await app.captureScreenshots('tours-lapsed');
   await page.setViewportSize({ width: 320, height: 640 });
   await tapButton(page, 'Stillgelegte');
