@@ -45,10 +45,12 @@ test('notifications', async ({ api, app, page }) => {
   await app.captureScreenshots('notifications-undo');
 
   const markRead = page.getByRole('button', { name: 'Mark as read' });
-  await app.touch.swipe(getNotificationRow(page, 'Aiko Moriyane joined'), {}, async () => {
-    await expect(markRead).toBeVisible();
-    await app.captureScreenshots('notifications-actions');
-  });
+  // Headless Chromium ends a long touch with a click, which would hit the sheet's backdrop.
+  await getNotificationRow(page, 'Aiko Moriyane joined').hover();
+  await page.mouse.down();
+  await expect(markRead).toBeVisible();
+  await page.mouse.up();
+  await app.captureScreenshots('notifications-actions');
   await markRead.tap();
 
   await app.setOnline(false);

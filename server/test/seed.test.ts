@@ -27,3 +27,13 @@ it('adds nothing on a second run', { timeout: SEED_TIMEOUT_MS }, async () => {
     { count: 2024 },
   ]);
 });
+
+it('gives the test member notifications of all five types', { timeout: SEED_TIMEOUT_MS }, async () => {
+  await seedDatabase(testServer.context);
+
+  const rows = await queryRows(sql`
+    SELECT DISTINCT type FROM notification JOIN app_user ON app_user.id = user_id
+    WHERE email = 'member@vestige.test' ORDER BY type`);
+
+  expect(rows.map(row => row.type)).toEqual(['approved', 'badge', 'rejected', 'reply', 'tourJoin']);
+});

@@ -1,6 +1,7 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { entriesChanged, selectQueueEntries } from '../offline/queue/queueSlice';
+import type { QueuedWrite } from '../offline/queue/writes/queuedWrite';
 import { appForegrounded, realtimeConnected, realtimeEventReceived } from './actions';
 import { enablePush } from './pushThunks';
 import { selectIsSignedIn } from './sessionSlice';
@@ -10,7 +11,7 @@ import type { StartAppListening } from './types';
 const REFETCH_DEBOUNCE_MS = 200;
 
 /** The queued writes that a reviewer or another member answers. */
-const ANSWERED_WRITE_TYPES: string[] = ['submission', 'addedPhotos', 'placeUpdate', 'comment'];
+const ANSWERED_WRITE_TYPES: QueuedWrite['type'][] = ['submission', 'addedPhotos', 'placeUpdate', 'comment'];
 
 function isNotificationEvent(action: UnknownAction): boolean {
   return realtimeEventReceived.match(action) && action.payload.name.startsWith('notification:');

@@ -33,7 +33,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
   return (
     <Screen>
       <StackHeader
-        overline={unreadCount > 0 ? countText : t('nothingNew')}
+        overline={unreadCount > 0 ? countText : t(query.data ? 'nothingNew' : 'overline')}
         largeTitle={t('title')}
         trailing={
           <>
