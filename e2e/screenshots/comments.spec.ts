@@ -71,7 +71,7 @@ test('comments loading, failed, empty and refused', async ({ app, api, page }) =
   };
   await page.route(`${api.url}/comments`, route => route.fulfill(refusal));
   await sendComment(page, 'The keep looks best from the mill road.');
-  await expect(page.getByText('Not sent')).toBeVisible();
+  await expect(page.getByText('Not sent', { exact: true })).toBeVisible();
   await app.captureScreenshots('comments-refused');
 });
 
