@@ -29,7 +29,10 @@ async function downloadPlace(
   const { name } = await api.createApprovedPlace({ lat, lng, proOnly: true });
   const session = await api.createAccount('pro');
   await app.open({ session, camera: ELSEWHERE });
-  await app.page.route(/\/places\?/, route => route.abort());
+  await app.page.route(
+    url => url.pathname === '/places',
+    route => route.abort(),
+  );
   await downloadRegion(app, 'Outback', {
     west: lng - HALF_SIDE_DEGREES,
     south: lat - HALF_SIDE_DEGREES,

@@ -41,6 +41,8 @@ export function createStore(services: Services): AppStore {
       getDefaultEnhancers().prepend(
         rememberEnhancer(services.storage, PERSISTED_KEYS, {
           prefix: STORAGE_KEY_PREFIX,
+          // The default of 100 ms would lose a finished download if the app closed right after it.
+          persistThrottle: 0,
           errorHandler: reportError,
         }),
       ),

@@ -31,7 +31,7 @@ export function RegionThumbnail({ region }: { region: Region }): React.JSX.Eleme
   const isOnline = useIsOnline();
   const bundledSource = useBundledTiles()?.[scheme];
   const camera = fitCamera(region.bbox, SIZE, { padding: PADDING, maxZoom: MAX_ZOOM });
-  const tileZoom = Math.round(camera.zoom);
+  const tileZoom = Math.ceil(camera.zoom);
   const tileSize = TILE_SIZE * 2 ** (camera.zoom - tileZoom);
 
   function getSource(): TileSource | undefined {
