@@ -24,7 +24,7 @@ interface NotificationRowProps extends RowHandlers {
 }
 
 // Compared by value, because each refetch creates new objects for unchanged notifications.
-export const NotificationRow = memo(function NotificationRow({
+export const NotificationRow = memo(function MemoizedRow({
   notification,
   relativeTime,
   onOpen,
