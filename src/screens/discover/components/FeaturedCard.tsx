@@ -76,5 +76,6 @@ const createStyles = ({ radii, spacing }: Theme) =>
       columnGap: spacing.space8,
       padding: spacing.space12,
     },
-    titles: { flexShrink: 1 },
+    // The name wraps before the resting divider.
+    titles: { maxWidth: '48%' },
   });

@@ -1,10 +1,11 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import type { DiscoverItem } from '../../../api/generatedApi';
 import { Button } from '../../../components/common/Button';
+import type { TabScreenProps } from '../../../navigation/routes';
 import { useTheme } from '../../../styles';
 import { COLUMN_COUNT, GRID_MARGIN, TILE_GAP } from '../gridLayout';
 import type { DiscoverItems } from '../hooks/useDiscoverItems';
@@ -25,7 +26,15 @@ export function PhotoGrid({ items, list, children }: PhotoGridProps): React.JSX.
   const { t } = useTranslation(['discover', 'common']);
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<DiscoverItem>>(null);
+  const navigation = useNavigation<TabScreenProps<'Discover'>['navigation']>();
+  const { refreshItems } = list;
+
+  // A tap on the active tab scrolls to the top and refreshes, for those who cannot pull.
   useScrollToTop(listRef);
+  useEffect(
+    () => navigation.addListener('tabPress', () => navigation.isFocused() && refreshItems()),
+    [navigation, refreshItems],
+  );
 
   return (
     <FlashList
@@ -45,7 +54,7 @@ export function PhotoGrid({ items, list, children }: PhotoGridProps): React.JSX.
       refreshControl={
         <RefreshControl
           refreshing={list.isRefreshing}
-          onRefresh={list.refreshItems}
+          onRefresh={refreshItems}
           tintColor={colors.foregroundSecondary}
           colors={[colors.accent]}
           progressBackgroundColor={colors.cardBackground}

@@ -1,25 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { DiscoverFilter, FilterProps } from '../discoverFilter';
 import { GRID_MARGIN } from '../gridLayout';
 
+const MIN_WIDTH_WITH_ICONS = 360;
+
 export function ScopeControl({ filter, onChange }: FilterProps): React.JSX.Element {
   const { t } = useTranslation('discover');
   const { formatDistance } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
   const isNearby = filter.scope === 'nearby';
+  const nearbyIcon = isNearby ? 'navigate' : 'navigate-outline';
   return (
     <SegmentedControl<DiscoverFilter['scope']>
       label={t('scope.label')}
       value={filter.scope}
       onChange={scope => onChange({ scope })}
       options={[
-        { value: 'everywhere', label: t('scope.everywhere'), icon: 'earth-outline' },
+        { value: 'everywhere', label: t('scope.everywhere'), icon: hasIcons ? 'earth-outline' : undefined },
         {
           value: 'nearby',
           label: t('scope.nearby', { radius: formatDistance(filter.radiusKilometers * 1000) }),
-          icon: isNearby ? 'navigate' : 'navigate-outline',
+          icon: hasIcons ? nearbyIcon : undefined,
           iconColor: isNearby ? 'accent' : undefined,
         },
       ]}
