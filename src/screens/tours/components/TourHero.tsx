@@ -34,7 +34,7 @@ export function TourHero({ tour }: TourHeroProps): React.JSX.Element {
     >
       <TourCover isLarge place={coverPlace} style={StyleSheet.absoluteFill} />
       <Scrim edge="top" height={insets.top + HEADER_HEIGHT} />
-      <Scrim height={190} />
+      <Scrim height={230} />
       <View style={styles.titles}>
         <AppText variant="overline" color="onOverlay">
           {tour.theme}
