@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { createViewport } from '../../../dev/fakes/fakeMap';
 import { SIMULATED_POSITION } from '../../../dev/fakes/FakeLocation';
 import { createCluster, createPin, createPlaceSummary } from '../../../dev/testing/mapFixtures';
 import { getMapCamera, panMap, pressButton, START_CAMERA, startMapApi } from '../../../dev/testing/mapScreen';
@@ -68,6 +69,14 @@ describe('selection', () => {
     });
 
     expect(await screen.findByText('4 more here with Pro')).toBeOnTheScreen();
+  });
+
+  it('says that the area is empty when its only marker is just off screen', async () => {
+    const pin = createPin({ lng: createViewport(START_CAMERA).bbox.east + 0.001 });
+
+    await renderApp({ api: await startMapApi([pin]), settings });
+
+    expect(await screen.findByText('No places recorded here yet')).toBeOnTheScreen();
   });
 });
 

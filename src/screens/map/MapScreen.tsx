@@ -11,6 +11,7 @@ import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectFilters, selectLayer } from '../../store/mapSlice';
+import { containsCoordinates } from '../../utils/geo/bbox';
 import { getRadiusCamera } from './cameraTargets';
 import { LayerSheet } from './components/LayerSheet';
 import { MapContent } from './components/MapContent';
@@ -37,13 +38,15 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
   const { position } = useDeviceLocation();
   const layer = useAppSelector(state => (isPro ? selectLayer(state) : 'standard'));
   const isSatellite = layer === 'satellite';
-  const { control, grid, mapProps } = useMapCamera(
+  const { control, grid, viewportBbox, mapProps } = useMapCamera(
     getMaxLegibleZoom(isSatellite ? 'satellite' : 'light', useTileStyles()),
   );
   const filterSelection = useApplicableFilters(useAppSelector(selectFilters));
   const criteria = useMapCriteria(filterSelection);
   const source = useMapMarkers(grid, criteria);
-  const { lockedCount } = countPlaces(source.visibleMarkers);
+  const { placeCount, lockedCount } = countPlaces(
+    source.markers.filter(marker => viewportBbox && containsCoordinates(viewportBbox, marker)),
+  );
   const { openSheetName, list, openSheet, listViewport, listCluster, closeSheet } = useMapSheets({
     route,
     navigation,
@@ -97,6 +100,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
             <ProNotice style={styles.proNotice} />
             <MapNotice
               source={source}
+              isEmpty={placeCount === 0}
               hasFilters={countActiveFilters(filterSelection) > 0}
               onZoomOut={() => control.zoomBy(-2)}
             />

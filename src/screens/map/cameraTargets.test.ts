@@ -34,6 +34,6 @@ describe('getSelectionCamera', () => {
   it('keeps the selected pin clear of the chips and the preview card', () => {
     const position = { lat: 52.39, lng: 13.06 };
 
-    expect(isSelectionCovered(position, getSelectionCamera(position, 9), size)).toBe(false);
+    expect(isSelectionCovered(position, getSelectionCamera(position, 9, size), size)).toBe(false);
   });
 });

@@ -35,9 +35,11 @@ export function getClusterCamera(
   return { ...camera, zoom: Math.max(camera.zoom, nextZoom) };
 }
 
-/** The camera that shows a selected pin midway between the chips and the preview card. */
-export function getSelectionCamera(position: Coordinates, zoom: number): MapCamera {
-  const offset = { x: 0, y: (PREVIEW_CARD_HEIGHT - TOP_OVERLAY_HEIGHT - SELECTED_PIN_HEIGHT) / 2 };
+/** The camera that shows a selected pin midway between the chips and the preview card, and never under the chips. */
+export function getSelectionCamera(position: Coordinates, zoom: number, size: Size): MapCamera {
+  const minPinY = TOP_OVERLAY_HEIGHT + SELECTED_PIN_HEIGHT;
+  const pinY = Math.max((minPinY + size.height - PREVIEW_CARD_HEIGHT) / 2, minPinY);
+  const offset = { x: 0, y: size.height / 2 - pinY };
   return { ...getOffsetCoordinates({ ...position, zoom }, offset), zoom };
 }
 

@@ -20,7 +20,7 @@ export type MarkerStatus = 'loading' | 'loaded' | 'failed';
 export interface MapMarkersResult {
   /** What to draw: the markers on screen and around it, merged so that none overlap. */
   markers: Marker[];
-  /** The markers on screen before merging, for counts and lists. */
+  /** The markers of the cells that touch the screen, before merging, for the list view. */
   visibleMarkers: Marker[];
   /** Unless it is `loaded`, the markers come from the cache and the downloaded regions. */
   status: MarkerStatus;

@@ -21,15 +21,15 @@ interface Notice {
 
 interface MapNoticeProps {
   source: MapMarkersResult;
+  isEmpty: boolean;
   hasFilters: boolean;
   onZoomOut: () => void;
 }
 
-function useNotice({ source, hasFilters, onZoomOut }: MapNoticeProps): Notice | null {
+function useNotice({ source, isEmpty, hasFilters, onZoomOut }: MapNoticeProps): Notice | null {
   const { t } = useTranslation(['map', 'common']);
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const isEmpty = source.visibleMarkers.length === 0;
   // The delay keeps a fast response from flashing the spinner.
   const isSlow = useDebouncedValue(source.status) === 'loading';
 

@@ -4,11 +4,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { getMarkerGrid, type MarkerGrid } from '../../../components/map/markers/markerGrid';
 import { MIN_ZOOM } from '../../../components/map/tileLayers';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
+import type { BoundingBox } from '../../../services/geo';
 import type { MapCamera, MapViewHandle, MapViewport } from '../../../services/mapView';
 import { useAppDispatch, useAppStore } from '../../../store/hooks';
 import { areaViewed, selectLastViewedArea } from '../../../store/settingsSlice';
 import { motion } from '../../../styles';
 import { clamp } from '../../../utils/clamp';
+import { normalizeBbox } from '../../../utils/geo/bbox';
 import type { Size } from '../../../utils/geo/camera';
 
 export const NEARBY_ZOOM = 10;
@@ -27,6 +29,8 @@ interface MapCameraState {
   control: CameraControl;
   /** `null` until the map has reported a viewport. */
   grid: MarkerGrid | null;
+  /** Exact, so it is never sent: its centre can be the device position. */
+  viewportBbox: BoundingBox | null;
   mapProps: {
     ref: RefObject<MapViewHandle | null>;
     initialCamera: MapCamera;
@@ -46,7 +50,8 @@ export function useMapCamera(maxZoom: number): MapCameraState {
     () => selectLastViewedArea(store.getState()) ?? (position && { ...position, zoom: NEARBY_ZOOM }),
   );
   const initialCamera = knownCamera ?? DEFAULT_CAMERA;
-  const [grid, setGrid] = useState<MarkerGrid | null>(null);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const grid = useMemo(() => viewport && getMarkerGrid(viewport), [viewport]);
   const ref = useRef<MapViewHandle>(null);
   const cameraRef = useRef(initialCamera);
   const sizeRef = useRef<Size>(useWindowDimensions());
@@ -67,10 +72,10 @@ export function useMapCamera(maxZoom: number): MapCameraState {
   }, [duration, maxZoom]);
 
   const onViewportChange = useCallback(
-    (viewport: MapViewport) => {
-      cameraRef.current = viewport.camera;
-      setGrid(getMarkerGrid(viewport));
-      dispatch(areaViewed(viewport.camera));
+    (nextViewport: MapViewport) => {
+      cameraRef.current = nextViewport.camera;
+      setViewport(nextViewport);
+      dispatch(areaViewed(nextViewport.camera));
     },
     [dispatch],
   );
@@ -88,5 +93,10 @@ export function useMapCamera(maxZoom: number): MapCameraState {
     }
   }, [control, isMapReady, position]);
 
-  return { control, grid, mapProps: { ref, initialCamera, maxZoom, onLayout, onViewportChange } };
+  return {
+    control,
+    grid,
+    viewportBbox: viewport && normalizeBbox(viewport.bbox),
+    mapProps: { ref, initialCamera, maxZoom, onLayout, onViewportChange },
+  };
 }

@@ -36,7 +36,9 @@ export function useMapFocus({
     selectPin(placeId ? { ...position, id: placeId } : null);
     setDroppedPin(placeId || zoom !== undefined ? null : position);
     control.moveCamera(
-      placeId ? getSelectionCamera(position, targetZoom) : { ...position, zoom: targetZoom },
+      placeId
+        ? getSelectionCamera(position, targetZoom, control.getSize())
+        : { ...position, zoom: targetZoom },
     );
     navigation.setParams({ focus: undefined });
   });

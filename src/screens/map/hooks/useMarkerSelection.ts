@@ -43,7 +43,7 @@ export function useMarkerSelection(
       const showPin = (): void => {
         selectPin(marker);
         if (isSelectionCovered(marker, camera, control.getSize())) {
-          control.moveCamera(getSelectionCamera(marker, camera.zoom));
+          control.moveCamera(getSelectionCamera(marker, camera.zoom, control.getSize()));
         }
       };
       return marker.locked ? requirePro('lockedPlace', showPin) : showPin();
