@@ -53,7 +53,7 @@ test('downloaded regions', async ({ app, api, page }) => {
   await page.getByRole('button', { name: /^Close to home, / }).tap();
   await app.captureScreenshots('region-actions');
   await page.getByRole('button', { name: 'Show on the map' }).tap();
-  await page.getByRole('button', { name: /, Medical$/ }).tap();
+  await page.getByRole('button', { name: /^St. Orla Sanatorium/ }).tap();
   await expect(page.getByText('Available offline')).toBeVisible();
   await app.captureScreenshots('region-in-use');
 });
