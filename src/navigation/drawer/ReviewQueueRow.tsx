@@ -2,7 +2,7 @@ import { useDrawerStatus } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
 import { useGetReviewCountsQuery } from '../../api/generatedApi';
 import { CountBadge } from '../../components/common/CountBadge';
-import { getReviewItemCount } from '../../utils/getReviewItemCount';
+import { getReviewItemCount } from '../../api/getReviewItemCount';
 import { DrawerRow } from './DrawerRow';
 
 export function ReviewQueueRow({ onPress }: { onPress(): void }): React.JSX.Element {

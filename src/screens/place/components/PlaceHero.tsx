@@ -8,7 +8,7 @@ import { Tag } from '../../../components/common/Tag';
 import { CategoryIllustration } from '../../../components/place/CategoryIllustration';
 import { ThemeProvider } from '../../../styles';
 import { clamp } from '../../../utils/clamp';
-import { canCompareYears } from '../../../utils/groupPhotosByYear';
+import { canCompareYears } from '../../../api/groupPhotosByYear';
 import { usePlaceNavigation } from '../hooks/usePlaceNavigation';
 import { HERO_OVERLAP, useHeroHeight } from '../layout';
 import { PhotoButton } from './PhotoButton';

@@ -5,7 +5,7 @@ import type { Place } from '../../../api/generatedApi';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { SectionHeader } from '../../../components/common/SectionHeader';
-import { canCompareYears, groupPhotosByYear } from '../../../utils/groupPhotosByYear';
+import { canCompareYears, groupPhotosByYear } from '../../../api/groupPhotosByYear';
 import { usePlaceNavigation } from '../hooks/usePlaceNavigation';
 import { TimelineRow } from './TimelineRow';
 import { YearPhotos } from './YearPhotos';

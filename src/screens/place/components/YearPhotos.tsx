@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { useStyles, type Theme } from '../../../styles';
-import type { PhotoYear } from '../../../utils/groupPhotosByYear';
+import type { PhotoYear } from '../../../api/groupPhotosByYear';
 import { PhotoButton } from './PhotoButton';
 
 const MAX_TILE_COUNT = 3;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGetReviewCountsQuery, type ReviewItemType } from '../../../api/generatedApi';
 import { Chip } from '../../../components/common/Chip';
-import { getReviewItemCount } from '../../../utils/getReviewItemCount';
+import { getReviewItemCount } from '../../../api/getReviewItemCount';
 import { REFETCH_ON_MOUNT } from '../queryOptions';
 
 const TYPES = [undefined, 'place', 'photos', 'update', 'report'] as const;

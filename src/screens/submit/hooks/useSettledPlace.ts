@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type Place, useGetPlaceQuery } from '../../../api/generatedApi';
+import type { Place } from '../../../api/generatedApi';
 import type { QueryState } from '../../../components/common/QueryBoundary';
 import { usePlaceQuery } from '../../../offline/regions/usePlaceQuery';
 

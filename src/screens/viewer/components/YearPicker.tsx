@@ -6,7 +6,7 @@ import { Photo } from '../../../components/common/Photo';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { Tag } from '../../../components/common/Tag';
 import { useStyles, type Theme } from '../../../styles';
-import { groupPhotosByYear } from '../../../utils/groupPhotosByYear';
+import { groupPhotosByYear } from '../../../api/groupPhotosByYear';
 
 interface YearPickerProps {
   photos: readonly PlacePhoto[];

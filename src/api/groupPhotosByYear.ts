@@ -1,4 +1,4 @@
-import type { Photo } from '../api/generatedApi';
+import type { Photo } from './generatedApi';
 
 export interface PhotoYear {
   year: number;

@@ -1,4 +1,4 @@
-import type { ReviewCounts, ReviewItemType } from '../api/generatedApi';
+import type { ReviewCounts, ReviewItemType } from './generatedApi';
 
 /** Without `type`, returns the length of the whole queue. */
 export function getReviewItemCount(counts: ReviewCounts, type?: ReviewItemType): number {
