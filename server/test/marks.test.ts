@@ -46,3 +46,28 @@ describe('saved and visited places', () => {
     expect((await getBody(await createUser(), `/places/${place.id}`)).isVisited).toBe(false);
   });
 });
+
+describe('GET /me/place-fields', () => {
+  it("returns the member's marks and ratings", async () => {
+    const user = await createUser();
+    const [savedPlace, visitedPlace] = [await createPlace(), await createPlace()];
+    await setMark(user, savedPlace, 'saved');
+    await setMark(user, visitedPlace, 'visited');
+    await createClient(user).post(`/places/${visitedPlace.id}/ratings`).send({ stars: 4 });
+
+    expect(await getBody(user, '/me/place-fields')).toEqual({
+      savedPlaceIds: [savedPlace.id],
+      visitedPlaceIds: [visitedPlace.id],
+      ratings: [{ placeId: visitedPlace.id, stars: 4 }],
+    });
+  });
+
+  it("omits another member's rating", async () => {
+    const place = await createPlace();
+    await createClient(await createUser())
+      .post(`/places/${place.id}/ratings`)
+      .send({ stars: 4 });
+
+    expect((await getBody(await createUser(), '/me/place-fields')).ratings).toEqual([]);
+  });
+});

@@ -124,6 +124,14 @@ describe('a renewal that is due and unreported', () => {
     expect((await getMe(user)).isPro).toBe(expected);
   });
 
+  it('leaves proUntil at the renewal date', async () => {
+    const expiresDate = Date.now() - 0.5 * DAY_MS;
+
+    const { user } = await createSubscriber({ expiresDate });
+
+    expect((await getMe(user)).proUntil).toBe(new Date(expiresDate).toISOString());
+  });
+
   it('is fetched by the hourly job', async () => {
     const { user, subscription } = await createSubscriber({ expiresDate: Date.now() - 2 * DAY_MS });
     subscription.expiresDate = Date.now() + 28 * DAY_MS;

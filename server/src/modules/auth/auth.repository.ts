@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow, type Database } from '../../database/database.js';
-import { proUntilExpression } from '../subscriptions/subscriptions.repository.js';
+import { isProExpression } from '../subscriptions/subscriptions.repository.js';
 import type { Member } from './viewer.js';
 
 export async function insertSignInCode(
@@ -45,7 +45,7 @@ export function findSessionMember(
     sql`
       SELECT session.id AS session_id, user_id, language, role = 'reviewer' AS is_reviewer,
         suspended_at IS NOT NULL AS is_suspended, terms_accepted_at IS NOT NULL AS has_accepted_terms,
-        coalesce(${proUntilExpression} > now(), false) AS is_pro
+        ${isProExpression} AS is_pro
       FROM session JOIN app_user ON app_user.id = session.user_id
       WHERE token_hash = ${tokenHash}`,
   );

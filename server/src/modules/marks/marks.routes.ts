@@ -3,8 +3,19 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { idSchema } from '../../http/schemas.js';
 import { listedPlaceSchema } from '../places/places.schemas.js';
-import { markInputSchema, markTypeParamsSchema, placeMarkParamsSchema } from './marks.schemas.js';
-import { listMarkedPlaces, listVisitedPlaceIds, MAX_MARK_COUNT, setPlaceMark } from './marks.service.js';
+import {
+  markInputSchema,
+  markTypeParamsSchema,
+  ownPlaceFieldsSchema,
+  placeMarkParamsSchema,
+} from './marks.schemas.js';
+import {
+  getOwnPlaceFields,
+  listMarkedPlaceIds,
+  listMarkedPlaces,
+  MAX_MARK_COUNT,
+  setPlaceMark,
+} from './marks.service.js';
 
 export const markRoutes = [
   defineRoute({
@@ -36,6 +47,17 @@ export const markRoutes = [
     summary: 'Returns the ids that the "not visited" filter excludes',
     access: 'member',
     response: z.object({ placeIds: z.array(idSchema) }),
-    handler: async ({ context, viewer }) => ({ placeIds: await listVisitedPlaceIds(context, viewer) }),
+    handler: async ({ context, viewer }) => ({
+      placeIds: await listMarkedPlaceIds(context, viewer, 'visited'),
+    }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/place-fields',
+    operationId: 'getOwnPlaceFields',
+    summary: `Returns the member's marks and latest ${MAX_MARK_COUNT} ratings, which an offline region lacks`,
+    access: 'member',
+    response: ownPlaceFieldsSchema,
+    handler: ({ context, viewer }) => getOwnPlaceFields(context, viewer),
   }),
 ];

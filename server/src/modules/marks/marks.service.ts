@@ -9,9 +9,10 @@ import {
 } from '../../http/pagination.js';
 import type { Member } from '../auth/viewer.js';
 import type { ListedPlace } from '../places/places.schemas.js';
+import { findLatestRatings } from '../ratings/ratings.repository.js';
 import { getListedPlaces, requireApprovedPlace } from '../visibility/visibility.service.js';
 import { countOtherMarks, deleteMark, findMarks, insertMark } from './marks.repository.js';
-import type { MarkType } from './marks.schemas.js';
+import type { MarkType, OwnPlaceFields } from './marks.schemas.js';
 
 // The ids of all visited places must fit in the body of one map request.
 export const MAX_MARK_COUNT = 5000;
@@ -52,7 +53,19 @@ export async function listMarkedPlaces(
   return { items: await getListedPlaces(context, member, placeIds), nextCursor };
 }
 
-export async function listVisitedPlaceIds(context: Context, member: Member): Promise<string[]> {
-  const marks = await findMarks(context.database, member.userId, 'visited', MAX_MARK_COUNT);
+export async function listMarkedPlaceIds(
+  context: Context,
+  member: Member,
+  type: MarkType,
+): Promise<string[]> {
+  const marks = await findMarks(context.database, member.userId, type, MAX_MARK_COUNT);
   return marks.map(mark => mark.placeId);
+}
+
+export async function getOwnPlaceFields(context: Context, member: Member): Promise<OwnPlaceFields> {
+  return {
+    savedPlaceIds: await listMarkedPlaceIds(context, member, 'saved'),
+    visitedPlaceIds: await listMarkedPlaceIds(context, member, 'visited'),
+    ratings: await findLatestRatings(context.database, member.userId, MAX_MARK_COUNT),
+  };
 }

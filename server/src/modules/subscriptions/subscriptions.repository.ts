@@ -1,9 +1,13 @@
 import sql from 'sql-template-tag';
 import type { Database } from '../../database/database.js';
 
-/** The end of the Pro entitlement of the `app_user` row in scope: the latest expiry wins. */
+/** Whether the `app_user` row in scope has Pro. `expires_at` includes the leeway for a late renewal. */
+export const isProExpression = sql`
+  EXISTS (SELECT FROM subscription WHERE subscription.user_id = app_user.id AND expires_at > now())`;
+
+/** The latest end date among the subscriptions of the `app_user` row in scope, without that leeway. */
 export const proUntilExpression = sql`
-  (SELECT max(expires_at) FROM subscription WHERE subscription.user_id = app_user.id)`;
+  (SELECT max(least(period_ends_at, expires_at)) FROM subscription WHERE subscription.user_id = app_user.id)`;
 
 export async function upsertManualSubscription(
   database: Database,

@@ -34,14 +34,12 @@ export async function requireUser(database: Database, userId: string): Promise<U
 
 export async function getUser({ database, config }: Context, userId: string): Promise<User> {
   const user = await requireUser(database, userId);
-  const isPro = user.proUntil !== null && Date.parse(user.proUntil) > Date.now();
   const proToken =
-    isPro || user.role === 'reviewer' ? createAnonymousProToken(config.TOKEN_SECRET) : undefined;
+    user.isPro || user.role === 'reviewer' ? createAnonymousProToken(config.TOKEN_SECRET) : undefined;
   return {
     ...user,
     ...toAuthor(config, user),
     ...getLevelProgress(user.xp),
-    isPro,
     anonymousProToken: proToken?.token,
     anonymousProTokenExpiresAt: proToken?.expiresAt,
   };
