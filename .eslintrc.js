@@ -120,6 +120,10 @@ module.exports = {
             selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
             message: 'Put the difference behind a service, and give the preview a stand-in.',
           },
+          {
+            selector: "JSXAttribute[name.name='role'][value.value='slider']",
+            message: 'Use accessibilityRole="adjustable": VoiceOver cannot adjust a view with this role.',
+          },
         ],
       },
     },

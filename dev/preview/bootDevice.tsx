@@ -6,6 +6,8 @@ import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { presetApp } from '../presetApp';
 import { DeviceScreen } from './DeviceScreen';
+import { findLayoutProblems } from './layout/findLayoutProblems';
+import { simulateFontScale } from './layout/simulateFontScale';
 import { createBrowserServices } from './services/createBrowserServices';
 import { failRequestsWhileOffline } from './services/failRequestsWhileOffline';
 import { incomingUrls, systemActions } from './services/system';
@@ -18,7 +20,10 @@ export async function bootDevice(): Promise<React.JSX.Element> {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
   document.fonts.add(new FontFace('Ionicons', `url(${ioniconsUrl})`));
   const services = await createBrowserServices();
-  const { preset } = getSettings();
+  const { preset, fontScale } = getSettings();
+  if (fontScale !== 1) {
+    simulateFontScale(fontScale);
+  }
   if (preset) {
     await presetApp(services, preset);
     updateSettings({ preset: null });
@@ -37,6 +42,7 @@ export async function bootDevice(): Promise<React.JSX.Element> {
       localStorage.clear();
       await Promise.all([clear(), services.files.removeAllFiles()]);
     },
+    findLayoutProblems,
     systemActions,
   };
 

@@ -1,4 +1,5 @@
 import type { PushMessage } from '../../src/services/push';
+import type { LayoutProblem } from './layout/findLayoutProblems';
 import type { DeviceSettings } from './settings';
 
 /** Something that the app handed to the system: a share sheet, the clipboard or another app. */
@@ -18,6 +19,7 @@ export interface DeviceControls {
   approvePendingPurchases(): Promise<void>;
   listStorageKeys(): Promise<string[]>;
   eraseData(): Promise<void>;
+  findLayoutProblems(): LayoutProblem[];
   systemActions: SystemAction[];
 }
 

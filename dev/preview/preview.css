@@ -23,6 +23,13 @@ body .leaflet-container {
   font-family: 'Inter Variable', sans-serif;
 }
 
+/* On a phone, a text shrinks beside its siblings only if its style says so. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* A phone draws no scrollbar track, focus ring on an input or tap highlight. */
 * {
   scrollbar-width: none;

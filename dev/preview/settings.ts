@@ -19,6 +19,8 @@ export interface DeviceSettings {
   /** Applied at the next launch, and then cleared. */
   preset: AppPreset | null;
   showsBanners: boolean;
+  /** The system's text size, applied at the next launch. */
+  fontScale: number;
 }
 
 export const SETTINGS_KEY = 'preview.settings';
@@ -33,6 +35,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   billingOutcome: 'purchased',
   preset: null,
   showsBanners: true,
+  fontScale: 1,
 };
 
 const changes = new Emitter<void>();

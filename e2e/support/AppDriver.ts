@@ -128,7 +128,7 @@ export class AppDriver {
   async captureScreenshots(name: string): Promise<void> {
     for (const colorScheme of ['light', 'dark'] as const) {
       await this.setTheme(colorScheme);
-      await this.captureWhenStable(path.join(ROOT_DIRECTORY, 'screenshots', `${name}-${colorScheme}.png`));
+      await this.captureScreenshot(`${name}-${colorScheme}`);
     }
     await this.setTheme('light');
   }
@@ -144,8 +144,8 @@ export class AppDriver {
     }
   }
 
-  // A loading state never becomes stable, so the last attempt is kept.
-  private async captureWhenStable(filePath: string): Promise<void> {
+  /** Writes `screenshots/<name>.png` once the screen is stable, or after the last attempt for a loading state. */
+  async captureScreenshot(name: string): Promise<void> {
     let previousImage: Buffer | null = null;
     for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt++) {
       await this.page.waitForTimeout(SCREENSHOT_INTERVAL_MS);
@@ -156,6 +156,6 @@ export class AppDriver {
       }
       previousImage = image;
     }
-    await this.page.screenshot({ path: filePath });
+    await this.page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`) });
   }
 }

@@ -10,6 +10,8 @@ it.each([
   ['de', 'de-DE', 1_234_500, '1.235 km'],
   ['en', 'en-US', 100, '330 ft'],
   ['en', 'en-US', 3240, '2 mi'],
+  ['ru', 'ru-RU', 3240, '3,2 км'],
+  ['ja', 'en-US', 3240, '2 マイル'],
   ['de', 'en-GB', 4000, '2,5 mi'],
 ] as const)('formats in %s on a %s device %d m as %s', (language, deviceLocale, meters, expected) => {
   expect(createFormatters(language, deviceLocale).formatDistance(meters)).toBe(expected);

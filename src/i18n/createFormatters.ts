@@ -32,6 +32,13 @@ export interface Formatters {
 }
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enUS, de, fr, es, it, pt, nl, pl, cs, ru, ja };
+type DistanceUnit = 'm' | 'km' | 'ft' | 'mi';
+
+/** The languages that do not write the international symbols. */
+const UNIT_SYMBOLS: Partial<Record<Language, Record<DistanceUnit, string>>> = {
+  ru: { m: 'м', km: 'км', ft: 'фт', mi: 'ми' },
+  ja: { m: 'm', km: 'km', ft: 'フィート', mi: 'マイル' },
+};
 const MILE_REGION_PATTERN = /-(US|GB|LR|MM)\b/;
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
@@ -40,7 +47,7 @@ function roundToTens(value: number): number {
   return Math.round(value / 10) * 10;
 }
 
-function getDistance(meters: number, usesMiles: boolean): { value: number; unit: string } {
+function getDistance(meters: number, usesMiles: boolean): { value: number; unit: DistanceUnit } {
   if (usesMiles) {
     return meters < METERS_PER_MILE / 10
       ? { value: roundToTens(meters / METERS_PER_FOOT), unit: 'ft' }
@@ -68,7 +75,8 @@ export function createFormatters(language: Language, deviceLocale: string): Form
     formatCurrency: (amount, currency) => amount.toLocaleString(locale, { style: 'currency', currency }),
     formatDistance: meters => {
       const { value, unit } = getDistance(meters, usesMiles);
-      return `${decimalFormat.format(value < 10 ? value : Math.round(value))} ${unit}`;
+      const symbol = UNIT_SYMBOLS[language]?.[unit] ?? unit;
+      return `${decimalFormat.format(value < 10 ? value : Math.round(value))} ${symbol}`;
     },
     formatDate: instant => dateFormat.format(new Date(instant)),
     // A server clock that runs ahead must not give "in 2 seconds" for a past event.

@@ -4,3 +4,4 @@ export { motion } from './motion';
 export { themes, type Theme } from './theme';
 export { ThemeProvider, useStyles, useTheme } from './ThemeProvider';
 export type { TextVariant } from './typography';
+export { useIsLargeText } from './useIsLargeText';

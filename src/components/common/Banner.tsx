@@ -39,7 +39,7 @@ export function Banner({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { foreground, background } = tones[tone];
-  useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
+  useAnnouncement(tone === 'error' ? [title, message].filter(Boolean).join('\n') : undefined);
 
   return (
     <View

@@ -61,7 +61,7 @@ const createStyles = ({ colors, radii, spacing, shadows }: Theme) =>
       gap: spacing.space6,
       paddingHorizontal: spacing.space12,
       paddingVertical: spacing.space4,
-      borderRadius: radii.radiusFull,
+      borderRadius: radii.radius28,
       borderWidth: 1,
       borderColor: colors.separator,
       backgroundColor: colors.cardBackground,

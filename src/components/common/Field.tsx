@@ -42,6 +42,6 @@ export function Field({ label, note, hint, error, style, children }: FieldProps)
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
-  label: { flex: 1 },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
+  label: { flexGrow: 1 },
 });

@@ -39,9 +39,12 @@ export function ListRow({
       {icon && <Icon name={icon} size={22} color={color} />}
       {leading}
       <View style={styles.text}>
-        <AppText variant={titleVariant} color={color}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText variant={titleVariant} color={color} style={styles.title}>
+            {title}
+          </AppText>
+          {value !== undefined && <AppText color="foregroundSecondary">{value}</AppText>}
+        </View>
         {typeof subtitle === 'string' ? (
           <AppText variant="caption" color="foregroundSecondary">
             {subtitle}
@@ -50,11 +53,6 @@ export function ListRow({
           subtitle
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="foregroundSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="foregroundSecondary" />}
     </>
@@ -72,5 +70,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   text: { flex: 1, gap: 2 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // A value that does not fit beside the title moves below it.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  title: { flexGrow: 1 },
 });

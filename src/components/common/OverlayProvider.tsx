@@ -1,5 +1,4 @@
 import React, { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { motion } from '../../styles';
 import {
   OverlayActionsContext,
@@ -28,7 +27,6 @@ export function OverlayProvider({ children }: OverlayProviderProps): React.JSX.E
         }),
       requestConfirmation: options =>
         new Promise(resolve => {
-          Keyboard.dismiss();
           setConfirmation({
             ...options,
             onAnswer: isConfirmed => {

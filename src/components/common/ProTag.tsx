@@ -21,7 +21,7 @@ export function ProTag({ isLocked, isOnDark, style }: ProTagProps): React.JSX.El
   return (
     <View style={[styles.tag, hasBrassFill && styles.brass, style]}>
       {isLocked && <Icon name="lock-closed" size={10} color={color} />}
-      <AppText variant="overline" color={color}>
+      <AppText variant="overline" color={color} maxFontSizeMultiplier={1.4}>
         {t('pro')}
       </AppText>
     </View>

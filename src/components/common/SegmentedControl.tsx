@@ -61,7 +61,13 @@ export function SegmentedControl<Value>({
             style={styles.segment}
           >
             {option.icon && <Icon name={option.icon} size={15} color={option.iconColor ?? color} />}
-            <AppText variant="labelLarge" color={color} isCentered style={styles.label}>
+            <AppText
+              variant="labelLarge"
+              color={color}
+              isCentered
+              maxFontSizeMultiplier={1.4}
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </PressableScale>

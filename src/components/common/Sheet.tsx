@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import React, { useContext, useEffect, useId, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { SheetCountContext } from './overlayContexts';
 import { SheetPanel, type SheetContentProps } from './sheet/SheetPanel';
 import { useBackButton } from './useBackButton';
@@ -24,6 +25,8 @@ export function Sheet({ isOpen = true, ...contentProps }: SheetProps): React.JSX
     if (!isOpen) {
       return;
     }
+    // The keyboard of a field behind the sheet would cover it.
+    Keyboard.dismiss();
     changeSheetCount?.(1);
     return () => changeSheetCount?.(-1);
   }, [isOpen, changeSheetCount]);

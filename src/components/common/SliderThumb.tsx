@@ -40,7 +40,7 @@ export function SliderThumb({
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -63,6 +63,8 @@ export function TextField({
         <BareTextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          // iOS's number pad has no return key. With this hint it gets a toolbar that closes it.
+          enterKeyHint={inputProps.multiline ? undefined : 'done'}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

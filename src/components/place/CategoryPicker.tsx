@@ -8,6 +8,11 @@ import { PressableScale } from '../common/PressableScale';
 import { CATEGORY_IDS, getCategoryContainerColor, type CategoryId } from './categories';
 import { CategoryIcon } from './CategoryIcon';
 
+/** The grid has the most columns in which the longest word fits. */
+const COLUMN_COUNTS = [5, 3, 2];
+const CHARACTER_WIDTH = 6.5;
+const HORIZONTAL_MARGIN = 24;
+
 interface CategoryPickerProps {
   selectedIds: readonly CategoryId[];
   onPress: (categoryId: CategoryId) => void;
@@ -19,8 +24,9 @@ export function CategoryPicker({ selectedIds, onPress, isMultiple }: CategoryPic
   const theme = useTheme();
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
-  // Nine categories fill two rows of five, or three rows of three when labels need more room.
-  const optionWidth = width / fontScale >= 380 ? '20%' : '33.33%';
+  const words = CATEGORY_IDS.flatMap(categoryId => t(`categories.${categoryId}`).split(' '));
+  const labelWidth = Math.max(...words.map(word => word.length)) * CHARACTER_WIDTH * fontScale;
+  const columnCount = COLUMN_COUNTS.find(count => count * labelWidth <= width - HORIZONTAL_MARGIN) ?? 1;
 
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={t('labels.category')} style={styles.grid}>
@@ -36,7 +42,7 @@ export function CategoryPicker({ selectedIds, onPress, isMultiple }: CategoryPic
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onPress(categoryId)}
-            style={[styles.option, { width: optionWidth }]}
+            style={[styles.option, { width: `${Math.floor(100 / columnCount)}%` }]}
           >
             <View style={[styles.circle, { backgroundColor }]}>
               <CategoryIcon

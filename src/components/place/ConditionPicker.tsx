@@ -21,7 +21,7 @@ export function ConditionPicker({
   const { t } = useTranslation('place');
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale >= 360 ? '20%' : '40%';
+  const minWidth = width / fontScale >= 360 ? '20%' : '40%';
 
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={t('labels.condition')} style={styles.row}>
@@ -35,7 +35,7 @@ export function ConditionPicker({
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onPress(condition)}
-            style={[styles.option, { flexBasis }, isSelected && styles.selected]}
+            style={[styles.option, { minWidth }, isSelected && styles.selected]}
           >
             <ConditionIcon condition={condition} size={20} color={color} />
             <AppText variant="labelSmall" color={color} isCentered>
@@ -57,6 +57,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.space6,
+      paddingHorizontal: spacing.space4,
       paddingVertical: spacing.space8,
       borderWidth: 1,
       borderRadius: radii.radius16,

@@ -74,7 +74,7 @@ export function CompareSlider({
         <Animated.View aria-hidden={isPreview} style={[styles.divider, dividerStyle]}>
           <View
             accessible
-            role="slider"
+            accessibilityRole="adjustable"
             aria-label={t('compare.divider', { thenYear: thenPhoto.takenYear, nowYear: nowPhoto.takenYear })}
             aria-valuemin={0}
             aria-valuemax={100}

@@ -1,3 +1,4 @@
+import { deflateSync } from 'node:zlib';
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/createFakeServices';
 import { createPickedPhoto } from '../../../dev/fakes/FakePhotoPicker';
 import {
@@ -6,8 +7,11 @@ import {
   createJpeg,
   createXmpGpsSegment,
 } from '../../../dev/testing/createJpeg';
+import { createPng, createPngChunk } from '../../../dev/testing/createPng';
 import type { PickedPhoto } from '../../services/photoPicker';
 import { importPhotos, MAX_PHOTO_BYTES, type PhotoImport } from './importPhotos';
+
+const XMP_POSITION = '<exif:GPSLatitude>52,31.2N</exif:GPSLatitude>';
 
 let services: FakeServices;
 
@@ -36,6 +40,22 @@ it.each([
 
   expect(result).toEqual({ photos: [], refusals: ['hasGpsData'] });
   expect(services.files.files.size).toBe(0);
+});
+
+it.each([
+  ['tEXt', 'XML:com.adobe.xmp\0', Buffer.from(XMP_POSITION)],
+  ['zTXt', 'XML:com.adobe.xmp\0\0', deflateSync(XMP_POSITION)],
+  ['iTXt', 'XML:com.adobe.xmp\0\x01\0\0\0', deflateSync(XMP_POSITION)],
+])('refuses a PNG with a position in a chunk of type %s', async (type, header, text) => {
+  const bytes = createPng(createPngChunk(type, Buffer.concat([Buffer.from(header), text])));
+
+  expect(await runImport([createPickedPhoto(bytes)])).toEqual({ photos: [], refusals: ['hasGpsData'] });
+});
+
+it('accepts a PNG whose text has no position', async () => {
+  const bytes = createPng(createPngChunk('tEXt', Buffer.from('Comment\0Screenshot')));
+
+  expect((await runImport([createPickedPhoto(bytes)])).photos).toHaveLength(1);
 });
 
 it.each([

@@ -1,5 +1,5 @@
 import React, { useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, type FlatList } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, type FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorCode } from '../../api/apiError';
 import type { Comment, CommentThread } from '../../api/generatedApi';
@@ -25,11 +25,6 @@ export function CommentsScreen({ route }: RootScreenProps<'Comments'>): React.JS
   const errorCode = getErrorCode(threads.query.error);
   const isPlaceAvailable = errorCode !== 'not_found' && errorCode !== 'pro_required';
 
-  function openMenu(comment: Comment): void {
-    Keyboard.dismiss();
-    setMenuComment(comment);
-  }
-
   function editEntry({ write }: CommentEntry): void {
     const parent = listThreadComments(threads.query.data ?? []).find(
       ({ id, author }) => id === write.parentId && author,
@@ -51,7 +46,7 @@ export function CommentsScreen({ route }: RootScreenProps<'Comments'>): React.JS
           threads={threads}
           highlightedId={commentId}
           onReply={composer.startReply}
-          onOpenMenu={openMenu}
+          onOpenMenu={setMenuComment}
           onEditEntry={editEntry}
         />
         {(isPlaceAvailable || composer.text !== '') && (

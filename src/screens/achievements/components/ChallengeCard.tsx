@@ -8,6 +8,7 @@ import { Card } from '../../../components/common/Card';
 import { Tag } from '../../../components/common/Tag';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { useIsLargeText } from '../../../styles';
 import { sortTargets } from '../sortTargets';
 import { ChallengeTarget } from './ChallengeTarget';
 import { FractionBar } from './FractionBar';
@@ -20,6 +21,7 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): React.JS
   const language = useLanguage();
   const { position } = useDeviceLocation();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { title, targets, xpReward, endsAt } = challenge;
   const completedCount = targets.filter(target => target.isCompleted).length;
   const dayCount = Math.max(1, differenceInDays(endsAt, new Date()));
@@ -29,7 +31,7 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): React.JS
 
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, isLargeText && styles.stacked]}>
         <View style={styles.titles}>
           <AppText variant="overline" color="foregroundSecondary">
             {completedCount === targets.length
@@ -61,7 +63,8 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): React.JS
 const styles = StyleSheet.create({
   card: { gap: 10 },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  titles: { flex: 1, gap: 2 },
+  stacked: { flexDirection: 'column' },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
   strip: { marginHorizontal: -PADDING },
   tiles: { gap: GAP, paddingHorizontal: PADDING },
 });

@@ -58,11 +58,17 @@ export function PhotoTile({ photo }: PhotoTileProps): React.JSX.Element {
             style={styles.year}
           />
           <View style={styles.caption}>
-            <AppText variant="labelLarge" color="onOverlay" numberOfLines={2} style={styles.name}>
+            <AppText
+              variant="labelLarge"
+              color="onOverlay"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.3}
+              style={styles.name}
+            >
               {place.name}
             </AppText>
             {countryName !== null && (
-              <AppText variant="caption" color="onOverlay" numberOfLines={1}>
+              <AppText variant="caption" color="onOverlay" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {countryName}
               </AppText>
             )}

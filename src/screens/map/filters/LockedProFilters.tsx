@@ -6,7 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { ProTag } from '../../../components/common/ProTag';
-import { MIN_TOUCH_SIZE, useStyles, type Theme } from '../../../styles';
+import { MIN_TOUCH_SIZE, useIsLargeText, useStyles, type Theme } from '../../../styles';
 
 const PRO_FILTERS = [
   { icon: 'calendar-outline', labelKey: 'filters.year' },
@@ -18,6 +18,7 @@ const PRO_FILTERS = [
 export function LockedProFilters(): React.JSX.Element {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { requirePro } = useProGate();
   return (
     <PressableScale
@@ -39,7 +40,7 @@ export function LockedProFilters(): React.JSX.Element {
       </View>
       <View style={styles.row}>
         {PRO_FILTERS.map(({ icon, labelKey }) => (
-          <View key={labelKey} style={styles.filter}>
+          <View key={labelKey} style={[styles.filter, isLargeText && styles.fullWidth]}>
             <Icon name={icon} size={16} color="onProSecondary" />
             <AppText color="onProSecondary" style={styles.filterLabel}>
               {t(labelKey)}
@@ -74,5 +75,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderRadius: radii.radius12,
       backgroundColor: colors.proControlBackground,
     },
+    fullWidth: { flexBasis: '100%' },
     filterLabel: { flexShrink: 1 },
   });

@@ -9,6 +9,7 @@ import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { Footer } from '../../../components/layout/Footer';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsLargeText } from '../../../styles';
 import { usePlaceNavigation } from '../hooks/usePlaceNavigation';
 
 interface PlaceFooterProps {
@@ -21,6 +22,7 @@ export function PlaceFooter({
   const { t } = useTranslation('placeDetail');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { user } = useSession();
   const { formatNumber } = useFormatters();
   const { openAddPhotos, openComments, openAddToTour } = usePlaceNavigation(id);
@@ -28,12 +30,23 @@ export function PlaceFooter({
   if (status === 'approved') {
     return (
       <Footer style={styles.row}>
-        <Button
-          label={t('actions.addPhotos')}
-          icon="camera-outline"
-          onPress={openAddPhotos}
-          style={styles.primary}
-        />
+        {isLargeText ? (
+          <IconButton
+            icon="camera-outline"
+            label={t('actions.addPhotos')}
+            variant="primary"
+            size={52}
+            onPress={openAddPhotos}
+            style={styles.primary}
+          />
+        ) : (
+          <Button
+            label={t('actions.addPhotos')}
+            icon="camera-outline"
+            onPress={openAddPhotos}
+            style={styles.primary}
+          />
+        )}
         <Button
           label={formatNumber(commentCount)}
           accessibilityLabel={t('comments.open', { count: commentCount })}

@@ -21,7 +21,7 @@ export function ProfileCounts({ profile }: { profile?: MemberProfile }): React.J
       {counts.map(({ key, count }, index) => (
         <View key={key} accessible style={[styles.cell, index > 0 && styles.separated]}>
           <AppText variant="titleLarge">{count === undefined ? '–' : formatNumber(count)}</AppText>
-          <AppText variant="caption" color="foregroundSecondary" isCentered>
+          <AppText variant="caption" color="foregroundSecondary" isCentered maxFontSizeMultiplier={1.4}>
             {t(`card.${key}`, { count: count ?? 0 })}
           </AppText>
         </View>

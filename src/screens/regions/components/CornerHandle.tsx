@@ -45,7 +45,7 @@ export function CornerHandle({ corner, frame, valueText, onMove }: CornerHandleP
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t(`draw.corners.${corner}`)}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

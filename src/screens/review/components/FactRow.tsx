@@ -5,6 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { Tag } from '../../../components/common/Tag';
+import { useIsLargeText } from '../../../styles';
 import { HighlightedText } from './HighlightedText';
 
 interface FactRowProps {
@@ -26,20 +27,22 @@ export function FactRow({
   onEdit,
 }: FactRowProps): React.JSX.Element {
   const { t } = useTranslation('review');
+  const isLargeText = useIsLargeText();
+  const isStacked = isParagraph || isLargeText;
   const content = (
     <>
       <View style={styles.line}>
-        <AppText color="foregroundSecondary" style={styles.label}>
+        <AppText color="foregroundSecondary" style={[styles.label, !isStacked && styles.inlineLabel]}>
           {label}
         </AppText>
         <View style={styles.value}>
           {icon}
-          {!isParagraph && <HighlightedText text={value} variant="labelLarge" style={styles.text} />}
+          {!isStacked && <HighlightedText text={value} variant="labelLarge" style={styles.text} />}
         </View>
         {isEdited && <Tag tone="accent" label={t('facts.edited')} />}
         {onEdit && <Icon name="create-outline" size={18} color="accent" />}
       </View>
-      {isParagraph && <HighlightedText text={value} />}
+      {isStacked && <HighlightedText text={value} />}
     </>
   );
   if (!onEdit) {
@@ -55,7 +58,8 @@ export function FactRow({
 const styles = StyleSheet.create({
   row: { minHeight: 46, justifyContent: 'center', gap: 6, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  label: { minWidth: 88, maxWidth: '50%' },
+  label: { minWidth: 88, flexShrink: 1 },
+  inlineLabel: { flexShrink: 0, maxWidth: '50%' },
   value: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
 });

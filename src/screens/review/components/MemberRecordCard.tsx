@@ -48,7 +48,7 @@ export function MemberRecordCard({ member }: { member: MemberRecord }): React.JS
         {counts.map(({ label, count }) => (
           <View key={label} accessible style={styles.count}>
             <AppText variant="titleLarge">{formatNumber(count)}</AppText>
-            <AppText variant="caption" color="foregroundSecondary" isCentered>
+            <AppText variant="caption" color="foregroundSecondary" isCentered maxFontSizeMultiplier={1.3}>
               {label}
             </AppText>
           </View>

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { TextLink } from '../../../components/common/TextLink';
+import { useAnnouncement } from '../../../components/common/useAnnouncement';
 import { PlaceCover } from '../../../components/place/PlaceCover';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Coordinates } from '../../../services/geo';
@@ -24,11 +25,12 @@ export function DuplicateWarning({ pin, onAddPhotos }: DuplicateWarningProps): R
   const { formatDistance } = useFormatters();
   const styles = useStyles(createStyles);
   const places = useNearbyPlaces(pin);
+  useAnnouncement(places.length > 0 ? t('duplicate.title') : undefined);
   if (places.length === 0) {
     return null;
   }
   return (
-    <View aria-live="polite" style={styles.warning}>
+    <View style={styles.warning}>
       <View style={styles.row}>
         <Icon name="copy-outline" size={18} color="warning" />
         <AppText role="heading" variant="labelLarge" color="warning" style={styles.text}>

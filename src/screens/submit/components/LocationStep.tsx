@@ -93,7 +93,6 @@ export function LocationStep({ title, initialPin, onConfirm }: LocationStepProps
               icon="location-outline"
               autoCapitalize="none"
               autoCorrect={false}
-              returnKeyType="done"
               selectTextOnFocus
               value={location.coordinatesText}
               error={location.error}
@@ -114,7 +113,7 @@ export function LocationStep({ title, initialPin, onConfirm }: LocationStepProps
 const createStyles = ({ colors, shadows, spacing }: Theme) =>
   StyleSheet.create({
     body: { flex: 1 },
-    map: { flex: 1, minHeight: 120, marginBottom: -PANEL_OVERLAP },
+    map: { flex: 1, minHeight: '45%', marginBottom: -PANEL_OVERLAP },
     locate: {
       position: 'absolute',
       right: spacing.space16,

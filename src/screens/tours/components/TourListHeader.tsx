@@ -46,6 +46,6 @@ export function TourListHeader({ savedAt }: TourListHeaderProps): React.JSX.Elem
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingHorizontal: 16, paddingBottom: 10 },
-  actions: { flexDirection: 'row', gap: 8 },
-  action: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1, minWidth: '45%', minHeight: MIN_TOUCH_SIZE },
 });
