@@ -79,6 +79,46 @@ test('the "New posts" pill shows a question, which opens its comments', async ({
   await expect(page.getByRole('heading', { name: '1 comment' })).toBeVisible();
 });
 
+test('a photo in the feed opens the viewer at that photo', async ({ app, api, page }) => {
+  const { id: placeId, name } = await api.createApprovedPlace();
+  const [author, reviewer] = [await api.createAccount(), await api.createAccount('reviewer')];
+  const photos = [{ takenYear: 2011, mediaId: (await api.uploadPhoto(author)).id }];
+  const submission = await api.send('POST', `/places/${placeId}/photos`, author, { photos });
+  await api.send('POST', `/review/photos/${submission.id}/decide`, reviewer, {});
+  await app.open({ session: await api.createAccount() });
+  await page.getByRole('tab', { name: 'Feed' }).tap();
+
+  await page.getByRole('button', { name: `Photo of ${name}` }).tap();
+
+  await expect(page.getByRole('img', { name: /^Photo \d of 2.*2011/ })).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a reported comment reaches the review queue, where it is hidden', async ({ app, api, page }) => {
+  const { id: placeId, name } = await api.createApprovedPlace();
+  const author = await api.createAccount('member', 'Sam Seller');
+  await api.send('POST', '/comments', author, { placeId, body: 'Cheap torches in my shop.' });
+  await app.open({ session: await api.createAccount() });
+  await app.navigate('Comments', { placeId });
+  await page.getByRole('button', { name: 'Options for the comment by Sam Seller' }).tap();
+  await page.getByRole('button', { name: /^Report/ }).tap();
+  await page.getByRole('radio', { name: 'Spam' }).tap();
+  await Promise.all([
+    page.waitForResponse(
+      response => response.url().endsWith('/reports') && response.request().method() === 'POST',
+    ),
+    page.getByRole('button', { name: 'Send report' }).tap(),
+  ]);
+
+  await app.open({ session: await api.createAccount('reviewer') });
+  await app.navigate('ReviewQueue');
+  await page.getByRole('radio', { name: /^Reports/ }).tap();
+  await page.getByRole('button', { name }).tap();
+  await page.getByRole('button', { name: 'Hide comment' }).tap();
+
+  await expect(page.getByText('Report upheld.')).toBeVisible();
+  expect(await api.send('GET', `/places/${placeId}/comments`)).toMatchObject({ items: [] });
+});
+
 test("a blocked member's posts leave the comments and the cached feed", async ({ app, api, page }) => {
   await app.open({ session: await api.createAccount() });
   await page.getByRole('tab', { name: 'Feed' }).tap();

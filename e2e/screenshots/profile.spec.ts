@@ -16,6 +16,12 @@ test('profile and its sheets', async ({ app, api, page }) => {
   await app.captureScreenshots('profile-edit');
 });
 
+test('profile of a free member', async ({ app, api }) => {
+  await app.open({ session: await api.getSeededAccount('member') });
+  await app.navigate('Profile');
+  await app.captureScreenshots('profile-free');
+});
+
 test('profile of a new member, offline on a small phone', async ({ app, api, page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await app.open({ session: await api.createAccount('member', 'Maximiliane Schwarzenberger') });

@@ -39,6 +39,16 @@ test('tours detail of the owner', async ({ app, api, page }) => {
   await app.captureScreenshots('tours-members');
 });
 
+test('tours detail with Pro-only places, for a Pro member', async ({ app, api, page }) => {
+  await openToursTab(app, await api.getSeededAccount('pro'));
+  await tapButton(page, 'After Closing Time');
+  await page
+    .getByRole('button', { name: /^Move or remove/ })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await app.captureScreenshots('tours-detail-pro');
+});
+
 test('tours from a place', async ({ app, api, page }) => {
   const session = await api.createAccount();
   await api.createTour(session, 'Iron and Steam', ['Brackwater Colliery']);

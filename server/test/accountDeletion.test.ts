@@ -2,10 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import sql, { raw } from 'sql-template-tag';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { lockUser } from '../src/modules/users/users.repository.js';
 import { postComment } from './support/comments.js';
-import { createPhoto, createPlace, createUser, insertRow } from './support/factories.js';
+import { createPhoto, createPlace, createReviewer, createUser, insertRow } from './support/factories.js';
 import { downloadFile, uploadImage } from './support/images.js';
-import { addApprovedPhotos, getBody, postPlace } from './support/submissions.js';
+import {
+  addApprovedPhotos,
+  approvePlace,
+  createPendingPlace,
+  getBody,
+  postPlace,
+  upholdNewReport,
+} from './support/submissions.js';
 import { createClient, queryRows, setUpTestServer, testServer } from './support/testServer.js';
 
 setUpTestServer();
@@ -25,6 +33,13 @@ async function findTablesContaining(texts: string[]) {
     ),
   );
   return matches.flat().map(match => match.name);
+}
+
+async function countLockWaits() {
+  const sessions = await queryRows(sql`
+    SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%FROM place%'`);
+  return sessions.length;
 }
 
 describe('DELETE /me', () => {
@@ -87,6 +102,51 @@ describe('DELETE /me', () => {
       firstPhotoYear: 2020,
       commentCount: 1,
     });
+  });
+
+  it("takes the member off the leaderboard, and keeps the XP of others' replies", async () => {
+    const [user, replier, place] = [await createUser(), await createUser(), await createPlace()];
+    await postComment(replier, place, { parentId: (await postComment(user, place)).id });
+
+    await deleteAccount(user);
+
+    const { items } = await getBody(replier, '/leaderboard?period=allTime');
+    expect(items).toMatchObject([{ user: { id: replier.id }, xp: 2 }]);
+  });
+
+  it("leaves no translation of others' comments on the member's removed place", async () => {
+    const { owner, place } = await createPendingPlace();
+    await approvePlace(await createReviewer(), place);
+    const comment = await postComment(await createUser(), place);
+    await insertRow('translation', {
+      sourceId: comment.id,
+      field: 'body',
+      contentHash: 'hash',
+      targetLang: 'de',
+      leaseExpiresAt: new Date(),
+    });
+    await upholdNewReport('place', place);
+
+    await deleteAccount(owner);
+
+    expect(await findTablesContaining([comment.id])).not.toContain('translation');
+  });
+
+  it("succeeds while another transaction locks the member's place and then the member", async () => {
+    const [user, place] = [await createUser(), await createPlace()];
+    await postComment(user, place);
+    let deletion;
+
+    await testServer.context.database.runTransaction(async transaction => {
+      await transaction.queryRows(sql`SELECT FROM place WHERE id = ${place.id} FOR NO KEY UPDATE`);
+      if (!deletion) {
+        deletion = Promise.resolve(createClient(user).delete('/me'));
+        await expect.poll(countLockWaits).toBe(1);
+      }
+      await lockUser(transaction, user.id);
+    });
+
+    expect((await deletion).status).toBe(204);
   });
 
   it('deletes the files of the avatar and of an unused upload', async () => {

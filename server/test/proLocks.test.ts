@@ -17,6 +17,7 @@ const AROUND_PLACE = {
   q: SECRET_WORD,
   limit: 100,
 };
+const WITHIN_DUPLICATE_RADIUS = { lat: 52.2612, lng: 12.9229 };
 const readOperations = operations.filter(operation => operation.method === 'get' || operation['x-anonymous']);
 const writeOperations = operations.filter(operation => !readOperations.includes(operation));
 // Writes that end the session or remove the member's links to the place come last.
@@ -30,7 +31,11 @@ const orderedOperations = [
 
 /** One request for each id, zoom and choice of optional fields that the operation takes. */
 function listRequests(operation, ids, code) {
-  const variants = [{}, ...[4, 12, 18].map(zoom => ({ zoom, includesOptionalFields: true }))];
+  const variants = [
+    {},
+    ...[4, 12].map(zoom => ({ zoom, includesOptionalFields: true })),
+    { ...WITHIN_DUPLICATE_RADIUS, zoom: 18, includesOptionalFields: true },
+  ];
   const filters = operation.method === 'get' ? '{}' : {};
   const requests = ids.flatMap(id =>
     variants.map(variant =>
@@ -86,6 +91,7 @@ describe('a Pro-only place', () => {
     TEST_OPTIONS,
     async () => {
       const fixture = await createLockedPlace();
+      // The landing page and the featured pair are absent, because they treat everyone as a visitor.
       const expectedIds = [
         'getPlace',
         'getMap',
@@ -103,6 +109,16 @@ describe('a Pro-only place', () => {
         'getTour',
         'exportTour',
         'listRegionPlaces',
+        'getPlaceSummary',
+        'listDuplicatePlaces',
+        'listDiscoverItems',
+        'listTranslations',
+        'getNotification',
+        'listTours',
+        'getMemberProfile',
+        'listMemberPlaces',
+        'listMemberPhotos',
+        'exportData',
       ];
       const expectedOperations = readOperations.filter(operation =>
         expectedIds.includes(operation.operationId),

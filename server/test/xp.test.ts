@@ -107,6 +107,16 @@ describe('XP', () => {
     expect(await getXp(owner)).toBe(0);
   });
 
+  it('reverses the XP of the comments on a removed place only', async () => {
+    const [user, removedPlace] = [await createUser(), await createPlace()];
+    await publishComment(user, removedPlace);
+    await publishComment(user, await createPlace());
+
+    await upholdNewReport('place', removedPlace);
+
+    expect(await getXp(user)).toBe(2);
+  });
+
   it('reverses the XP of a removed photo', async () => {
     const user = await createUser();
     const [photo] = await addApprovedPhotos(user, await createPlace(), 2);

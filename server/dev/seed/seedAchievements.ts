@@ -59,18 +59,19 @@ async function seedBadges(context: Context): Promise<void> {
   }
 }
 
-async function seedTourBadges({ database }: Context): Promise<void> {
+async function seedEventBadges({ database }: Context): Promise<void> {
   await database.queryRows(sql`
     INSERT INTO user_badge (user_id, badge_id, is_seen, earned_at)
     SELECT user_id, 'companion', true, joined_at FROM tour_member
     UNION ALL SELECT owner_id, 'guide', true, joined_at FROM tour_member JOIN tour ON tour.id = tour_id
+    UNION ALL SELECT inviter_id, 'ambassador', true, created_at FROM accepted_invite
     ON CONFLICT DO NOTHING`);
 }
 
 export async function seedAchievements(context: Context): Promise<void> {
   await seedXp(context);
   await seedBadges(context);
-  await seedTourBadges(context);
+  await seedEventBadges(context);
   await insertRows(
     context,
     'challenge',

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
-import type pg from 'pg';
+import pg from 'pg';
+
+const DEADLOCK_ERROR_CODE = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 /** The result of the `sql` template tag. A `name` makes it a prepared statement. */
 export interface Statement {
@@ -11,7 +14,7 @@ export interface Statement {
 export interface Database {
   /** Returns rows with camelCase keys. */
   queryRows<Row = never>(statement: Statement): Promise<Row[]>;
-  /** A call inside an open transaction joins that transaction. */
+  /** A call inside an open transaction joins it. `work` runs again after a deadlock, so it must be repeatable. */
   runTransaction<Result>(work: (transaction: Database) => Promise<Result>): Promise<Result>;
   /** Defers `callback` until the open transaction commits, or calls it now if there is none. */
   runAfterCommit(callback: () => void): void;
@@ -68,10 +71,24 @@ async function runPoolTransaction<Result>(
   return result;
 }
 
+/** No single lock order exists: an approval locks a place and then its author, and account deletion the reverse. */
+async function retryAfterDeadlock<Result>(runAttempt: () => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await runAttempt();
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_ERROR_CODE;
+      if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) {
+        throw error;
+      }
+    }
+  }
+}
+
 export function createDatabase(pool: pg.Pool): Database {
   return {
     queryRows: statement => queryCamelCaseRows(pool, statement),
-    runTransaction: work => runPoolTransaction(pool, work),
+    runTransaction: work => retryAfterDeadlock(() => runPoolTransaction(pool, work)),
     runAfterCommit: callback => callback(),
   };
 }

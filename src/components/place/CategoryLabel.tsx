@@ -8,6 +8,8 @@ import { CategoryIcon } from './CategoryIcon';
 
 interface CategoryLabelProps {
   categoryId: CategoryId;
+  /** Replaces the category's name beside its icon. */
+  label?: string;
   /** Follows the name after a middle dot, such as a distance. */
   detail?: string | null;
   variant?: 'overline' | 'caption';
@@ -15,6 +17,7 @@ interface CategoryLabelProps {
 
 export function CategoryLabel({
   categoryId,
+  label,
   detail,
   variant = 'overline',
 }: CategoryLabelProps): React.JSX.Element {
@@ -29,7 +32,7 @@ export function CategoryLabel({
           color="foregroundSecondary"
           style={variant === 'overline' && { color: categoryColors[categoryId] }}
         >
-          {t(`categories.${categoryId}`)}
+          {label ?? t(`categories.${categoryId}`)}
         </AppText>
         {detail ? ` · ${detail}` : null}
       </AppText>

@@ -56,6 +56,9 @@ export async function deletePlaceContent(database: Database, placeId: string): P
   await database.queryRows(sql`DELETE FROM photo WHERE place_id = ${placeId}`);
   await database.queryRows(sql`DELETE FROM photo_submission WHERE place_id = ${placeId}`);
   await database.queryRows(sql`DELETE FROM place_update WHERE place_id = ${placeId}`);
+  await database.queryRows(sql`
+    DELETE FROM translation
+    WHERE source_id IN (SELECT id FROM comment WHERE place_id = ${placeId} UNION ALL SELECT ${placeId})`);
   await database.queryRows(
     sql`UPDATE report_case SET status = 'closed' WHERE place_id = ${placeId} AND status = 'open'`,
   );

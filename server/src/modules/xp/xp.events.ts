@@ -2,7 +2,7 @@ import type { Context } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import type { DomainEvent } from '../../events/domainEvent.js';
 import { lockUser } from '../users/users.repository.js';
-import { awardXp, setXpReversed, sumCommentXpOfToday } from './xp.repository.js';
+import { awardXp, reverseCommentXpOfPlace, setXpReversed, sumCommentXpOfToday } from './xp.repository.js';
 
 export const PLACE_XP = 50;
 export const PHOTO_XP = 10;
@@ -26,6 +26,7 @@ export async function applyXpRules({ database }: Context, event: DomainEvent): P
     await awardCommentXp(database, event.userId, event.commentId);
   } else if (event.type === 'placeRemoved') {
     await setXpReversed(database, [event.placeId, ...event.photoIds], true);
+    await reverseCommentXpOfPlace(database, event.placeId);
   } else if (event.type === 'photoRemoved') {
     await setXpReversed(database, [event.photoId], true);
   } else if (event.type === 'commentRemoved' || event.type === 'commentRestored') {

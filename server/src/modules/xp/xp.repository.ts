@@ -29,6 +29,11 @@ export async function setXpReversed(
     WHERE source_id = ANY(${sourceIds}) AND user_id = coalesce(${userId}, user_id)`);
 }
 
+export async function reverseCommentXpOfPlace(database: Database, placeId: string): Promise<void> {
+  await database.queryRows(sql`
+    UPDATE xp_entry SET is_reversed = true FROM comment WHERE source_id = comment.id AND place_id = ${placeId}`);
+}
+
 /** Includes reversed entries, so that a later restoration cannot exceed the daily limit. */
 export async function sumCommentXpOfToday(database: Database, userId: string): Promise<number> {
   const { xp } = await queryOneRow<{ xp: number }>(

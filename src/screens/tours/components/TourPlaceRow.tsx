@@ -15,7 +15,7 @@ interface TourPlaceRowProps {
   place: ListedPlace;
   /** Starts at 1. */
   position: number;
-  /** Follows the category, such as a distance. */
+  /** Follows the condition, such as a distance. */
   detail?: string | null;
 }
 
@@ -33,7 +33,12 @@ export function TourPlaceRow({ place, position, detail }: TourPlaceRowProps): Re
         place.locked ? (
           t('locked.hint')
         ) : (
-          <CategoryLabel categoryId={place.categoryId} detail={detail} variant="caption" />
+          <CategoryLabel
+            categoryId={place.categoryId}
+            label={t(`conditions.${place.condition}`)}
+            detail={detail}
+            variant="caption"
+          />
         )
       }
       leading={
