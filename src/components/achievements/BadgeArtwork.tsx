@@ -2,7 +2,7 @@ import React, { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { BadgeId, CategoryId } from '../../api/generatedApi';
-import { themes, useTheme } from '../../styles';
+import { useTheme } from '../../styles';
 import { Icon, type IconName } from '../common/Icon';
 
 const VIEW_BOX = { width: 60, height: 70 };
@@ -41,12 +41,11 @@ export function BadgeArtwork({
   isEarned = true,
   width = VIEW_BOX.width,
 }: BadgeArtworkProps): React.JSX.Element {
-  const { colors } = useTheme();
+  const { colors, categoryColors } = useTheme();
   const gradientId = useId();
   const { icon, palette } = ARTWORK[badgeId];
   const height = (width * VIEW_BOX.height) / VIEW_BOX.width;
-  // The light palette carries a white glyph in both schemes.
-  const fill = isEarned ? themes.light.categoryColors[palette] : colors.controlBackground;
+  const fill = isEarned ? categoryColors[palette] : colors.controlBackground;
 
   return (
     <View aria-hidden style={{ width, height }}>
@@ -68,7 +67,7 @@ export function BadgeArtwork({
         />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.glyph, { paddingTop: width / 15 }]}>
-        <Icon name={icon} size={width * 0.43} color={isEarned ? 'onOverlay' : 'outline'} />
+        <Icon name={icon} size={width * 0.43} color={isEarned ? 'onAccent' : 'outline'} />
       </View>
     </View>
   );

@@ -55,7 +55,9 @@ export function Banner({
         )}
         {message !== undefined && <AppText>{message}</AppText>}
         {children}
-        {action && <TextLink {...action} color={foreground} style={styles.action} />}
+        {action && (
+          <TextLink {...action} color={tone === 'neutral' ? 'accent' : foreground} style={styles.action} />
+        )}
       </View>
     </View>
   );

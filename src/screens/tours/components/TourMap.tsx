@@ -12,6 +12,8 @@ import type { TourLeg } from '../tourLegs';
 import { NumberedMarker } from './NumberedMarker';
 
 const FIT_OPTIONS = { padding: 52, maxZoom: 13 };
+// Keeps the attribution clear of the frame's rounded corner.
+const ATTRIBUTION_INSET = 14;
 
 interface TourMapProps {
   /** Must not be empty. */
@@ -28,7 +30,10 @@ export function TourMap({ places, legs }: TourMapProps): React.JSX.Element {
   return (
     <View style={styles.frame} onLayout={event => setSize(event.nativeEvent.layout)}>
       {size && (
-        <BaseMap initialCamera={fitCamera(getEnclosingBbox(places), size, FIT_OPTIONS)}>
+        <BaseMap
+          initialCamera={fitCamera(getEnclosingBbox(places), size, FIT_OPTIONS)}
+          attributionInset={ATTRIBUTION_INSET}
+        >
           {legs.map(({ from, to }) => (
             <MapPolyline
               key={to.id}
