@@ -73,6 +73,40 @@ test("Manage subscription opens the store's page", async ({ api, app, page }) =>
   ]);
 });
 
+test('a monthly subscriber switches to the yearly plan', async ({ api, app, page }) => {
+  const session = await api.createAccount('pro');
+  await setSubscription(api, session, 'renewing', 20);
+  await app.open({ session });
+  await app.navigate('Subscription');
+
+  await tapButton(page, 'Switch to the yearly plan');
+  await tapButton(page, /^Subscribe for .* a year/);
+
+  await expect(page.getByRole('heading', { name: 'Yearly plan', exact: true })).toBeVisible();
+});
+
+test("a subscriber of the other platform's store cannot switch plans", async ({ api, app, page }) => {
+  const session = await api.createAccount('pro');
+  await setSubscription(api, session, 'renewing', 20);
+  await api.queryDatabase("UPDATE subscription SET store = 'google' WHERE user_id = $1", [session.user.id]);
+  await app.open({ session });
+
+  await app.navigate('Subscription');
+
+  await expect(page.getByText(/open your Google Play account on the device/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Switch to/ })).toBeHidden();
+});
+
+test('the paywall tells a member whose plan is on hold to resume it', async ({ api, app, page }) => {
+  const session = await api.createAccount('pro');
+  await setSubscription(api, session, 'onHold', -40);
+  await app.open({ session });
+
+  await app.navigate('Paywall', { trigger: 'general' });
+
+  await expect(page.getByText('Your Pro plan is on hold')).toBeVisible();
+});
+
 test('a lapse shows a notice until it is dismissed', async ({ api, app, page }) => {
   const session = await api.createAccount('pro');
   await setSubscription(api, session, 'ended', -1);

@@ -20,14 +20,8 @@ function countLoadedImages(container: Locator): Promise<number> {
     .evaluateAll(images => images.filter(image => (image as HTMLImageElement).naturalWidth > 0).length);
 }
 
-/** Creates a Pro-only place at `position` and downloads the area around it, which the map has never shown. */
-async function downloadPlace(
-  app: AppDriver,
-  api: ApiClient,
-  { lat, lng }: Coordinates,
-): Promise<{ name: string; session: Session }> {
-  const { name } = await api.createApprovedPlace({ lat, lng, proOnly: true });
-  const session = await api.createAccount('pro');
+/** Downloads the area around a position that the map has never shown. */
+async function downloadArea(app: AppDriver, session: Session, { lat, lng }: Coordinates): Promise<void> {
   await app.open({ session, camera: ELSEWHERE });
   await app.page.route(
     url => url.pathname === '/places',
@@ -39,6 +33,17 @@ async function downloadPlace(
     east: lng + HALF_SIDE_DEGREES,
     north: lat + HALF_SIDE_DEGREES,
   });
+}
+
+/** Creates a Pro-only place at `position` and downloads the area around it. */
+async function downloadPlace(
+  app: AppDriver,
+  api: ApiClient,
+  position: Coordinates,
+): Promise<{ name: string; session: Session }> {
+  const { name } = await api.createApprovedPlace({ ...position, proOnly: true });
+  const session = await api.createAccount('pro');
+  await downloadArea(app, session, position);
   return { name, session };
 }
 
@@ -84,6 +89,21 @@ test('the list, the filter count and search use a region in airplane mode', asyn
   await app.navigate('Search');
   await page.getByPlaceholder('Name or coordinates').fill(name.toUpperCase());
   await expect(page.getByText(name)).toBeVisible();
+});
+
+test("a region's place shows the member's rating and mark in airplane mode", async ({ app, api, page }) => {
+  const position = { lat: -24.21, lng: 132.1 };
+  const { id } = await api.createApprovedPlace(position);
+  const session = await api.createAccount('pro');
+  await api.send('POST', `/places/${id}/ratings`, session, { stars: 4 });
+  await api.send('PUT', `/places/${id}/marks/visited`, session, { isMarked: true });
+  await downloadArea(app, session, position);
+
+  await openRegionOffline(app);
+  await app.navigate('PlaceDetail', { placeId: id });
+
+  await expect(page.getByRole('radio', { name: '4 stars' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Visited' })).toBeChecked();
 });
 
 test('regions are removed when Pro ends', async ({ app, api, page }) => {

@@ -41,6 +41,7 @@ export const fakeMap: MapComponents = {
   MapMarker,
   MapCircle: props => <View testID="map-circle" {...props} />,
   MapPolyline: props => <View testID="map-polyline" {...props} />,
+  MapRectangle: props => <View testID="map-rectangle" {...props} />,
   prepareBundledTiles: async () => ({
     light: { type: 'directory', directory: 'tiles/light' },
     dark: { type: 'directory', directory: 'tiles/dark' },

@@ -15,7 +15,7 @@ import { fileStore } from './files/fileStore';
 import { links } from './links';
 import { DeviceMapView } from './map/DeviceMapView';
 import { DeviceMarker } from './map/DeviceMarker';
-import { DeviceCircle, DevicePolyline } from './map/DeviceShapes';
+import { DeviceCircle, DevicePolyline, DeviceRectangle } from './map/DeviceShapes';
 import { extractBundledTiles } from './map/extractBundledTiles';
 import { photoPicker } from './photoPicker';
 import { readSettings } from './readSettings';
@@ -45,6 +45,7 @@ export function createDeviceServices(): Services {
       MapMarker: DeviceMarker,
       MapCircle: DeviceCircle,
       MapPolyline: DevicePolyline,
+      MapRectangle: DeviceRectangle,
       prepareBundledTiles: () => extractBundledTiles(buildNumber),
     },
     network: createNetwork(apiUrl),

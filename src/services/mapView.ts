@@ -39,7 +39,7 @@ export interface MapViewProps {
   /** Called after the first layout and after each camera movement ends. */
   onViewportChange?(viewport: MapViewport): void;
   onPress?(): void;
-  /** `MapMarker`, `MapCircle` and `MapPolyline` elements. */
+  /** `MapMarker`, `MapCircle`, `MapPolyline` and `MapRectangle` elements. */
   children?: ReactNode;
 }
 
@@ -67,6 +67,14 @@ export interface MapPolylineProps {
   positions: Coordinates[];
   strokeColor: string;
   strokeWidth: number;
+  /** The length of each dash and each gap, in points. Without it the line is solid. */
+  dashLength?: number;
+}
+
+export interface MapRectangleProps {
+  /** Must be narrower than 180° and must not cross the antimeridian. */
+  bbox: BoundingBox;
+  fillColor: string;
 }
 
 export interface MapComponents {
@@ -74,6 +82,7 @@ export interface MapComponents {
   MapMarker: ComponentType<MapMarkerProps>;
   MapCircle: ComponentType<MapCircleProps>;
   MapPolyline: ComponentType<MapPolylineProps>;
+  MapRectangle: ComponentType<MapRectangleProps>;
   /** Makes the tiles shipped with the app readable, and returns the source of each style. */
   prepareBundledTiles(): Promise<Record<'light' | 'dark', TileSource>>;
 }

@@ -4,6 +4,7 @@ import { baseApi } from '../api/baseApi';
 import '../api/registerCacheTags';
 import { translationApi } from '../api/translationApi';
 import type { Services } from '../services/services';
+import { createPersistenceDriver } from './createPersistenceDriver';
 import { registerListeners } from './registerListeners';
 import { PERSISTED_KEYS, rootReducer } from './rootReducer';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
@@ -39,7 +40,7 @@ export function createStore(services: Services): AppStore {
     // The enhancer is outermost so that its rehydration action passes through the listeners.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().prepend(
-        rememberEnhancer(services.storage, PERSISTED_KEYS, {
+        rememberEnhancer(createPersistenceDriver(services.storage), PERSISTED_KEYS, {
           prefix: STORAGE_KEY_PREFIX,
           // The default of 100 ms would lose a finished download if the app closed right after it.
           persistThrottle: 0,

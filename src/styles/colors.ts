@@ -48,6 +48,7 @@ const lightColors = {
   ratingFill: '#C27A0A',
   lockedFill: '#7D7872',
   segmentFill: '#FFFFFF',
+  mapFade: 'rgba(246, 243, 238, 0.66)',
 };
 
 export type Colors = typeof lightColors;
@@ -79,6 +80,7 @@ const darkColors: Colors = {
   ratingFill: '#F2B84B',
   lockedFill: '#77726C',
   segmentFill: '#46413B',
+  mapFade: 'rgba(18, 17, 16, 0.66)',
 };
 
 export const colors: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

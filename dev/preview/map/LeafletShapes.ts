@@ -1,6 +1,6 @@
 import * as Leaflet from 'leaflet';
 import { useMemo } from 'react';
-import type { MapCircleProps, MapPolylineProps } from '../../../src/services/mapView';
+import type { MapCircleProps, MapPolylineProps, MapRectangleProps } from '../../../src/services/mapView';
 import { useLayer } from './leafletContext';
 
 export function LeafletCircle({
@@ -17,11 +17,26 @@ export function LeafletCircle({
   return null;
 }
 
-export function LeafletPolyline({ positions, strokeColor, strokeWidth }: MapPolylineProps): null {
+export function LeafletPolyline({ positions, strokeColor, strokeWidth, dashLength }: MapPolylineProps): null {
   const polyline = useMemo(
-    () => Leaflet.polyline(positions, { color: strokeColor, weight: strokeWidth, interactive: false }),
-    [positions, strokeColor, strokeWidth],
+    () =>
+      Leaflet.polyline(positions, {
+        color: strokeColor,
+        weight: strokeWidth,
+        dashArray: dashLength?.toString(),
+        interactive: false,
+      }),
+    [positions, strokeColor, strokeWidth, dashLength],
   );
   useLayer(polyline);
+  return null;
+}
+
+export function LeafletRectangle({ bbox: { west, south, east, north }, fillColor }: MapRectangleProps): null {
+  const rectangle = useMemo(() => {
+    const bounds = Leaflet.latLngBounds([south, west], [north, east]);
+    return Leaflet.rectangle(bounds, { stroke: false, fillColor, fillOpacity: 1, interactive: false });
+  }, [west, south, east, north, fillColor]);
+  useLayer(rectangle);
   return null;
 }

@@ -6,7 +6,7 @@ import type { MapComponents, TileSource } from '../../../src/services/mapView';
 import type { BrowserFileStore } from '../services/BrowserFileStore';
 import { LeafletMapView } from './LeafletMapView';
 import { LeafletMarker } from './LeafletMarker';
-import { LeafletCircle, LeafletPolyline } from './LeafletShapes';
+import { LeafletCircle, LeafletPolyline, LeafletRectangle } from './LeafletShapes';
 
 /** Bundled tiles are extracted into memory on each launch, and not persisted. */
 async function extractTiles(files: BrowserFileStore, style: string, archiveUrl: string): Promise<TileSource> {
@@ -26,6 +26,7 @@ export function createLeafletMap(files: BrowserFileStore): MapComponents {
     MapMarker: LeafletMarker,
     MapCircle: LeafletCircle,
     MapPolyline: LeafletPolyline,
+    MapRectangle: LeafletRectangle,
     async prepareBundledTiles() {
       const [light, dark] = await Promise.all([
         extractTiles(files, 'light', lightTilesUrl),

@@ -7,6 +7,8 @@ pagedApi.enhanceEndpoints({
     listMapPlaces: { providesTags: ['PlaceLists'] },
     searchPlaces: { providesTags: ['PlaceLists'] },
     listMarkedPlacesPages: { providesTags: ['PlaceLists', 'PlaceMarks'] },
+    // A rating invalidates PlaceLists.
+    getOwnPlaceFields: { providesTags: ['PlaceLists', 'PlaceMarks'] },
     listVisitedPlaceIds: { providesTags: ['PlaceMarks'] },
   },
 });

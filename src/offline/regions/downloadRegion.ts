@@ -11,22 +11,40 @@ import { downloadChanged, downloadCompleted } from './regionsSlice';
 
 /** Covers an estimate that is too low, and leaves the system some room. */
 const FREE_SPACE_FACTOR = 1.25;
+/** Each progress report is rendered and persisted, so a download of any size makes about this many. */
+const PROGRESS_STEP_COUNT = 100;
 
 export function hasEnoughSpace(freeBytes: number, downloadBytes: number): boolean {
   return freeBytes >= downloadBytes * FREE_SPACE_FACTOR;
+}
+
+function createProgressReporter(
+  { dispatch }: DownloadContext,
+  versionId: string,
+  estimatedBytes: number,
+): (downloadedBytes: number) => void {
+  let reportedBytes = 0;
+  return downloadedBytes => {
+    if (downloadedBytes - reportedBytes >= estimatedBytes / PROGRESS_STEP_COUNT) {
+      reportedBytes = downloadedBytes;
+      dispatch(downloadChanged({ versionId, downloadedBytes }));
+    }
+  };
 }
 
 async function downloadVersion(
   context: DownloadContext,
   key: VersionKey,
   bbox: string,
-  { tileKeys, maxZoom }: RegionEstimate,
+  estimate: RegionEstimate,
 ): Promise<RegionVersion> {
   const { apiUrl, files } = context.services;
-  const reportProgress = (downloadedBytes: number): void => {
-    context.dispatch(downloadChanged({ versionId: key.versionId, downloadedBytes }));
-  };
-  const tiles = tileKeys.map(tileKey => ({
+  const reportProgress = createProgressReporter(
+    context,
+    key.versionId,
+    estimate.placeBytes + estimate.tileBytes,
+  );
+  const tiles = estimate.tileKeys.map(tileKey => ({
     url: `${apiUrl}/tiles/${tileKey}`,
     path: `${getTileDirectory(key)}/${tileKey}`,
   }));
@@ -45,7 +63,7 @@ async function downloadVersion(
     placeCount: places.placeCount,
     tileBytes,
     placeBytes,
-    maxZoom,
+    maxZoom: estimate.maxZoom,
     downloadedAt: Date.now(),
     isIncomplete: false,
   };

@@ -6,6 +6,7 @@ import { WORLD_BBOX } from '../../utils/geo/bbox';
 import { getPlaceCacheKey } from '../cache/cacheKeys';
 import { useCachedQuery } from '../cache/useCachedQuery';
 import { useReadRegionPlaceQuery } from './regionApi';
+import { addOwnFields, useOwnPlaceFields } from './useOwnPlaceFields';
 import { useRegionPlaces } from './useRegionPlaces';
 
 export interface PlaceQuery {
@@ -17,12 +18,6 @@ export interface PlaceQuery {
   savedAt: number | null;
   isFromRegion: boolean;
   refetch(): unknown;
-}
-
-/** A region is downloaded anonymously, so only a cached place knows the member's rating and marks. */
-function addOwnFields(place: Place, cachedPlace: Place | undefined): Place {
-  const { ownStars, isSaved, isVisited } = cachedPlace ?? place;
-  return { ...place, ownStars, isSaved, isVisited };
 }
 
 /** Loads a place. While the server is unreachable it comes from a downloaded region, else from the cache. */
@@ -40,7 +35,11 @@ export function usePlaceQuery(
     entry ? { id: entry.id, pageIndex: entry.pageIndex, versionKey: entry.versionKey } : skipToken,
   );
   const regionPlace = regionQuery.currentData;
-  const data = useMemo(() => regionPlace && addOwnFields(regionPlace, query.data), [regionPlace, query.data]);
+  const ownFields = useOwnPlaceFields(entry !== undefined);
+  const data = useMemo(
+    () => (regionPlace && ownFields ? addOwnFields(regionPlace, ownFields) : regionPlace),
+    [regionPlace, ownFields],
+  );
 
   if (data) {
     const region = regions.find(({ id }) => id === entry?.versionKey.regionId);

@@ -9,6 +9,7 @@ import { useTileStyles } from '../../components/map/useTileStyles';
 import { ProNotice } from '../../components/pro/ProNotice';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useOwnPlaceFields } from '../../offline/regions/useOwnPlaceFields';
 import { useAppSelector } from '../../store/hooks';
 import { selectFilters, selectLayer } from '../../store/mapSlice';
 import { containsCoordinates } from '../../utils/geo/bbox';
@@ -21,7 +22,7 @@ import { MapOverlay } from './components/MapOverlay';
 import { PlaceListSheet } from './components/PlaceListSheet';
 import { PreviewCard } from './components/PreviewCard';
 import { LockedCountPill, SatellitePill } from './components/ProPills';
-import { RegionOutline } from './components/RegionOutline';
+import { RegionBoundaries } from './components/RegionBoundaries';
 import { SearchBar } from './components/SearchBar';
 import { FilterChips } from './filters/FilterChips';
 import { countActiveFilters } from './filters/filterSelection';
@@ -53,6 +54,8 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
   });
   const { selectedPin, selectPin, pressMarker } = useMarkerSelection(control, listCluster);
   const preview = usePreviewPlace(selectedPin?.id);
+  // The map stays mounted, so it keeps the cached fields current for the places of offline regions.
+  useOwnPlaceFields();
   const { droppedPin, removeDroppedPin } = useMapFocus({
     route,
     navigation,
@@ -75,9 +78,9 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
   return (
     <View style={styles.screen}>
       <BaseMap {...mapProps} isSatellite={isSatellite} onPress={clearSelection}>
-        {source.offlineRegions.map(region => (
-          <RegionOutline key={region.id} bbox={region.bbox} />
-        ))}
+        {source.offlineRegions.length > 0 && (
+          <RegionBoundaries bboxes={source.offlineRegions.map(region => region.bbox)} />
+        )}
         <MapContent
           markers={source.markers}
           selectedPin={selectedPin}

@@ -39,7 +39,7 @@ export function OfflineRegionsScreen({ navigation }: RootScreenProps<'OfflineReg
         <Button
           label={t(isPro ? 'newRegion' : 'intro.unlock')}
           icon={isPro ? 'add' : 'lock-open-outline'}
-          variant={isPro ? 'primary' : 'pro'}
+          variant={isPro ? 'primary' : 'proInverse'}
           onPress={() => requirePro('offlineRegions', () => navigation.navigate('DrawRegion'))}
         />
       </Footer>

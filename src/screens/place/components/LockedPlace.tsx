@@ -49,7 +49,7 @@ export function LockedPlace({ placeId, onUnlocked }: LockedPlaceProps): React.JS
       <Footer>
         <Button
           label={t('locked.unlock')}
-          variant="pro"
+          variant="proInverse"
           icon="lock-open-outline"
           onPress={() => requirePro('lockedPlace', onUnlocked)}
         />

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Banner } from '../../../components/common/Banner';
 import { Button, type ButtonProps } from '../../../components/common/Button';
 import { LegalLinks } from '../../../components/common/LegalLinks';
+import { useSubscription } from '../../../components/pro/useSubscription';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAppStore } from '../../../store/hooks';
 import { selectIsPro } from '../../../store/sessionSlice';
@@ -20,6 +21,8 @@ export function PurchaseForm({ flow }: { flow: PurchaseFlow }): React.JSX.Elemen
   const isOnline = useIsOnline();
   const { requireSignIn } = useSignInGate();
   const { plans, isLoading, reloadPlans } = usePlans();
+  // Google Play would sell a second subscription, and bill both once the first one resumes.
+  const isOnHold = useSubscription().data?.subscription?.status === 'onHold';
   const [selectedPlanId, selectPlan] = useState<string>();
   const plan = plans.find(({ id }) => id === selectedPlanId) ?? plans.at(0);
 
@@ -52,6 +55,9 @@ export function PurchaseForm({ flow }: { flow: PurchaseFlow }): React.JSX.Elemen
         isDisabled={flow.activity !== null}
         onSelect={selectPlan}
       />
+      {isOnHold && (
+        <Banner tone="warning" title={t('notice.onHold.title')} message={t('notice.onHold.message')} />
+      )}
       <OutcomeBanner outcome={flow.outcome} />
       {isOfferOffline && <Banner tone="info" icon="cloud-offline-outline" message={t('offline')} />}
       <Button
