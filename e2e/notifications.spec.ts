@@ -1,13 +1,20 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { Session } from '../dev/presetApp';
 import type { ListNotificationsApiResponse } from '../src/api/generatedApi';
 import type { ApiClient } from './support/ApiClient';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-import { getNotificationRow, postReplies } from './support/notifications';
+import {
+  extendUndoPeriod,
+  getNotificationRow,
+  insertBadgeNotifications,
+  postReplies,
+} from './support/notifications';
 
 const REPLIES = ['The boiler room.', 'The lamp room.', 'The pay office.'];
 const ROW_MARGIN = 16;
+const PAGE_SIZE = 30;
+const SECOND_PAGE_URL = /\/notifications\?.*cursor=/;
 
 async function openReplies(api: ApiClient, app: AppDriver, bodies = REPLIES): Promise<Session> {
   const session = await api.createAccount();
@@ -25,6 +32,14 @@ async function listServerReplies(api: ApiClient, session: Session): Promise<(str
 
 async function expectNoOffset(page: Page, text: string): Promise<void> {
   await expect.poll(async () => (await getNotificationRow(page, text).boundingBox())?.x).toBe(ROW_MARGIN);
+}
+
+async function scrollUntilVisible(page: Page, target: Locator): Promise<void> {
+  await getNotificationRow(page, 'Time Keeper').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(target).toBeInViewport({ timeout: 500 });
+  }).toPass();
 }
 
 test('a rejection arrives live, names the reviewer, and shows its reason in My submissions', async ({
@@ -66,13 +81,7 @@ test('a swiped row stays dismissed after a restart during the undo period', asyn
 
 test('Undo restores the rows of swipes in both directions', async ({ api, app, page }) => {
   await openReplies(api, app);
-  // The snackbar's timer must not expire on a slow machine.
-  await page.evaluate(() => {
-    const { setTimeout } = window;
-    Object.assign(window, {
-      setTimeout: (callback: () => void, delay = 0) => setTimeout(callback, delay >= 5000 ? 600_000 : delay),
-    });
-  });
+  await extendUndoPeriod(page);
   await app.touch.swipe(getNotificationRow(page, 'The boiler room.'), { x: 190 });
   await app.touch.swipe(getNotificationRow(page, 'The pay office.'), { x: -190 });
   await expect(page.getByText('2 notifications dismissed')).toBeVisible();
@@ -119,4 +128,47 @@ test('an offline dismissal reaches another device when the connection returns', 
 
   await expect(getNotificationRow(secondApp.page, 'The pay office.')).toBeHidden();
   await expect(getNotificationRow(secondApp.page, 'The lamp room.')).toBeVisible();
+});
+
+test('with Reduce Motion, a swiped row leaves and the next one takes its position', async ({
+  api,
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openReplies(api, app);
+  const row = getNotificationRow(page, 'The pay office.');
+  const startBox = await row.boundingBox();
+
+  await app.touch.swipe(row, { x: -190 });
+
+  await expect(row).toBeHidden();
+  await expect.poll(() => getNotificationRow(page, 'The lamp room.').boundingBox()).toEqual(startBox);
+});
+
+test('a second page that failed loads on retry', async ({ api, app, page }) => {
+  const session = await api.createAccount();
+  await postReplies(api, session, ['The oldest reply.']);
+  await insertBadgeNotifications(api, session, PAGE_SIZE);
+  await page.route(SECOND_PAGE_URL, route => route.abort());
+  await app.open({ session });
+  await app.navigate('Notifications');
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await scrollUntilVisible(page, retryButton);
+  await page.unroute(SECOND_PAGE_URL);
+
+  await retryButton.tap();
+
+  await expect(getNotificationRow(page, 'The oldest reply.')).toBeVisible();
+});
+
+test('a badge notification opens that badge', async ({ api, app, page }) => {
+  const session = await api.createAccount();
+  await insertBadgeNotifications(api, session, 1);
+  await app.open({ session });
+  await app.navigate('Notifications');
+
+  await getNotificationRow(page, 'Time Keeper').tap();
+
+  await expect(page.getByText('Show one place in photos from two different years.')).toBeVisible();
 });

@@ -1,14 +1,11 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '../../src/AppProviders';
-import { OverlayProvider } from '../../src/components/common/OverlayProvider';
-import { ScreenOverlays } from '../../src/components/layout/ScreenOverlays';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createStore, type AppStore } from '../../src/store/createStore';
 import type { FakeServices } from '../fakes/createFakeServices';
+import { SingleScreenApp } from './SingleScreenApp';
 import { prepareServices, resetStoreAfterTest, type StoreOptions } from './startStore';
 
 export interface RenderedApp {
@@ -16,12 +13,10 @@ export interface RenderedApp {
   store: AppStore;
 }
 
-const SAFE_AREA_METRICS = {
+export const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
-
-const Stack = createNativeStackNavigator();
 
 /** Renders the element that `createRoot` returns, and resolves when its navigator is ready. */
 export async function renderRoot(
@@ -43,15 +38,9 @@ export async function renderRoot(
 export function renderWithProviders(element: ReactElement, options: StoreOptions = {}): Promise<RenderedApp> {
   return renderRoot(
     services => (
-      <AppProviders services={services} store={createStore(services)}>
-        <OverlayProvider>
-          <NavigationContainer ref={navigationRef}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Test">{() => <ScreenOverlays>{element}</ScreenOverlays>}</Stack.Screen>
-            </Stack.Navigator>
-          </NavigationContainer>
-        </OverlayProvider>
-      </AppProviders>
+      <SingleScreenApp services={services} store={createStore(services)}>
+        {element}
+      </SingleScreenApp>
     ),
     options,
   );

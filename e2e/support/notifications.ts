@@ -18,3 +18,25 @@ export async function postReplies(api: ApiClient, recipient: Session, bodies: st
 export function getNotificationRow(page: Page, text: string): Locator {
   return page.getByRole('button', { name: text });
 }
+
+/** Keeps the snackbar's timer from expiring on a slow machine. */
+export async function extendUndoPeriod(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delay = 0) => setTimeout(callback, delay >= 5000 ? 600_000 : delay),
+    });
+  });
+}
+
+export async function insertBadgeNotifications(
+  api: ApiClient,
+  recipient: Session,
+  rowCount: number,
+): Promise<void> {
+  await api.queryDatabase(
+    `INSERT INTO notification (user_id, type, target_id, details)
+     SELECT $1, 'badge', gen_random_uuid(), '{"badgeId": "timeKeeper"}' FROM generate_series(1, $2)`,
+    [recipient.user.id, rowCount],
+  );
+}

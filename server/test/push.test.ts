@@ -52,6 +52,15 @@ it('writes in the language of the member', async () => {
   expect(apns.requests[0].payload.aps.alert.title).toBe(translateText('de', 'push:titles.badge'));
 });
 
+it('names a new badge', async () => {
+  const user = await createUser();
+  await createNotification(user, { details: { badgeId: 'timeKeeper' } });
+
+  await deliverNewestNotification(user);
+
+  expect(apns.requests[0].payload.aps.alert).toEqual({ title: 'New badge', body: 'Time Keeper' });
+});
+
 it('reveals nothing of a locked place', async () => {
   const user = await createUser();
   await createReply(user, { place: await createPlace({ proOnly: true }) });

@@ -213,6 +213,25 @@ describe('own submissions', () => {
     ]);
   });
 
+  it('moves the requested submission from a later page to the start', async () => {
+    const { owner, place } = await createPendingPlace();
+    await postPhotos(owner, await createPlace());
+    const path = `/me/submissions?limit=1&submissionId=${place.id}`;
+
+    const firstPage = await getBody(owner, path);
+    const secondPage = await getBody(owner, `${path}&cursor=${firstPage.nextCursor}`);
+
+    expect([...firstPage.items, ...secondPage.items].map(item => item.type)).toEqual(['place', 'photos']);
+  });
+
+  it('ignores a requested submission of another member', async () => {
+    const { place } = await createPendingPlace();
+
+    const { items } = await getBody(await createReviewer(), `/me/submissions?submissionId=${place.id}`);
+
+    expect(items).toEqual([]);
+  });
+
   it('withdraws a pending place', async () => {
     const { owner, place } = await createPendingPlace();
 

@@ -9,13 +9,16 @@ import { useServices } from '../services/ServicesContext';
 
 type Navigation = Pick<NavigationProp<RootStackParamList>, 'navigate'>;
 
-function openTarget({ navigate }: Navigation, { type, targetId, place, submissionType }: Notification): void {
+function openTarget(
+  { navigate }: Navigation,
+  { type, targetId, place, submissionType, badgeId }: Notification,
+): void {
   if (type === 'tourJoin') {
     navigate('TourDetail', { tourId: targetId });
   } else if (type === 'badge') {
-    navigate('Achievements');
+    navigate('Achievements', { badgeId });
   } else if (type === 'rejected' && submissionType !== 'place') {
-    navigate('MySubmissions');
+    navigate('MySubmissions', { submissionId: targetId });
   } else if (type === 'reply' && place && !place.locked) {
     navigate('Comments', { placeId: place.id, commentId: targetId });
   } else if (place) {

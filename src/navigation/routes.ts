@@ -71,7 +71,8 @@ export type RootStackParamList = {
   SubmitPlace: { placeId?: string; queueEntryId?: string } | undefined;
   AddPhotos: { placeId: string; queueEntryId?: string };
   SuggestUpdate: { placeId: string; queueEntryId?: string };
-  MySubmissions: undefined;
+  /** `submissionId` is listed first and highlighted. */
+  MySubmissions: { submissionId?: string } | undefined;
   Report: { targetType: ReportTargetType; targetId: string };
   AddToTour: { placeId: string };
   /** With `placeId`, the new tour starts with that place. */
@@ -88,7 +89,8 @@ export type RootStackParamList = {
   DrawRegion: { bbox?: BoundingBox; name?: string } | undefined;
   Notifications: undefined;
   NotificationSettings: undefined;
-  Achievements: undefined;
+  /** `badgeId` opens that badge's sheet. */
+  Achievements: { badgeId?: BadgeId } | undefined;
   BadgeCelebration: { badgeIds: BadgeId[] };
   Profile: undefined;
   EditProfile: undefined;

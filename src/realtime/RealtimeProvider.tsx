@@ -4,7 +4,7 @@ import { useServices } from '../services/ServicesContext';
 import { realtimeConnected, realtimeEventReceived } from '../store/actions';
 import { selectIsOnline } from '../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectSessionToken } from '../store/sessionSlice';
+import { selectIsPro, selectIsReviewer, selectSessionToken } from '../store/sessionSlice';
 
 export const RealtimeConnectionContext = createContext<RealtimeConnection | null>(null);
 
@@ -14,9 +14,11 @@ export function RealtimeProvider({ children }: { children: ReactNode }): React.J
   const dispatch = useAppDispatch();
   const sessionToken = useAppSelector(selectSessionToken);
   const isOnline = useAppSelector(selectIsOnline);
+  const hasFullAccess = useAppSelector(state => selectIsPro(state) || selectIsReviewer(state));
   const [connection, setConnection] = useState<RealtimeConnection | null>(null);
 
   // Reopening when the network returns skips the remaining backoff delay.
+  // The server assigns rooms at the handshake, so a change of `hasFullAccess` also needs a new connection.
   useEffect(() => {
     if (!isOnline) {
       return undefined;
@@ -27,7 +29,7 @@ export function RealtimeProvider({ children }: { children: ReactNode }): React.J
     });
     setConnection(openedConnection);
     return () => openedConnection.close();
-  }, [dispatch, isOnline, realtime, sessionToken]);
+  }, [dispatch, hasFullAccess, isOnline, realtime, sessionToken]);
 
   return <RealtimeConnectionContext value={connection}>{children}</RealtimeConnectionContext>;
 }

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { createSession } from '../../dev/testing/factories';
+import { createProSession, createSession } from '../../dev/testing/factories';
 import { renderWithProviders } from '../../dev/testing/renderWithProviders';
+import { userRefreshed } from '../store/actions';
 import { signOut } from '../store/sessionThunks';
 import { useRealtimeEvent, useRealtimePlace } from './realtimeHooks';
 
@@ -31,4 +32,15 @@ it('replaces the connection of a member who signs out', async () => {
   await act(() => store.dispatch(signOut()));
 
   expect([...services.realtime.connections]).toMatchObject([{ sessionToken: null }]);
+});
+
+it('replaces the connection of a member who becomes Pro', async () => {
+  const session = createSession();
+  const { services, store } = await renderWithProviders(<CommentProbe onComment={jest.fn()} />, { session });
+  const [freeConnection] = services.realtime.connections;
+
+  await act(async () => store.dispatch(userRefreshed(createProSession({ id: session.user.id }).user)));
+
+  expect(services.realtime.connections.has(freeConnection)).toBe(false);
+  expect([...services.realtime.connections]).toMatchObject([{ sessionToken: session.token }]);
 });

@@ -6,13 +6,17 @@ import { useSession } from '../../auth/useSession';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import type { RootScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { LeaderboardTab } from './components/LeaderboardTab';
 import { ProgressTab } from './components/ProgressTab';
 
 const TABS = ['progress', 'leaderboard'] as const;
 
-export function AchievementsScreen(): React.JSX.Element {
+export function AchievementsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Achievements'>): React.JSX.Element {
   const { t } = useTranslation('achievements');
   const dispatch = useAppDispatch();
   const { user } = useSession();
@@ -32,7 +36,16 @@ export function AchievementsScreen(): React.JSX.Element {
         onChange={setTab}
         style={styles.tabs}
       />
-      {user && (tab === 'progress' ? <ProgressTab user={user} /> : <LeaderboardTab user={user} />)}
+      {user &&
+        (tab === 'progress' ? (
+          <ProgressTab
+            user={user}
+            openBadgeId={route.params?.badgeId}
+            onOpenBadgeChange={badgeId => navigation.setParams({ badgeId })}
+          />
+        ) : (
+          <LeaderboardTab user={user} />
+        ))}
     </Screen>
   );
 }

@@ -50,12 +50,12 @@ describe('rows', () => {
     [
       { type: 'rejected', submissionType: 'photos', rejectReason: 'unusable_photos' },
       /Jonas Weidner rejected your photos of Brackwater Colliery, The photos can’t be used/,
-      () => ({ name: 'MySubmissions' }),
+      ({ targetId }) => ({ name: 'MySubmissions', params: { submissionId: targetId } }),
     ],
     [
       { type: 'badge', badgeId: 'timeKeeper' },
       /You earned a new badge:\sTime Keeper/,
-      () => ({ name: 'Achievements' }),
+      () => ({ name: 'Achievements', params: { badgeId: 'timeKeeper' } }),
     ],
     [
       { type: 'tourJoin', tourTitle: 'Iron and Steam' },

@@ -23,30 +23,38 @@ import { getListItems, isNewSubmission, type ListItem } from './listItems';
 
 const REFETCH_ON_MOUNT = { refetchOnMountOrArgChange: true };
 
-function renderItem({ item }: { item: ListItem }): React.JSX.Element {
-  return (
-    <View style={styles.item}>
-      {item.kind === 'entry' ? (
-        <EntryCard entry={item.entry} submission={item.submission} />
-      ) : (
-        <SubmissionCard submission={item.submission} />
-      )}
-    </View>
-  );
-}
-
-export function MySubmissionsScreen({ navigation }: RootScreenProps<'MySubmissions'>): React.JSX.Element {
+export function MySubmissionsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'MySubmissions'>): React.JSX.Element {
+  const submissionId = route.params?.submissionId;
   const { t } = useTranslation('submissions');
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const entries = useAppSelector(selectQueueEntries);
-  const query = useCachedQuery('submissions', useListSubmissionsPagesInfiniteQuery({}, REFETCH_ON_MOUNT));
+  // The key omits `submissionId`, which changes only the order, so that any saved list serves offline.
+  const query = useCachedQuery(
+    'submissions',
+    useListSubmissionsPagesInfiniteQuery({ submissionId }, REFETCH_ON_MOUNT),
+  );
   const counts = useCachedQuery('submissionCounts', useGetSubmissionCountsQuery(undefined, REFETCH_ON_MOUNT));
   const items = getListItems(entries, flattenPages(query.data));
   const totalCount = (counts.data?.totalCount ?? 0) + entries.filter(isNewSubmission).length;
   // A sent entry leaves the queue before the refetch lists it, which must not show as the empty state.
   const isSettled = query.data !== undefined && !query.isFetching;
   const openSubmitPlace = (): void => navigation.navigate('SubmitPlace');
+
+  function renderItem({ item }: { item: ListItem }): React.JSX.Element {
+    return (
+      <View style={styles.item}>
+        {item.kind === 'entry' ? (
+          <EntryCard entry={item.entry} submission={item.submission} />
+        ) : (
+          <SubmissionCard submission={item.submission} isHighlighted={item.id === submissionId} />
+        )}
+      </View>
+    );
+  }
 
   const banner = isOnline ? (
     <ErrorBanner error={query.error} onRetry={query.refetch} style={styles.banner} />

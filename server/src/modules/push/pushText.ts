@@ -3,11 +3,11 @@ import type { Language } from '../../i18n/language.js';
 import { translateText } from '../../i18n/translateText.js';
 import type { Notification } from '../notifications/notifications.schemas.js';
 
-export function getPushText(
-  language: Language,
-  notification: Notification,
-): Pick<PushMessage, 'title' | 'body'> {
-  const { type, submissionType, actor, place, tourTitle, replyExcerpt } = notification;
+function getPushBody(language: Language, notification: Notification): string {
+  const { type, submissionType, actor, place, tourTitle, replyExcerpt, badgeId } = notification;
+  if (badgeId) {
+    return translateText(language, `achievements:badges.${badgeId}.name`);
+  }
   const values = {
     actor: actor?.displayName ?? translateText(language, 'push:deletedMember'),
     place: place?.locked === false ? place.name : translateText(language, 'push:lockedPlace'),
@@ -15,8 +15,15 @@ export function getPushText(
   };
   const sentenceKey = submissionType ? `${type}.${submissionType}` : type;
   const sentence = translateText(language, `push:sentences.${sentenceKey}`, values);
+  return replyExcerpt ? `${sentence}\n${replyExcerpt}` : sentence;
+}
+
+export function getPushText(
+  language: Language,
+  notification: Notification,
+): Pick<PushMessage, 'title' | 'body'> {
   return {
-    title: translateText(language, `push:titles.${type}`),
-    body: replyExcerpt ? `${sentence}\n${replyExcerpt}` : sentence,
+    title: translateText(language, `push:titles.${notification.type}`),
+    body: getPushBody(language, notification),
   };
 }

@@ -1,5 +1,5 @@
 import { defineRoute } from '../../http/defineRoute.js';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { createPageSchema } from '../../http/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { listDuplicatePlaces } from './duplicates.service.js';
 import { editPlace, submitPlace } from './placeSubmission.service.js';
@@ -13,6 +13,7 @@ import {
   savedPlaceSchema,
   submissionCountsSchema,
   submissionSchema,
+  submissionsQuerySchema,
   updateInputSchema,
 } from './submissions.schemas.js';
 import { getSubmissionCounts, listSubmissions, withdrawSubmission } from './submissions.service.js';
@@ -77,7 +78,7 @@ export const submissionRoutes = [
     operationId: 'listSubmissions',
     summary: "Lists the member's places, photos and updates, newest first",
     access: 'member',
-    query: pageQuerySchema,
+    query: submissionsQuerySchema,
     response: createPageSchema(submissionSchema),
     handler: ({ context, viewer, query }) => listSubmissions(context, viewer, query),
   }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageQuerySchema } from '../../http/pagination.js';
 import { createNumberParameter, createTextSchema, idSchema, timestampSchema } from '../../http/schemas.js';
 import { HOUR_SECONDS } from '../../utils/duration.js';
 import {
@@ -98,6 +99,10 @@ export const submissionSchema = z
   })
   .meta({ id: 'Submission' });
 
+export const submissionsQuerySchema = pageQuerySchema.extend({
+  submissionId: idSchema.optional().describe('Moves this submission to the start of the first page'),
+});
+
 export const submissionCountsSchema = z.object({ pendingCount: z.int(), totalCount: z.int() });
 
 export type PhotoInput = z.infer<typeof photoInputSchema>;
@@ -108,6 +113,7 @@ export type FactChanges = z.infer<typeof factChangesSchema>;
 export type UpdateInput = z.infer<typeof updateInputSchema>;
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 export type NearbyPlace = z.infer<typeof nearbyPlaceSchema>;
+export type SubmissionsQuery = z.infer<typeof submissionsQuerySchema>;
 export type SubmissionType = z.infer<typeof submissionTypeSchema>;
 export type Submission = z.infer<typeof submissionSchema>;
 export type SubmissionCounts = z.infer<typeof submissionCountsSchema>;

@@ -1,13 +1,7 @@
 import { runTransaction, type Context } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import { ApiError, createFieldError } from '../../http/apiError.js';
-import {
-  createPage,
-  decodeCursor,
-  timeCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../../http/pagination.js';
+import { createPage, decodeCursor, timeCursorSchema, type Page } from '../../http/pagination.js';
 import type { Member } from '../auth/viewer.js';
 import { toPhoto } from '../places/photo.js';
 import { findSubmissionPhotos } from '../places/photos.repository.js';
@@ -22,7 +16,12 @@ import {
   updateSubmissionStatus,
   type SubmissionRow,
 } from './submissions.repository.js';
-import type { Submission, SubmissionCounts, SubmissionType } from './submissions.schemas.js';
+import type {
+  Submission,
+  SubmissionCounts,
+  SubmissionsQuery,
+  SubmissionType,
+} from './submissions.schemas.js';
 import { deleteSubmittedPhotos } from './submittedPhotos.repository.js';
 
 export function createSubmissionNotFoundError(submissionId: string): ApiError {
@@ -95,10 +94,19 @@ export async function getSubmission(
   return submission;
 }
 
+async function findRequestedRows(
+  database: Database,
+  member: Member,
+  submissionId: string,
+): Promise<SubmissionRow[]> {
+  const row = await findSubmission(database, submissionId);
+  return row?.userId === member.userId && row.status !== 'removed' ? [row] : [];
+}
+
 export async function listSubmissions(
   context: Context,
   member: Member,
-  { cursor, limit }: PageQuery,
+  { cursor, limit, submissionId }: SubmissionsQuery,
 ): Promise<Page<Submission>> {
   const rows = await findOwnSubmissions(
     context.database,
@@ -107,7 +115,10 @@ export async function listSubmissions(
     decodeCursor(timeCursorSchema, cursor),
   );
   const { items, nextCursor } = createPage(rows, limit, row => [row.createdAt, row.id]);
-  return { items: await loadSubmissions(context, member, items), nextCursor };
+  const requestedRows =
+    submissionId && !cursor ? await findRequestedRows(context.database, member, submissionId) : [];
+  const otherRows = items.filter(row => row.id !== submissionId);
+  return { items: await loadSubmissions(context, member, [...requestedRows, ...otherRows]), nextCursor };
 }
 
 export function getSubmissionCounts(context: Context, member: Member): Promise<SubmissionCounts> {

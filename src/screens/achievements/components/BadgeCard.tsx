@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Badge } from '../../../api/generatedApi';
+import type { Badge, BadgeId } from '../../../api/generatedApi';
 import { BadgeArtwork } from '../../../components/achievements/BadgeArtwork';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -13,11 +13,20 @@ import { BadgeSheet } from './BadgeSheet';
 const MIN_TILE_WIDTH = 76;
 const HORIZONTAL_PADDING = 56;
 
-export function BadgeCard({ badges }: { badges: Badge[] }): React.JSX.Element {
+export interface BadgeSelection {
+  openBadgeId: BadgeId | undefined;
+  onOpenBadgeChange(badgeId: BadgeId | undefined): void;
+}
+
+export function BadgeCard({
+  badges,
+  openBadgeId,
+  onOpenBadgeChange,
+}: BadgeSelection & { badges: Badge[] }): React.JSX.Element {
   const { t } = useTranslation('achievements');
   const { width, fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [openBadge, setOpenBadge] = useState<Badge>();
+  const openBadge = badges.find(badge => badge.id === openBadgeId);
   const columnCount = Math.max(2, Math.floor((width - HORIZONTAL_PADDING) / (MIN_TILE_WIDTH * fontScale)));
   const earnedBadges = badges.filter(badge => badge.earnedAt);
   const sortedBadges = [...earnedBadges, ...badges.filter(badge => !badge.earnedAt)];
@@ -43,7 +52,7 @@ export function BadgeCard({ badges }: { badges: Badge[] }): React.JSX.Element {
             <PressableScale
               key={id}
               aria-label={label}
-              onPress={() => setOpenBadge(badge)}
+              onPress={() => onOpenBadgeChange(id)}
               style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
             >
               <BadgeArtwork badgeId={id} isEarned={earnedAt !== null} />
@@ -64,7 +73,7 @@ export function BadgeCard({ badges }: { badges: Badge[] }): React.JSX.Element {
         size="small"
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {openBadge && <BadgeSheet badge={openBadge} onClose={() => setOpenBadge(undefined)} />}
+      {openBadge && <BadgeSheet badge={openBadge} onClose={() => onOpenBadgeChange(undefined)} />}
     </Card>
   );
 }

@@ -9,11 +9,14 @@ import { QueryBoundary } from '../../../components/common/QueryBoundary';
 import { Skeleton } from '../../../components/common/Skeleton';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
 import type { SessionUser } from '../../../store/sessionSlice';
-import { BadgeCard } from './BadgeCard';
+import { BadgeCard, type BadgeSelection } from './BadgeCard';
 import { ChallengeCard } from './ChallengeCard';
 import { LevelCard } from './LevelCard';
 
-export function ProgressTab({ user }: { user: SessionUser }): React.JSX.Element {
+export function ProgressTab({
+  user,
+  ...selection
+}: BadgeSelection & { user: SessionUser }): React.JSX.Element {
   const { t } = useTranslation('achievements');
   const insets = useSafeAreaInsets();
   const badges = useCachedQuery('badges', useListBadgesQuery(undefined, { refetchOnMountOrArgChange: true }));
@@ -45,7 +48,7 @@ export function ProgressTab({ user }: { user: SessionUser }): React.JSX.Element 
       >
         {data => (
           <>
-            <BadgeCard badges={data.badges} />
+            <BadgeCard badges={data.badges} {...selection} />
             {data.challenges.map(challenge => (
               <ChallengeCard key={challenge.id} challenge={challenge} />
             ))}

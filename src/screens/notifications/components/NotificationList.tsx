@@ -1,13 +1,8 @@
 import React from 'react';
-import {
-  ActivityIndicator,
-  FlatList,
-  RefreshControl,
-  StyleSheet,
-  type ListRenderItemInfo,
-} from 'react-native';
+import { FlatList, RefreshControl, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Notification } from '../../../api/generatedApi';
+import { NextPageFooter } from '../../../components/common/NextPageFooter';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTheme } from '../../../styles';
 import { groupByDay, type ListItem } from '../groupByDay';
@@ -17,7 +12,7 @@ import { DayHeading } from './DayHeading';
 import { NotificationRow, type RowHandlers } from './NotificationRow';
 
 /** Lets the last row scroll clear of the snackbar. */
-const SNACKBAR_CLEARANCE = 76;
+const SNACKBAR_CLEARANCE = 120;
 
 interface NotificationListProps extends RowHandlers {
   notifications: Notification[];
@@ -63,9 +58,7 @@ export function NotificationList({
       renderItem={renderItem}
       windowSize={7}
       onEndReached={paging.loadNextPage}
-      ListFooterComponent={
-        paging.isLoadingNextPage ? <ActivityIndicator color={colors.accent} style={styles.spinner} /> : null
-      }
+      ListFooterComponent={<NextPageFooter query={paging} />}
       refreshControl={
         <RefreshControl
           refreshing={paging.isRefreshing}
@@ -79,5 +72,3 @@ export function NotificationList({
     />
   );
 }
-
-const styles = StyleSheet.create({ spinner: { padding: 16 } });

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import type { Notification } from '../../../api/generatedApi';
 import { useListNotificationsPagesInfiniteQuery } from '../../../api/generatedPagedApi';
 import { flattenPages } from '../../../api/paging';
+import type { NextPageQuery } from '../../../components/common/NextPageFooter';
 import type { QueryState } from '../../../components/common/QueryBoundary';
 import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
 import { useNotificationChanges } from '../../../hooks/useNotificationChanges';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
 
-export interface ListPaging {
+export interface ListPaging extends NextPageQuery {
   isRefreshing: boolean;
-  isLoadingNextPage: boolean;
   refreshList(): void;
   loadNextPage(): void;
 }
@@ -44,8 +44,10 @@ export function useNotificationList(exitingIds: ReadonlySet<string>): Notificati
     query: { ...query, data: query.data && notifications },
     savedAt: query.savedAt,
     isRefreshing,
-    isLoadingNextPage: query.isFetchingNextPage,
+    isFetchingNextPage: query.isFetchingNextPage,
+    isFetchNextPageError: query.isFetchNextPageError,
+    fetchNextPage: query.fetchNextPage,
     refreshList,
-    loadNextPage: () => query.hasNextPage && !query.isFetching && query.fetchNextPage(),
+    loadNextPage: () => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage(),
   };
 }

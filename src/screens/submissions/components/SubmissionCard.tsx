@@ -9,6 +9,7 @@ import { StatusTag } from '../../../components/place/StatusTag';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectHasHiddenDuplicate } from '../../../offline/queue/queueSlice';
 import { useAppSelector } from '../../../store/hooks';
+import { useStyles, type Theme } from '../../../styles';
 import { useSubmissionActions } from '../hooks/useSubmissionActions';
 import { CardActions } from './CardActions';
 import { CardSummary } from './CardSummary';
@@ -16,8 +17,14 @@ import { RejectionNote } from './RejectionNote';
 import { StatusBadge } from './StatusBadge';
 import { ThumbnailStrip } from './ThumbnailStrip';
 
-export function SubmissionCard({ submission }: { submission: Submission }): React.JSX.Element {
+interface SubmissionCardProps {
+  submission: Submission;
+  isHighlighted: boolean;
+}
+
+export function SubmissionCard({ submission, isHighlighted }: SubmissionCardProps): React.JSX.Element {
   const { t } = useTranslation(['submissions', 'place']);
+  const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { id, type, status, photos, xp, reviewedAt, createdAt } = submission;
@@ -37,7 +44,7 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
   const hasMixedDecisions = status === 'approved' && photos.some(photo => photo.status === 'rejected');
 
   return (
-    <Card padding="compact" style={styles.card}>
+    <Card padding="compact" style={[styles.card, isHighlighted && styles.highlighted]}>
       <CardSummary
         title={title}
         details={details}
@@ -79,4 +86,5 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 10 } });
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({ card: { gap: 10 }, highlighted: { borderWidth: 2, borderColor: colors.accent } });
