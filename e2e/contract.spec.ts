@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { startInMemoryApi } from '../dev/api/startInMemoryApi';
-import { createPlace, createSession, createTour } from '../dev/testing/factories';
+import { createPhoto, createPlace, createSession, createTour } from '../dev/testing/factories';
 import { ApiClient, createEmail } from './support/ApiClient';
 import { expect, test as baseTest } from './support/fixtures';
 
@@ -27,7 +27,7 @@ class InMemoryClient extends ApiClient {
   }
 
   async createApprovedPlace(fields = {}) {
-    const place = createPlace(fields);
+    const place = createPlace({ photos: [createPhoto()], ...fields });
     this.server.places.set(place.id, place);
     return place;
   }
@@ -177,6 +177,19 @@ for (const [serverName, test] of Object.entries({
         zoom: 9,
         clusters: [],
         places: [{ id, locked: false, cellX: 907, cellY: 1276 }],
+      });
+    });
+
+    test('Discover lists the places within the radius, nearest first', async ({ api }) => {
+      await api.createApprovedPlace({ lat: -45.3, lng: -30 });
+      const far = await api.createApprovedPlace({ lat: -45.2, lng: -30 });
+      const near = await api.createApprovedPlace({ lat: -45.1, lng: -30 });
+
+      const page = await api.send('GET', '/discover?lat=-45&lng=-30&radius=25');
+
+      expect(page).toMatchObject({
+        items: [near, far].map(({ id, name }) => ({ locked: false, placeId: id, place: { name } })),
+        nextCursor: null,
       });
     });
 

@@ -1,5 +1,7 @@
 import type { Locator, Page, Request } from '@playwright/test';
-import type { DiscoverItem } from '../src/api/generatedApi';
+import type { DiscoverItem, Photo, Place } from '../src/api/generatedApi';
+import type { ApiClient } from './support/ApiClient';
+import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
 const PLACE_NAME = 'Halvorn Power Plant';
@@ -11,6 +13,15 @@ function getGrid(page: Page): Locator {
 async function openDiscover(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Discover' }).tap();
   await expect(getGrid(page).getByRole('listitem').first()).toBeVisible();
+}
+
+/** Shows the only photo of a new place to another member. */
+async function openViewer(app: AppDriver, api: ApiClient): Promise<Photo> {
+  const { id: placeId } = await api.createApprovedPlace();
+  const { photos } = await api.send<Place>('GET', `/places/${placeId}`);
+  await app.open({ session: await api.createAccount() });
+  await app.navigate('PhotoViewer', { placeId, photoId: photos[0].id });
+  return photos[0];
 }
 
 async function getBox(locator: Locator): Promise<{ x: number; y: number; width: number; height: number }> {
@@ -86,7 +97,7 @@ test('the grid keeps its scroll position after a place was opened from the viewe
   const scrollTop = await getGrid(page).evaluate(grid => grid.scrollTop);
   expect(scrollTop).toBeGreaterThan(0);
 
-  await page.touchscreen.tap(100, 470);
+  await tile.tap();
   await page.getByRole('button', { name: 'View place' }).tap();
   await page.getByRole('button', { name: 'Back', exact: true }).tap();
 
@@ -103,6 +114,37 @@ test('the divider of the featured pair follows a drag in Then and now', async ({
   await app.touch.swipe(divider, { x: 117 });
 
   await expect(divider).toHaveAttribute('aria-valuenow', '80');
+});
+
+test('the featured pair leads to its place', async ({ app, page }) => {
+  await app.open();
+  await openDiscover(page);
+  await page.getByRole('button', { name: /^Then and now: / }).tap();
+
+  await page.getByRole('button', { name: 'View place' }).tap();
+
+  await expect(page.getByRole('button', { name: /^Photo 1 of/ })).toBeVisible();
+});
+
+test('the credit in the viewer opens the profile of the author', async ({ app, api, page }) => {
+  const { author } = await openViewer(app, api);
+
+  await page.getByRole('link', { name: author.displayName }).tap();
+
+  await expect(page.getByRole('heading', { name: author.displayName })).toBeVisible();
+});
+
+test('the menu of the viewer reports the photo', async ({ app, api, page }) => {
+  const { id } = await openViewer(app, api);
+
+  await page.getByRole('button', { name: 'More options' }).tap();
+  await page.getByRole('button', { name: 'Report this photo' }).tap();
+  await page.getByRole('radio', { name: 'Shows another place' }).tap();
+  await page.getByRole('button', { name: 'Send report' }).tap();
+
+  await expect
+    .poll(() => api.queryDatabase('SELECT status FROM report_case WHERE target_id = $1', [id]))
+    .toEqual([{ status: 'open' }]);
 });
 
 test('scrolling 2,000 tiles keeps fewer than 40 mounted and loads only thumbnails', async ({
@@ -179,12 +221,15 @@ test('a tap on the active tab shows a new photo, whose viewer shares the place',
 test('a locked tile opens the paywall', async ({ app, api, page }) => {
   await app.open({ session: await api.createAccount() });
   await openDiscover(page);
-  await getGrid(page).evaluate(grid => (grid.scrollTop = 900));
-
-  await getGrid(page)
+  const lockedTile = getGrid(page)
     .getByRole('button', { name: /^Pro place/ })
-    .first()
-    .tap();
+    .first();
+  await expect(async () => {
+    await getGrid(page).evaluate(grid => (grid.scrollTop += 300));
+    await expect(lockedTile).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await lockedTile.tap();
 
   await expect(page.getByRole('button', { name: /^Restore/ })).toBeVisible();
 });

@@ -28,7 +28,7 @@ interface PagerPan {
   dragY: SharedValue<number>;
 }
 
-/** One drag pans a zoomed image, changes the page or closes the pager. Its start decides which. */
+/** One drag pans a zoomed image, changes the page or closes the pager. Its start decides which, until a pinch joins it. */
 export function usePagerPan({
   pageIndex,
   firstPageIndex,
@@ -51,6 +51,12 @@ export function usePagerPan({
     pagePosition.set(isAdjacent ? withTiming(pageIndex, motion.timing) : pageIndex);
   }, [pageIndex, pagePosition, resetZoom]);
 
+  function cancelDrag(): void {
+    'worklet';
+    pagePosition.set(withTiming(pageIndex, motion.timing));
+    dragY.set(withSpring(0, motion.spring));
+  }
+
   const panGesture = Gesture.Pan()
     .averageTouches(true)
     .onBegin(({ x, y }) => touchStart.set({ x, y }))
@@ -62,7 +68,12 @@ export function usePagerPan({
         mode.set(isVertical ? 'close' : 'page');
       }
     })
-    .onChange(({ changeX, changeY, translationX, translationY }) => {
+    .onChange(({ changeX, changeY, numberOfPointers, translationX, translationY }) => {
+      // The second finger of a pinch often lands after the first has started a drag.
+      if (numberOfPointers > 1 && mode.get() !== 'pan') {
+        mode.set('pan');
+        cancelDrag();
+      }
       if (mode.get() === 'pan') {
         offsetX.set(offsetX.get() + changeX);
         offsetY.set(offsetY.get() + changeY);
@@ -74,18 +85,18 @@ export function usePagerPan({
         pagePosition.set(boundedPosition + (position - boundedPosition) * OVERSCROLL_RATIO);
       }
     })
-    .onEnd(({ translationX, velocityX, velocityY }) => {
+    .onEnd(({ translationX, velocityX, velocityY }, isCompleted) => {
       if (mode.get() === 'pan') {
         releasePan(velocityX, velocityY);
-      } else if (mode.get() === 'page') {
+      } else if (isCompleted && mode.get() === 'page') {
         const step = getPageStep(translationX, velocityX, pageWidth);
         const nextPageIndex = clamp(pageIndex + step, firstPageIndex, lastPageIndex);
         pagePosition.set(withTiming(nextPageIndex, motion.timing));
         scheduleOnRN(onPageChange, nextPageIndex);
-      } else if (dragY.get() > CLOSE_DISTANCE) {
+      } else if (isCompleted && dragY.get() > CLOSE_DISTANCE) {
         scheduleOnRN(onClose);
       } else {
-        dragY.set(withSpring(0, motion.spring));
+        cancelDrag();
       }
     });
 

@@ -103,7 +103,7 @@ describe('tiles', () => {
     expect(listRenderedTiles().filter(tile => existingTiles.includes(tile))).toEqual([]);
   });
 
-  it('shows new photos first after a pull to refresh', async () => {
+  it('shows a new photo after a pull to refresh', async () => {
     const { api } = await openDiscover([oldMill]);
     const clinic = createNearbyPlace('Clinic');
     api.places.set(clinic.id, clinic);

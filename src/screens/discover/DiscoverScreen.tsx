@@ -37,6 +37,11 @@ export function DiscoverScreen(): React.JSX.Element {
     setChosenFilter({ ...chosenFilter, ...changes });
   }
 
+  function refreshScreen(): void {
+    list.refreshItems();
+    featured.refetch();
+  }
+
   function getOverline(): string {
     if (!isNearby || !position || !list.query.data) {
       return t('overline.archive');
@@ -61,7 +66,7 @@ export function DiscoverScreen(): React.JSX.Element {
             errorTitle={t('errorTitle')}
           >
             {items => (
-              <PhotoGrid key={listKey} items={items} list={list}>
+              <PhotoGrid key={listKey} items={items} list={list} onRefresh={refreshScreen}>
                 <OfflineBanner
                   isVisible={!isOnline || list.savedAt !== null}
                   savedAt={list.savedAt}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
@@ -11,12 +12,15 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { ThemeProvider } from '../../styles';
 import { YearComparison } from './components/YearComparison';
 
-export function ThenAndNowScreen({ route }: RootScreenProps<'ThenAndNow'>): React.JSX.Element {
+export function ThenAndNowScreen({ route, navigation }: RootScreenProps<'ThenAndNow'>): React.JSX.Element {
   const { t } = useTranslation(['viewer', 'common']);
   const { placeId, photoId } = route.params;
   const sharePlace = useSharePlace();
   const query = usePlace(placeId);
   const loadedPlace = query.data;
+  // The other callers, Place detail and the viewer, already lead to the place.
+  const [isOpenedFromTab] = useState(() => navigation.getState().routes.at(-2)?.name === 'Main');
+  const openPlace = (): void => navigation.replace('PlaceDetail', { placeId });
   return (
     <ThemeProvider scheme="dark">
       <Screen edges={['top', 'bottom']}>
@@ -41,7 +45,14 @@ export function ThenAndNowScreen({ route }: RootScreenProps<'ThenAndNow'>): Reac
           skeleton={<Skeleton height="68%" radius={0} style={styles.skeleton} />}
           errorTitle={t('errorTitle')}
         >
-          {place => <YearComparison key={place.id} place={place} initialPhotoId={photoId} />}
+          {place => (
+            <YearComparison
+              key={place.id}
+              place={place}
+              initialPhotoId={photoId}
+              onViewPlace={isOpenedFromTab ? openPlace : undefined}
+            />
+          )}
         </QueryBoundary>
       </Screen>
     </ThemeProvider>

@@ -36,10 +36,10 @@ function PairButton({ place, thenPhoto, nowPhoto }: FeaturedPair): React.JSX.Ele
         </View>
         <View style={styles.caption}>
           <View style={styles.titles}>
-            <AppText variant="overline" color="onOverlay">
+            <AppText variant="overline" color="onOverlay" maxFontSizeMultiplier={1.2}>
               {t('viewer:compare.title')}
             </AppText>
-            <AppText variant="titleLarge" color="onOverlay" numberOfLines={2}>
+            <AppText variant="titleLarge" color="onOverlay" numberOfLines={2} maxFontSizeMultiplier={1.2}>
               {place.name}
             </AppText>
           </View>

@@ -14,6 +14,7 @@ import { GridTile } from './GridTile';
 interface PhotoGridProps {
   items: DiscoverItem[];
   list: DiscoverItems;
+  onRefresh: () => void;
   /** Scrolls with the grid, above the first tiles. */
   children: ReactNode;
 }
@@ -22,18 +23,17 @@ function renderTile({ item }: ListRenderItemInfo<DiscoverItem>): React.JSX.Eleme
   return <GridTile item={item} />;
 }
 
-export function PhotoGrid({ items, list, children }: PhotoGridProps): React.JSX.Element {
+export function PhotoGrid({ items, list, onRefresh, children }: PhotoGridProps): React.JSX.Element {
   const { t } = useTranslation(['discover', 'common']);
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<DiscoverItem>>(null);
   const navigation = useNavigation<TabScreenProps<'Discover'>['navigation']>();
-  const { refreshItems } = list;
 
   // A tap on the active tab scrolls to the top and refreshes, for those who cannot pull.
   useScrollToTop(listRef);
   useEffect(
-    () => navigation.addListener('tabPress', () => navigation.isFocused() && refreshItems()),
-    [navigation, refreshItems],
+    () => navigation.addListener('tabPress', () => navigation.isFocused() && onRefresh()),
+    [navigation, onRefresh],
   );
 
   return (
@@ -54,7 +54,7 @@ export function PhotoGrid({ items, list, children }: PhotoGridProps): React.JSX.
       refreshControl={
         <RefreshControl
           refreshing={list.isRefreshing}
-          onRefresh={refreshItems}
+          onRefresh={onRefresh}
           tintColor={colors.foregroundSecondary}
           colors={[colors.accent]}
           progressBackgroundColor={colors.cardBackground}

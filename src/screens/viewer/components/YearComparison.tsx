@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Photo, Place } from '../../../api/generatedApi';
 import { useSignInGate } from '../../../auth/useSignInGate';
 import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
@@ -18,11 +19,13 @@ import { YearPicker } from './YearPicker';
 interface YearComparisonProps {
   place: Place;
   initialPhotoId?: string;
+  onViewPlace?: () => void;
 }
 
 export function YearComparison({
   place: { id: placeId, photos, status },
   initialPhotoId,
+  onViewPlace,
 }: YearComparisonProps): React.JSX.Element {
   const { t } = useTranslation('viewer');
   const navigation = useNavigation();
@@ -68,6 +71,9 @@ export function YearComparison({
         <AppText color="foregroundSecondary">{t('compare.pickYears')}</AppText>
       </View>
       <YearPicker photos={photos} thenPhoto={thenPhoto} nowPhoto={nowPhoto} onPick={handlePick} />
+      {onViewPlace && (
+        <Button label={t('viewPlace')} variant="inverse" onPress={onViewPlace} style={styles.viewPlace} />
+      )}
       {canAddPhotos && (
         <PressableScale onPress={openAddPhotos} style={styles.addPhoto}>
           <Icon name="camera-outline" size={18} color="accent" />
@@ -93,6 +99,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingTop: 14,
   },
+  viewPlace: { marginHorizontal: 20, marginTop: 8 },
   addPhoto: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
