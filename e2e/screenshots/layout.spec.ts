@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Language } from '../../src/i18n/languages';
+import type { MapFocus, TabParamList } from '../../src/navigation/routes';
 import type { ApiClient } from '../support/ApiClient';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
@@ -22,7 +23,11 @@ const VARIANTS: Variant[] = [
 /** An ellipsis or a line break inside a word leaves the text usable, so those are only printed. */
 const FAILING_TYPES = ['clippedText', 'unnamedControl', 'smallControl'];
 
-function getTabRoute(screen: 'Map' | 'Discover' | 'Feed' | 'Tours'): Route {
+function getMapRoute(params: TabParamList['Map']): Route {
+  return ['Main', { screen: 'Tabs', params: { screen: 'Map', params } }];
+}
+
+function getTabRoute(screen: 'Discover' | 'Feed' | 'Tours'): Route {
   return ['Main', { screen: 'Tabs', params: { screen } }];
 }
 
@@ -43,7 +48,7 @@ test.beforeEach(({ api, page }) =>
 
 for (const { language, fontScale } of VARIANTS) {
   const variantName = `${language}-${fontScale * 100}`;
-  const options = { settings: { language }, device: { fontScale } };
+  const options = { settings: { language }, device: { fontScale }, keepsCelebrations: true };
 
   function readTexts(namespace: string): Record<string, Record<string, string>> {
     const filePath = path.join(ROOT_DIRECTORY, 'src/i18n/locales', language, `${namespace}.json`);
@@ -75,9 +80,18 @@ for (const { language, fontScale } of VARIANTS) {
   test(`layout of the tabs in ${variantName}`, async ({ app, api, page }) => {
     await app.open({ ...options, session: await api.getSeededAccount('member') });
     await inspectScreen(app, 'Map');
-    await app.navigate('Main', { screen: 'Tabs', params: { screen: 'Map', params: { sheet: 'filters' } } });
-    await inspectScreen(app, 'Filters');
-    await app.navigate('Main', { screen: 'Tabs', params: { screen: 'Map', params: { sheet: 'none' } } });
+    for (const controlName of ['layers', 'list']) {
+      await page.getByRole('button', { name: readTexts('map').controls[controlName] }).tap();
+      await inspectScreen(app, `Map-${controlName}`);
+      await app.navigate(...getMapRoute({ sheet: 'none' }));
+    }
+    await app.navigate(...getMapRoute({ sheet: 'filters' }));
+    await inspectScreen(app, 'Map-filters');
+    const [focus] = await api.queryDatabase<MapFocus>(
+      `SELECT id AS "placeId", lat, lng FROM place WHERE name = 'Halvorn Power Plant'`,
+    );
+    await app.navigate(...getMapRoute({ sheet: 'none', focus }));
+    await inspectScreen(app, 'Map-preview');
     for (const tabName of ['Discover', 'Feed', 'Tours'] as const) {
       await app.navigate(...getTabRoute(tabName));
       await inspectScreen(app, tabName);
@@ -112,6 +126,8 @@ for (const { language, fontScale } of VARIANTS) {
       ['NewTour'],
       ['JoinTour'],
       ['TourDetail', { tourId }],
+      ['TourMap', { tourId }],
+      ['BadgeCelebration', { badgeIds: ['timeKeeper'] }],
       ['Paywall', { trigger: 'general' }],
       ['Notifications'],
       ['NotificationSettings'],

@@ -1,6 +1,7 @@
 import React, { type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName, TextVariant } from '../../styles';
+import { useIsLargeText } from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -34,9 +35,10 @@ export function ListRow({
   titleVariant = 'bodyLarge',
   style,
 }: ListRowProps): React.JSX.Element {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={color} />}
+      {icon && !isLargeText && <Icon name={icon} size={22} color={color} />}
       {leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
@@ -52,8 +54,9 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {isLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isLargeText && trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="foregroundSecondary" />}
     </>
   );
@@ -73,4 +76,5 @@ const styles = StyleSheet.create({
   // A value that does not fit beside the title moves below it.
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   title: { flexGrow: 1 },
+  stackedTrailing: { flexDirection: 'row' },
 });

@@ -3,10 +3,11 @@ import { Image, StyleSheet, View } from 'react-native';
 import artwork from '../../../assets/images/pro-card.jpg';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { type Theme, useStyles } from '../../styles';
+import { type Theme, useIsLargeText, useStyles } from '../../styles';
 
 export function ProCard({ onPress }: { onPress(): void }): React.JSX.Element {
   const { t } = useTranslation('navigation');
+  const isLargeText = useIsLargeText();
   const styles = useStyles(createStyles);
   return (
     <View style={styles.card}>
@@ -25,7 +26,7 @@ export function ProCard({ onPress }: { onPress(): void }): React.JSX.Element {
           style={styles.button}
         />
       </View>
-      <Image source={artwork} style={styles.artwork} />
+      {!isLargeText && <Image source={artwork} style={styles.artwork} />}
     </View>
   );
 }

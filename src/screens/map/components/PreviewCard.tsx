@@ -72,7 +72,7 @@ export function PreviewCard({
               />
             )}
             {name !== undefined && (
-              <AppText variant="titleLarge" numberOfLines={2}>
+              <AppText variant="titleLarge" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                 {name}
               </AppText>
             )}

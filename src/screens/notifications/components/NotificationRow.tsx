@@ -6,7 +6,7 @@ import type { Notification } from '../../../api/generatedApi';
 import { AppText } from '../../../components/common/AppText';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useNotificationText } from '../../../hooks/useNotificationText';
-import { useStyles, type Theme } from '../../../styles';
+import { useIsLargeText, useStyles, type Theme } from '../../../styles';
 import { joinTextParts } from '../../../utils/fillTemplate';
 import { ActorAvatar } from './ActorAvatar';
 import { SwipeableCard } from './SwipeableCard';
@@ -33,6 +33,7 @@ export const NotificationRow = memo(function MemoizedRow({
 }: NotificationRowProps): React.JSX.Element {
   const { t } = useTranslation('notifications');
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { formatNumber } = useFormatters();
   const { sentence, reason } = useNotificationText()(notification);
   const { type, actor, place, badgeId, xp, isRead } = notification;
@@ -71,7 +72,7 @@ export const NotificationRow = memo(function MemoizedRow({
           </AppText>
         </View>
       </View>
-      <TargetThumbnail place={place} badgeId={badgeId} />
+      {!isLargeText && <TargetThumbnail place={place} badgeId={badgeId} />}
     </SwipeableCard>
   );
 }, isEqual);

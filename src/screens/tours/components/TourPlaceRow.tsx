@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { ProTag } from '../../../components/common/ProTag';
 import { CategoryLabel } from '../../../components/place/CategoryLabel';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsLargeText } from '../../../styles';
 import { useOpenPlace } from '../hooks/useOpenPlace';
 import { usePlaceName } from '../hooks/usePlaceName';
 import { TourCover } from './TourCover';
@@ -22,6 +23,7 @@ interface TourPlaceRowProps {
 export function TourPlaceRow({ place, position, detail }: TourPlaceRowProps): React.JSX.Element {
   const { t } = useTranslation('place');
   const { formatNumber } = useFormatters();
+  const isLargeText = useIsLargeText();
   const getPlaceName = usePlaceName();
   const openPlace = useOpenPlace();
 
@@ -46,7 +48,7 @@ export function TourPlaceRow({ place, position, detail }: TourPlaceRowProps): Re
           <AppText variant="labelLarge" color="foregroundSecondary" isCentered style={styles.position}>
             {formatNumber(position)}
           </AppText>
-          <TourCover place={place} style={styles.thumbnail} />
+          {!isLargeText && <TourCover place={place} style={styles.thumbnail} />}
         </>
       }
       trailing={(place.locked || place.proOnly) && <ProTag isLocked={place.locked} />}
