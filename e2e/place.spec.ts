@@ -106,3 +106,21 @@ test('the menu opens again after it was dragged closed', async ({ app, api, page
 
   await expect(page.getByRole('button', { name: 'Report this place' })).toBeInViewport();
 });
+
+const DESTINATIONS = [
+  { destination: 'the photo viewer', buttonName: /^Photo 1 of/, heading: /^\d of \d+$/ },
+  { destination: 'Then and now', buttonName: 'Then and now', heading: 'Then and now' },
+  { destination: 'Comments', buttonName: /^\d+ comments?$/, heading: /^\d+ comments?$/ },
+  { destination: 'Add to tour', buttonName: 'Add to tour', heading: 'Add to a tour' },
+];
+
+for (const { destination, buttonName, heading } of DESTINATIONS) {
+  test(`a place opens ${destination}`, async ({ app, api, page }) => {
+    const name = 'Halvorn Power Plant';
+    await openPlace(app, { id: await api.findPlaceId(name), name }, await api.createAccount());
+
+    await page.getByRole('button', { name: buttonName }).tap();
+
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+  });
+}

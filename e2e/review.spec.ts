@@ -173,7 +173,7 @@ test('an owner’s report lets a reviewer remove the place', async ({ api, app, 
   await getButton(page, 'Remove place').tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove place' }).tap();
 
-  await expect(page.getByText('Report upheld.')).toBeVisible();
+  await expect(page.getByText('The content has been removed.')).toBeVisible();
   await expect(api.send('GET', `/places/${id}`)).rejects.toThrow('status 404');
 });
 
@@ -205,4 +205,26 @@ test('a reviewer reinstates a member from the audit log', async ({ api, app, pag
   await getButton(page, 'Reinstate member').tap();
 
   await expect.poll(() => api.send('GET', '/me', member)).toMatchObject({ isSuspended: false });
+});
+
+test('an approved update appears in the condition history', async ({ api, app, page }) => {
+  const place = await api.createApprovedPlace({ lat: 45.4, lng: 22.4 });
+  const { id } = await api.send<{ id: string }>(
+    'POST',
+    `/places/${place.id}/updates`,
+    await api.createAccount(),
+    { changes: { condition: 'demolished' } },
+  );
+  await app.open({ session: await api.createAccount('reviewer') });
+  await app.navigate('ReviewDetail', { itemType: 'update', itemId: id });
+
+  await approveOpenItem(page);
+
+  await expect
+    .poll(async () =>
+      (await api.send<Place>('GET', `/places/${place.id}`)).conditionHistory
+        .map(entry => entry.condition)
+        .sort(),
+    )
+    .toEqual(['decaying', 'demolished']);
 });

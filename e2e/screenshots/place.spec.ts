@@ -69,6 +69,8 @@ test('place locked', async ({ app, api, page }) => {
   const place = await api.createApprovedPlace({ proOnly: true });
   await app.open();
   await app.navigate('PlaceDetail', { placeId: place.id });
+  await expect(page.getByRole('heading', { name: 'Unlock every place in the archive' })).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).tap();
   await expect(page.getByText('This is a Pro place')).toBeVisible();
   await app.captureScreenshots('place-locked');
 });

@@ -57,6 +57,8 @@ test('review reports', async ({ app, page }) => {
   await app.captureScreenshots('review-reports');
   await openItem(page, 'Reports', 'Aldenmere Belfry');
   await app.captureScreenshots('review-report');
+  await getButton(page, 'Remove place').tap();
+  await app.captureScreenshots('review-removal');
 
   await app.navigate('AuditLog');
   await expect(page.getByText('Place approved').first()).toBeVisible();

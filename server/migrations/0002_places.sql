@@ -22,7 +22,7 @@ CREATE TABLE place (
   source_credit text,
   pro_only boolean NOT NULL DEFAULT false,
   status text NOT NULL DEFAULT 'pending'
-    CHECK (status IN ('pending', 'approved', 'rejected', 'withdrawn', 'removed')),
+    CHECK (status IN ('pending', 'approved', 'rejected', 'withdrawn', 'hidden', 'removed')),
   version integer NOT NULL DEFAULT 1,
   submitted_by uuid REFERENCES app_user ON DELETE SET NULL,
   reviewed_by uuid REFERENCES app_user ON DELETE SET NULL,

@@ -25,10 +25,10 @@ CREATE TABLE photo (
   photo_submission_id uuid REFERENCES photo_submission ON DELETE CASCADE,
   position integer NOT NULL DEFAULT 0,
   taken_year integer NOT NULL,
-  status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'approved', 'rejected')),
+  status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'approved', 'rejected', 'hidden')),
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   approved_at timestamptz(3),
-  CHECK ((status = 'approved') = (approved_at IS NOT NULL))
+  CHECK ((status IN ('approved', 'hidden')) = (approved_at IS NOT NULL))
 );
 CREATE INDEX ON photo (place_id, position);
 CREATE INDEX ON photo (user_id, created_at);
@@ -44,7 +44,7 @@ BEGIN
   SET (photo_count, first_photo_year, last_photo_year, cover_media_id) = (
     SELECT count(*), min(taken_year), max(taken_year), (array_agg(media_id ORDER BY position, id))[1]
     FROM photo
-    WHERE photo.place_id = place.id AND (photo.status = 'approved' OR place.status <> 'approved')
+    WHERE photo.place_id = place.id AND (photo.status = 'approved' OR place.status NOT IN ('approved', 'hidden'))
   )
   WHERE id IN (SELECT place_id FROM changed_photo);
   RETURN NULL;

@@ -28,10 +28,26 @@ async function isHidden(comment) {
   return (await queryRows(sql`SELECT hidden FROM comment WHERE id = ${comment.id}`))[0].hidden;
 }
 
+async function postDecision(reportCaseId, action) {
+  return createClient(await createReviewer())
+    .post(`/review/reports/${reportCaseId}/decide`)
+    .send({ action });
+}
+
+/** Returns the id of the report case. */
 async function decideOpenReport(action) {
-  const reviewer = await createReviewer();
-  const { items } = await getBody(reviewer, '/review/queue?type=report');
-  return createClient(reviewer).post(`/review/reports/${items[0].id}/decide`).send({ action }).expect(204);
+  const { items } = await getBody(await createReviewer(), '/review/queue?type=report');
+  expect((await postDecision(items[0].id, action)).status).toBe(204);
+  return items[0].id;
+}
+
+async function hideContent(targetType, target) {
+  await postReport(await createUser(), targetType, target);
+  return decideOpenReport('uphold');
+}
+
+function findPhotoRows(place) {
+  return queryRows(sql`SELECT status FROM photo WHERE place_id = ${place.id}`);
 }
 
 describe('POST /reports', () => {
@@ -85,7 +101,7 @@ describe('report decisions', () => {
     expect(await isHidden(comment)).toBe(true);
   });
 
-  it('removes a photo', async () => {
+  it('hides a photo', async () => {
     const place = await createPlace();
     await postReport(await createUser(), 'photo', await createPhoto(place.id));
 
@@ -94,7 +110,7 @@ describe('report decisions', () => {
     expect(await getBody(undefined, `/places/${place.id}`)).toMatchObject({ photos: [], cover: null });
   });
 
-  it('removes a place', async () => {
+  it('hides a place', async () => {
     const place = await createPlace();
     await postReport(await createUser(), 'place', place);
 
@@ -131,5 +147,95 @@ describe('report decisions', () => {
     expect(items).toMatchObject([
       { action: 'dismissReport', targetId: comment.id, reviewer: { displayName: 'Test Reviewer' } },
     ]);
+  });
+});
+
+describe('hidden content', () => {
+  it('restores a comment after its report is closed', async () => {
+    const comment = await createReportedComment(await createUsers(1));
+
+    await postDecision(await decideOpenReport('uphold'), 'restore');
+
+    expect(await isHidden(comment)).toBe(false);
+  });
+
+  it('restores a photo', async () => {
+    const place = await createPlace();
+    const photo = await createPhoto(place.id);
+
+    await postDecision(await hideContent('photo', photo), 'restore');
+
+    expect(await getBody(undefined, `/places/${place.id}`)).toMatchObject({
+      photos: [{ id: photo.id }],
+      photoCount: 1,
+    });
+  });
+
+  it('restores a place with its approved photos only', async () => {
+    const place = await createPlace();
+    await createPhoto(place.id);
+    const reportCaseId = await hideContent('place', place);
+    await createPhoto(place.id, { status: 'rejected' });
+
+    await postDecision(reportCaseId, 'restore');
+
+    expect(await getBody(undefined, `/places/${place.id}`)).toMatchObject({
+      status: 'approved',
+      photoCount: 1,
+    });
+  });
+
+  it.each(['place', 'photo'])('reverses the XP of a %s while it is hidden', async targetType => {
+    const owner = await createUser();
+    const place = await createPlace({ submittedBy: owner.id });
+    const target = targetType === 'place' ? place : await createPhoto(place.id, { userId: owner.id });
+    await insertRow('xp_entry', {
+      userId: owner.id,
+      sourceType: targetType,
+      sourceId: target.id,
+      amount: 10,
+    });
+
+    const reportCaseId = await hideContent(targetType, target);
+    expect(await getBody(owner, '/me')).toMatchObject({ xp: 0 });
+    await postDecision(reportCaseId, 'restore');
+
+    expect(await getBody(owner, '/me')).toMatchObject({ xp: 10 });
+  });
+
+  it.each(['place', 'photo'])('deletes the photo row when a hidden %s is removed', async targetType => {
+    const place = await createPlace();
+    const photo = await createPhoto(place.id);
+
+    await postDecision(await hideContent(targetType, targetType === 'place' ? place : photo), 'remove');
+
+    expect(await findPhotoRows(place)).toEqual([]);
+  });
+
+  it('applies one of two concurrent restorations', async () => {
+    const reportCaseId = await hideContent('place', await createPlace());
+
+    const responses = await Promise.all([
+      postDecision(reportCaseId, 'restore'),
+      postDecision(reportCaseId, 'restore'),
+    ]);
+
+    expect(responses.map(response => response.status).sort()).toEqual([204, 409]);
+  });
+
+  it('refuses to remove a comment', async () => {
+    await createReportedComment(await createUsers(1));
+
+    const response = await postDecision(await decideOpenReport('uphold'), 'remove');
+
+    expect(response.body.error.fields).toHaveProperty('action');
+  });
+
+  it('links the audit entry to the report case', async () => {
+    const reportCaseId = await hideContent('place', await createPlace());
+
+    const { items } = await getBody(await createReviewer(), '/review/audit-log');
+
+    expect(items).toMatchObject([{ action: 'upholdReport', reportCaseId, isHidden: true }]);
   });
 });

@@ -4,10 +4,12 @@ import { Text } from 'react-native';
 import type { InMemoryApi } from '../../dev/api/startInMemoryApi';
 import { createPickedPhoto } from '../../dev/fakes/FakePhotoPicker';
 import { createProSession, createSession } from '../../dev/testing/factories';
+import { createSubmissionWrite } from '../../dev/testing/QueueDevice';
 import { type RenderedApp, renderWithProviders } from '../../dev/testing/renderWithProviders';
 import { startTestApi } from '../../dev/testing/startTestApi';
 import { sendApiRequest } from '../api/baseQuery';
-import { signedIn, signedOut, userRefreshed } from '../store/actions';
+import { connectivityChanged, signedIn, signedOut, userRefreshed } from '../store/actions';
+import { selectHasHiddenDuplicate } from '../store/hiddenDuplicatesSlice';
 import { getPhotoDirectory } from './accountPaths';
 import { getOfflineAccount } from './getOfflineAccount';
 import type { OfflineAccount } from './offlineAccount';
@@ -75,6 +77,29 @@ it('uploads its own copy of a photo after a restart, with the same idempotency k
   await waitFor(() => expect(getRequests('/places/mill/photos')).toHaveLength(1));
   const [firstKey, secondKey] = getRequests('/media').map(request => request.get('Idempotency-Key'));
   expect(secondKey).toBe(firstKey);
+});
+
+it('sends a report that was queued offline', async () => {
+  const report = { targetType: 'place', targetId: 'mill', reason: 'owner_request', note: 'Ours.' } as const;
+  api.overrides.post('/reports', (_request, response) => response.json({}));
+  await act(async () => app.store.dispatch(connectivityChanged(false)));
+  await act(() => getAccount().queue.enqueueWrite({ type: 'report', ...report }));
+
+  await act(async () => app.store.dispatch(connectivityChanged(true)));
+
+  await waitFor(() => expect(getRequests('/reports').map(request => request.body)).toEqual([report]));
+});
+
+it('keeps the warning about a hidden duplicate after a restart', async () => {
+  api.overrides.post('/places', (_request, response) =>
+    response.json({ id: 'mill', hasHiddenDuplicate: true }),
+  );
+  await act(() => getAccount().queue.enqueueWrite(createSubmissionWrite('mill', 0)));
+  await waitFor(() => expect(selectQueueEntries(app.store.getState())).toEqual([]));
+
+  await restartApp();
+
+  expect(selectHasHiddenDuplicate(app.store.getState(), 'mill')).toBe(true);
 });
 
 it('gives the next account nothing of one that signed out during a request', async () => {

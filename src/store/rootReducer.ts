@@ -4,6 +4,7 @@ import { translationApi } from '../api/translationApi';
 import { queueSlice } from '../offline/queue/queueSlice';
 import { regionsSlice } from '../offline/regions/regionsSlice';
 import { deviceSlice } from './deviceSlice';
+import { hiddenDuplicatesSlice } from './hiddenDuplicatesSlice';
 import { locationSlice } from './locationSlice';
 import { mapSlice } from './mapSlice';
 import { notificationsSlice } from './notificationsSlice';
@@ -14,6 +15,7 @@ import { settingsSlice } from './settingsSlice';
 export const rootReducer = combineSlices(
   baseApi,
   deviceSlice,
+  hiddenDuplicatesSlice,
   locationSlice,
   mapSlice,
   notificationsSlice,
@@ -28,6 +30,7 @@ export const rootReducer = combineSlices(
 
 /** The slices that survive a restart. */
 export const PERSISTED_KEYS: (keyof ReturnType<typeof rootReducer>)[] = [
+  hiddenDuplicatesSlice.reducerPath,
   mapSlice.reducerPath,
   notificationsSlice.reducerPath,
   proNoticeSlice.reducerPath,

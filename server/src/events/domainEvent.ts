@@ -20,10 +20,12 @@ export type DomainEvent =
   | ({ type: 'photosRejected'; photoSubmissionId: string } & Rejection)
   | ({ type: 'updateApproved'; updateId: string } & ReviewDecision)
   | ({ type: 'updateRejected'; updateId: string } & Rejection)
-  // The three removal events are published before the rows are deleted or hidden.
+  // Hiding counts as a removal. A deletion publishes its event while the rows still exist.
   | { type: 'placeRemoved'; placeId: string; photoIds: string[] }
   | { type: 'photoRemoved'; placeId: string; photoId: string }
   | { type: 'commentRemoved'; placeId: string; commentId: string }
+  | { type: 'placeRestored'; placeId: string; photoIds: string[] }
+  | { type: 'photoRestored'; placeId: string; photoId: string }
   | { type: 'commentRestored'; placeId: string; commentId: string }
   | { type: 'commentCreated'; placeId: string; commentId: string; userId: string; parentId: string | null }
   | { type: 'placeRated'; placeId: string; userId: string }

@@ -10,6 +10,7 @@ const STATUS_STYLES = {
   approved: { tone: 'success', icon: 'checkmark-circle-outline' },
   rejected: { tone: 'error', icon: 'close-circle-outline' },
   withdrawn: { tone: 'neutral', icon: 'arrow-undo-outline' },
+  hidden: { tone: 'neutral', icon: 'eye-off-outline' },
   removed: { tone: 'neutral', icon: 'remove-circle-outline' },
   queued: { tone: 'info', icon: 'cloud-offline-outline' },
   sending: { tone: 'info', icon: 'cloud-upload-outline' },

@@ -114,7 +114,15 @@ describe('durability', () => {
     expect(device.entries).toEqual([]);
   });
 
-  it('keeps an entry through 5 MB of cached places and a restart', async () => {
+  it('keeps a comment through 5 MB of cached places and a restart', async () => {
+    const comment: QueuedWrite = {
+      type: 'comment',
+      placeId: 'place-1',
+      body: 'The roof fell in March.',
+      kind: 'comment',
+      parentId: null,
+      threadId: null,
+    };
     const { storage } = device.services;
     const cache = createCache({
       accountId: 'first',
@@ -123,14 +131,14 @@ describe('durability', () => {
       reportError: jest.fn(),
     });
     device.setOnline(false);
-    await sendWrites([rating]);
+    await sendWrites([comment]);
     for (let index = 0; index < 50; index += 1) {
       await cache.setItem(`place/${index}`, 'x'.repeat(100_000));
     }
 
     await device.launch();
 
-    expect(device.entries).toMatchObject([{ write: rating }]);
+    expect(device.entries).toMatchObject([{ write: comment }]);
   });
 });
 

@@ -11,13 +11,10 @@ interface QueueState {
   entries: QueueEntry[];
   activeEntryId: string | null;
   uploadProgress: UploadProgress | null;
-  /** Sent submissions that lie near a place that the member may not see. */
-  hiddenDuplicatePlaceIds: string[];
 }
 
 const initialState: QueueState = {
   entries: [],
-  hiddenDuplicatePlaceIds: [],
   activeEntryId: null,
   uploadProgress: null,
 };
@@ -34,9 +31,6 @@ export const queueSlice = createSlice({
       activeEntryId: payload,
       uploadProgress: null,
     }),
-    hiddenDuplicateFound(state, { payload: placeId }: PayloadAction<string>) {
-      state.hiddenDuplicatePlaceIds.push(placeId);
-    },
     uploadProgressed: (state, { payload }: PayloadAction<UploadProgress>) => ({
       ...state,
       uploadProgress: payload,
@@ -45,18 +39,11 @@ export const queueSlice = createSlice({
   selectors: {
     selectQueueEntries: state => state.entries,
     selectUnsentCount: state => state.entries.length,
-    selectHasHiddenDuplicate: (state, placeId: string) => state.hiddenDuplicatePlaceIds.includes(placeId),
     selectActiveEntryId: state => state.activeEntryId,
     selectUploadProgress: state => state.uploadProgress,
   },
 });
 
-export const { activeEntryChanged, entriesChanged, hiddenDuplicateFound, queueClosed, uploadProgressed } =
-  queueSlice.actions;
-export const {
-  selectActiveEntryId,
-  selectHasHiddenDuplicate,
-  selectQueueEntries,
-  selectUnsentCount,
-  selectUploadProgress,
-} = queueSlice.selectors;
+export const { activeEntryChanged, entriesChanged, queueClosed, uploadProgressed } = queueSlice.actions;
+export const { selectActiveEntryId, selectQueueEntries, selectUnsentCount, selectUploadProgress } =
+  queueSlice.selectors;

@@ -16,7 +16,15 @@ export function AuditLogScreen({ navigation }: RootScreenProps<'AuditLog'>): Rea
   const query = useListAuditEntriesPagesInfiniteQuery({}, REFETCH_ON_MOUNT);
   const [openMemberId, setOpenMemberId] = useState<string>();
 
-  function getPressHandler({ member, placeId }: AuditEntry): (() => void) | undefined {
+  function getPressHandler({
+    member,
+    placeId,
+    reportCaseId,
+    isHidden,
+  }: AuditEntry): (() => void) | undefined {
+    if (isHidden && reportCaseId) {
+      return () => navigation.navigate('ReviewDetail', { itemType: 'report', itemId: reportCaseId });
+    }
     if (member) {
       return () => setOpenMemberId(member.id);
     }

@@ -29,7 +29,7 @@ export async function lockAccount(database: Database, userId: string): Promise<v
 /** Returns the ids of the deleted places. */
 export async function deleteUnapprovedPlaces(database: Database, userId: string): Promise<string[]> {
   const places = await database.queryRows<{ id: string }>(sql`
-    DELETE FROM place WHERE submitted_by = ${userId} AND status <> 'approved' RETURNING id`);
+    DELETE FROM place WHERE submitted_by = ${userId} AND status NOT IN ('approved', 'hidden') RETURNING id`);
   return places.map(place => place.id);
 }
 

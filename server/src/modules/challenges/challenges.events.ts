@@ -25,9 +25,10 @@ async function settleChallenges(
 export async function applyChallengeRules({ database }: Context, event: DomainEvent): Promise<void> {
   if (event.type === 'photosApproved' && event.submitterId) {
     await settleChallenges(database, event.submitterId, event.placeId);
-  } else if (event.type === 'photoRemoved') {
+  } else if (event.type === 'photoRemoved' || event.type === 'photoRestored') {
+    const removedPhotoId = event.type === 'photoRemoved' ? event.photoId : undefined;
     for (const photo of await findPhotosByIds(database, [event.photoId])) {
-      await settleChallenges(database, photo.author.id, event.placeId, photo.id);
+      await settleChallenges(database, photo.author.id, event.placeId, removedPhotoId);
     }
   }
 }

@@ -21,9 +21,11 @@ export const conditionSchema = z
   .enum(['intact', 'decaying', 'ruined', 'demolished'])
   .meta({ id: 'Condition' });
 export const placeStatusSchema = z
-  .enum(['pending', 'approved', 'rejected', 'withdrawn', 'removed'])
+  .enum(['pending', 'approved', 'rejected', 'withdrawn', 'hidden', 'removed'])
   .meta({ id: 'PlaceStatus' });
-export const photoStatusSchema = z.enum(['pending', 'approved', 'rejected']).meta({ id: 'PhotoStatus' });
+export const photoStatusSchema = z
+  .enum(['pending', 'approved', 'rejected', 'hidden'])
+  .meta({ id: 'PhotoStatus' });
 export const latSchema = z.number().min(-90).max(90);
 export const lngSchema = z.number().min(-180).max(180);
 

@@ -52,17 +52,3 @@ export async function countNewReporters(database: Database, targetId: string): P
     GROUP BY reporter_id HAVING bool_and(status = 'open')`);
   return reporters.length;
 }
-
-/** Returns the place of the comment if its state changed. */
-export function updateCommentHidden(
-  database: Database,
-  commentId: string,
-  isHidden: boolean,
-): Promise<{ placeId: string } | undefined> {
-  return queryFirstRow(
-    database,
-    sql`
-      UPDATE comment SET hidden = ${isHidden}
-      WHERE id = ${commentId} AND hidden <> ${isHidden} AND deleted_at IS NULL RETURNING place_id`,
-  );
-}

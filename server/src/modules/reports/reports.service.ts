@@ -1,33 +1,16 @@
 import { runTransaction, type Context } from '../../context.js';
 import type { Database } from '../../database/database.js';
-import { publishEvent } from '../../events/publishEvent.js';
 import { ApiError } from '../../http/apiError.js';
 import type { RateLimit } from '../../http/rateLimiter.js';
 import { DAY_SECONDS } from '../../utils/duration.js';
 import type { Member } from '../auth/viewer.js';
 import { requireApprovedPlace } from '../visibility/visibility.service.js';
-import {
-  countNewReporters,
-  findReportTarget,
-  updateCommentHidden,
-  upsertReport,
-} from './reports.repository.js';
+import { setContentHidden } from './hiding.service.js';
+import { countNewReporters, findReportTarget, upsertReport } from './reports.repository.js';
 import type { Report, ReportInput } from './reports.schemas.js';
 
 const HIDING_REPORTER_COUNT = 3;
 const REPORTS_PER_MEMBER: RateLimit = { name: 'reportsPerMember', maxCount: 50, windowSeconds: DAY_SECONDS };
-
-export async function setCommentHidden(
-  transaction: Context,
-  commentId: string,
-  isHidden: boolean,
-): Promise<void> {
-  const comment = await updateCommentHidden(transaction.database, commentId, isHidden);
-  if (comment) {
-    const type = isHidden ? 'commentRemoved' : 'commentRestored';
-    await publishEvent(transaction, { type, commentId, placeId: comment.placeId });
-  }
-}
 
 export async function submitReport(context: Context, member: Member, input: ReportInput): Promise<Report> {
   const { targetType, targetId } = input;
@@ -43,7 +26,7 @@ export async function submitReport(context: Context, member: Member, input: Repo
     }
     const { id } = await upsertReport(database, member.userId, { ...input, ...target });
     if (targetType === 'comment' && (await countNewReporters(database, targetId)) >= HIDING_REPORTER_COUNT) {
-      await setCommentHidden(transaction, targetId, true);
+      await setContentHidden(transaction, 'comment', targetId, true);
     }
     return { ...input, id, status: 'open' };
   });

@@ -1,6 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import type { Database } from '../../database/database.js';
 import type { TimeCursor } from '../../http/pagination.js';
+import { isContentHidden } from '../reports/hiding.repository.js';
 import type { AuthorRow } from '../users/author.js';
 import { selectAuthorJson } from '../users/users.repository.js';
 import type { AuditAction, AuditEntry } from './review.schemas.js';
@@ -29,6 +30,7 @@ export function findAuditEntries(
 ): Promise<AuditEntryRow[]> {
   return database.queryRows(sql`
     SELECT id, action, target_id, place_id, details, created_at,
+      details ->> 'reportCaseId' AS report_case_id, ${isContentHidden(sql`target_id`)} AS is_hidden,
       (SELECT name FROM place WHERE place.id = place_id) AS place_name,
       ${selectAuthorJson(sql`audit_entry.reviewer_id`)} AS reviewer,
       ${selectAuthorJson(sql`audit_entry.target_id`)} AS member

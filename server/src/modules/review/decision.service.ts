@@ -19,14 +19,14 @@ export async function lockForDecision(
   database: Database,
   reviewer: Member,
   { type, id }: { type: SubmissionType; id: string },
-  expectedStatus: PlaceStatus = 'pending',
+  expectedStatuses: PlaceStatus[] = ['pending'],
 ): Promise<SubmissionRow> {
   const submission = await findSubmissionForUpdate(database, id);
   if (submission?.type !== type) {
     throw createSubmissionNotFoundError(id);
   }
   requireOtherAuthor(reviewer, submission.userId);
-  requireStatus(submission, expectedStatus);
+  requireStatus(submission, ...expectedStatuses);
   return submission;
 }
 

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow, type Database } from '../../database/database.js';
+import { isContentHidden } from '../reports/hiding.repository.js';
 import type { AuthorRow } from '../users/author.js';
 import { selectAuthorJson } from '../users/users.repository.js';
 import type { MemberRecord, ReportCase } from './review.schemas.js';
@@ -15,7 +16,8 @@ export interface ReportCaseRow extends Omit<ReportCase, 'photo' | 'reports'> {
 export function findReportCases(database: Database, caseIds: string[]): Promise<ReportCaseRow[]> {
   return database.queryRows(sql`
     SELECT id, status, target_type, target_id, place_id, user_id, created_at,
-      (SELECT json_build_object('body', body, 'hidden', hidden) FROM comment
+      ${isContentHidden(sql`target_id`)} AS is_hidden,
+      (SELECT json_build_object('body', body) FROM comment
        WHERE comment.id = target_id AND deleted_at IS NULL) AS comment,
       (SELECT count(*) FROM report WHERE report_case_id = report_case.id) AS report_count,
       ARRAY(
@@ -25,11 +27,12 @@ export function findReportCases(database: Database, caseIds: string[]): Promise<
     FROM report_case WHERE id = ANY(${caseIds})`);
 }
 
-/** Returns `false` if the case was already closed. */
-export async function closeReportCase(database: Database, caseId: string): Promise<boolean> {
-  const rows = await database.queryRows(sql`
-    UPDATE report_case SET status = 'closed' WHERE id = ${caseId} AND status = 'open' RETURNING id`);
-  return rows.length > 0;
+export async function lockReportCase(database: Database, caseId: string): Promise<void> {
+  await database.queryRows(sql`SELECT FROM report_case WHERE id = ${caseId} FOR NO KEY UPDATE`);
+}
+
+export async function closeReportCase(database: Database, caseId: string): Promise<void> {
+  await database.queryRows(sql`UPDATE report_case SET status = 'closed' WHERE id = ${caseId}`);
 }
 
 export function findMemberRecord(

@@ -82,7 +82,9 @@ export function revisePlace(
 ): Promise<Place> {
   return runTransaction(context, async transaction => {
     const { database } = transaction;
-    const submission = await lockForDecision(database, reviewer, { type: 'place', id: placeId }, 'approved');
+    const submission = await lockForDecision(database, reviewer, { type: 'place', id: placeId }, [
+      'approved',
+    ]);
     await changeApprovedPlace(database, toChangeRequest(reviewer, placeId, revision));
     await insertAuditEntry(database, reviewer.userId, 'revisePlace', submission, revision);
     return getPlace(transaction, reviewer, placeId);

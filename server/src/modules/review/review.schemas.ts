@@ -64,9 +64,9 @@ export const suspensionSchema = removalSchema.extend({ isSuspended: z.boolean() 
 export const reportDecisionSchema = removalSchema
   .extend({
     action: z
-      .enum(['dismiss', 'uphold'])
+      .enum(['dismiss', 'uphold', 'restore', 'remove'])
       .describe(
-        'dismiss restores a hidden comment; uphold hides a comment, removes a photo or place, or suspends a member',
+        'dismiss leaves the content visible; uphold hides it, or suspends a member; restore shows hidden content again; remove deletes a photo or place',
       ),
   })
   .meta({ id: 'ReportDecision' });
@@ -91,7 +91,8 @@ const reportCaseSchema = z
     status: z.enum(['open', 'closed']),
     targetType: reportTargetTypeSchema,
     targetId: idSchema,
-    comment: z.object({ body: z.string(), hidden: z.boolean() }).nullable(),
+    isHidden: z.boolean(),
+    comment: z.object({ body: z.string() }).nullable(),
     photo: photoSchema.nullable(),
     reportCount: z.int(),
     reports: z
@@ -149,6 +150,8 @@ const auditActionSchema = z
     'rejectUpdate',
     'dismissReport',
     'upholdReport',
+    'restoreContent',
+    'removeContent',
     'suspendMember',
     'reinstateMember',
   ])
@@ -163,6 +166,8 @@ export const auditEntrySchema = z
     placeId: idSchema.nullable(),
     placeName: z.string().nullable(),
     member: authorSchema.nullable().describe('The target, if it is a member'),
+    reportCaseId: idSchema.nullable(),
+    isHidden: z.boolean().describe('Whether the target is hidden now'),
     details: z.record(z.string(), z.unknown()).describe('The request body of the decision'),
     createdAt: timestampSchema,
   })

@@ -2,8 +2,9 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { placeSchema } from '../places/places.schemas.js';
 import { approveUpdate, decidePhotos, rejectUpdate } from './additionReview.service.js';
-import { decideReport, removePlace, setSuspension } from './moderation.service.js';
+import { removePlace, setSuspension } from './moderation.service.js';
 import { approvePlace, rejectPlace, revisePlace } from './placeReview.service.js';
+import { decideReport } from './reportDecision.service.js';
 import {
   photoDecisionSchema,
   placeApprovalSchema,
@@ -82,7 +83,7 @@ export const reviewDecisionRoutes = [
     ...decision,
     path: '/review/reports/:id/decide',
     operationId: 'decideReport',
-    summary: 'Closes the open reports about one target',
+    summary: 'Closes the reports about one target, or restores or removes what they hid',
     body: reportDecisionSchema,
     handler: ({ context, viewer, params, body }) => decideReport(context, viewer, params.id, body),
   }),

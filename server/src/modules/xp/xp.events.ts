@@ -27,8 +27,10 @@ export async function applyXpRules({ database }: Context, event: DomainEvent): P
   } else if (event.type === 'placeRemoved') {
     await setXpReversed(database, [event.placeId, ...event.photoIds], true);
     await reverseCommentXpOfPlace(database, event.placeId);
-  } else if (event.type === 'photoRemoved') {
-    await setXpReversed(database, [event.photoId], true);
+  } else if (event.type === 'placeRestored') {
+    await setXpReversed(database, [event.placeId, ...event.photoIds], false);
+  } else if (event.type === 'photoRemoved' || event.type === 'photoRestored') {
+    await setXpReversed(database, [event.photoId], event.type === 'photoRemoved');
   } else if (event.type === 'commentRemoved' || event.type === 'commentRestored') {
     await setXpReversed(database, [event.commentId], event.type === 'commentRemoved');
   }

@@ -1,7 +1,7 @@
 import { api, type PlaceInput, type SavedPlace } from '../../../api/generatedApi';
+import { hiddenDuplicateFound } from '../../../store/hiddenDuplicatesSlice';
 import type { AppDispatch } from '../../../store/types';
 import type { FormPhoto } from '../../photos/photo';
-import { hiddenDuplicateFound } from '../queueSlice';
 import type { WriteContext } from './writeContext';
 
 export type PlaceFields = Omit<PlaceInput, 'photos'>;

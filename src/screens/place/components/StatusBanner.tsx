@@ -10,6 +10,7 @@ const STATUS_TONES = {
   pending: 'info',
   rejected: 'error',
   withdrawn: 'neutral',
+  hidden: 'neutral',
   removed: 'neutral',
 } as const;
 

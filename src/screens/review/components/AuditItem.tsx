@@ -5,6 +5,7 @@ import type { AuditAction, AuditEntry } from '../../../api/generatedApi';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Tag } from '../../../components/common/Tag';
+import { StatusTag } from '../../../components/place/StatusTag';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRejectReason } from '../../../hooks/useRejectReason';
 import type { Tone } from '../../../styles';
@@ -19,6 +20,8 @@ const ACTION_TONES: Record<AuditAction, Tone> = {
   rejectUpdate: 'warning',
   dismissReport: 'neutral',
   upholdReport: 'error',
+  restoreContent: 'success',
+  removeContent: 'error',
   suspendMember: 'error',
   reinstateMember: 'success',
 };
@@ -58,12 +61,14 @@ export function AuditItem({
         {entry.member?.displayName ?? entry.placeName ?? t('audit.deletedAccount')}
       </AppText>
       {reason !== '' && <AppText color="foregroundSecondary">{reason}</AppText>}
+      {entry.isHidden && entry.reportCaseId !== null && <StatusTag status="hidden" style={styles.status} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
+  status: { alignSelf: 'flex-start' },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

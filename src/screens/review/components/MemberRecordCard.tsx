@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import React from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSetSuspensionMutation, type MemberRecord } from '../../../api/generatedApi';
@@ -12,14 +12,14 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Tag } from '../../../components/common/Tag';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useStyles, type Theme } from '../../../styles';
-import { useUpholdConfirmation } from '../hooks/useUpholdConfirmation';
+import { ModerationSheet } from './ModerationSheet';
 
 export function MemberRecordCard({ member }: { member: MemberRecord }): React.JSX.Element {
   const { t } = useTranslation('review');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatDate, formatNumber } = useFormatters();
-  const confirmUphold = useUpholdConfirmation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [setSuspension, { isLoading, error }] = useSetSuspensionMutation();
   const { id, isSuspended } = member;
   const counts = [
@@ -27,12 +27,6 @@ export function MemberRecordCard({ member }: { member: MemberRecord }): React.JS
     { label: t('member.rejected'), count: member.rejectedCount },
     { label: t('member.reported'), count: member.reportCount },
   ];
-
-  async function toggleSuspension(): Promise<void> {
-    if (isSuspended || (await confirmUphold('member'))) {
-      await setSuspension({ id, suspension: { isSuspended: !isSuspended } });
-    }
-  }
 
   return (
     <Card padding="rows" style={styles.card}>
@@ -61,7 +55,15 @@ export function MemberRecordCard({ member }: { member: MemberRecord }): React.JS
         variant="tonal"
         size="small"
         isLoading={isLoading}
-        onPress={toggleSuspension}
+        onPress={() =>
+          isSuspended ? setSuspension({ id, suspension: { isSuspended: false } }) : setIsSheetOpen(true)
+        }
+      />
+      <ModerationSheet
+        isOpen={isSheetOpen}
+        targetType="member"
+        onConfirm={({ note }) => setSuspension({ id, suspension: { isSuspended: true, note } })}
+        onClose={() => setIsSheetOpen(false)}
       />
     </Card>
   );

@@ -21,7 +21,7 @@ export function QueueItem({ item, onPress }: QueueItemProps): React.JSX.Element 
       <PressableScale onPress={onPress}>
         <ReportSummary report={item.report} place={item.place} author={item.author} maxCommentLines={5} />
       </PressableScale>
-      <ReportActions report={item.report} size="small" />
+      <ReportActions key={item.id} report={item.report} size="small" />
     </Card>
   );
 }

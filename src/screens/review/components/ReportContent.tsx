@@ -31,10 +31,19 @@ export function ReportContent({
   const { t } = useTranslation('review');
   const navigation = useNavigation();
   const getReasonText = useReportReasonText();
+  const isFromAuditLog = report.status === 'closed' && report.isHidden;
   const reportedPlace = report.targetType === 'place' ? place : null;
 
   return (
-    <DetailLayout footer={<ReportActions report={report} size="large" onDecided={onDecided} />}>
+    <DetailLayout
+      footer={
+        <ReportActions
+          report={report}
+          size="large"
+          onDecided={isFromAuditLog ? navigation.goBack : onDecided}
+        />
+      }
+    >
       <ConnectionBanner />
       <PhotoStrip photos={report.photo ? [report.photo] : (reportedPlace?.photos ?? [])} />
       <Card>
@@ -72,12 +81,14 @@ export function ReportContent({
       {reportedPlace && (
         <>
           <FactsCard place={reportedPlace} />
-          <Button
-            label={t('revision.title')}
-            icon="create-outline"
-            variant="tonal"
-            onPress={() => navigation.navigate('RevisePlace', { placeId: reportedPlace.id })}
-          />
+          {reportedPlace.status === 'approved' && (
+            <Button
+              label={t('revision.title')}
+              icon="create-outline"
+              variant="tonal"
+              onPress={() => navigation.navigate('RevisePlace', { placeId: reportedPlace.id })}
+            />
+          )}
         </>
       )}
       {author && (

@@ -48,7 +48,7 @@ export function ReportSummary({
             time: formatRelativeTime(report.createdAt),
           })}
         </AppText>
-        {comment?.hidden ? (
+        {report.isHidden ? (
           <Tag tone="error" icon="eye-off-outline" label={t('report.hiddenCount', { count })} />
         ) : (
           <Tag tone="warning" icon="flag-outline" label={t('report.count', { count })} />

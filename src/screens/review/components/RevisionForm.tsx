@@ -1,13 +1,13 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemovePlaceMutation, useRevisePlaceMutation, type Place } from '../../../api/generatedApi';
 import { useGuardedClose } from '../../../components/common/useGuardedClose';
 import { useDecisionRequest } from '../hooks/useDecisionRequest';
 import { usePlaceEdits } from '../hooks/usePlaceEdits';
-import { useUpholdConfirmation } from '../hooks/useUpholdConfirmation';
 import { ButtonRow } from './ButtonRow';
 import { DecisionBanners } from './DecisionBanners';
 import { DetailLayout } from './DetailLayout';
+import { ModerationSheet } from './ModerationSheet';
 import { PhotoStrip } from './PhotoStrip';
 import { PlaceEditor } from './PlaceEditor';
 import { SubmissionWarnings } from './SubmissionWarnings';
@@ -16,7 +16,7 @@ export function RevisionForm({ place }: { place: Place }): React.JSX.Element {
   const { t } = useTranslation('review');
   const edits = usePlaceEdits(place);
   const closeScreen = useGuardedClose(edits.hasEdits);
-  const confirmUphold = useUpholdConfirmation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [revisePlace] = useRevisePlaceMutation();
   const [removePlace] = useRemovePlaceMutation();
   const { isSending, error, trackDecision } = useDecisionRequest(closeScreen);
@@ -25,12 +25,6 @@ export function RevisionForm({ place }: { place: Place }): React.JSX.Element {
   function saveRevision(): Promise<void> {
     const placeRevision = { version, changes: edits.changes, proOnly: edits.editedPlace.proOnly };
     return trackDecision(revisePlace({ id, placeRevision }), t('revision.saved'));
-  }
-
-  async function confirmRemoval(): Promise<void> {
-    if (await confirmUphold('place')) {
-      await trackDecision(removePlace({ id, removal: {} }), t('revision.removed'));
-    }
   }
 
   return (
@@ -44,7 +38,7 @@ export function RevisionForm({ place }: { place: Place }): React.JSX.Element {
                 label: t('report.uphold.place'),
                 variant: 'destructive',
                 isDisabled: isSending,
-                onPress: confirmRemoval,
+                onPress: () => setIsSheetOpen(true),
               },
               { label: t('revision.save'), isDisabled: isSending || !edits.hasEdits, onPress: saveRevision },
             ]}
@@ -55,6 +49,12 @@ export function RevisionForm({ place }: { place: Place }): React.JSX.Element {
       <PhotoStrip photos={place.photos} />
       <SubmissionWarnings facts={edits.editedPlace} />
       <PlaceEditor edits={edits} />
+      <ModerationSheet
+        isOpen={isSheetOpen}
+        targetType="place"
+        onConfirm={removal => trackDecision(removePlace({ id, removal }), t('revision.removed'))}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </DetailLayout>
   );
 }

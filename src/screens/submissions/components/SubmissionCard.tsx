@@ -7,7 +7,7 @@ import { Banner } from '../../../components/common/Banner';
 import { Card } from '../../../components/common/Card';
 import { StatusTag } from '../../../components/place/StatusTag';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { selectHasHiddenDuplicate } from '../../../offline/queue/queueSlice';
+import { selectHasHiddenDuplicate } from '../../../store/hiddenDuplicatesSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { useStyles, type Theme } from '../../../styles';
 import { useSubmissionActions } from '../hooks/useSubmissionActions';
@@ -41,7 +41,7 @@ export function SubmissionCard({ submission, isHighlighted }: SubmissionCardProp
     reviewedAt && status !== 'pending'
       ? t('details.reviewed', { content, date: formatDate(reviewedAt) })
       : t('details.sent', { content, date: formatDate(createdAt) });
-  const hasMixedDecisions = status === 'approved' && photos.some(photo => photo.status === 'rejected');
+  const hasMixedDecisions = status === 'approved' && photos.some(photo => photo.status !== 'approved');
 
   return (
     <Card padding="compact" style={[styles.card, isHighlighted && styles.highlighted]}>
@@ -64,11 +64,11 @@ export function SubmissionCard({ submission, isHighlighted }: SubmissionCardProp
           thumbnails={photos.map((photo, index) => ({
             key: photo.id,
             uri: photo.thumbnailUrl,
-            label: t(photo.status === 'rejected' ? 'photoStatus.rejected' : 'photoStatus.approved', {
+            label: t(photo.status === 'approved' ? 'photoStatus.approved' : 'photoStatus.rejected', {
               position: index + 1,
             }),
-            isDimmed: photo.status === 'rejected',
-            badge: <StatusBadge isSuccess={photo.status !== 'rejected'} />,
+            isDimmed: photo.status !== 'approved',
+            badge: <StatusBadge isSuccess={photo.status === 'approved'} />,
           }))}
         />
       )}

@@ -1,0 +1,32 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { queryFirstRow, type Database } from '../../database/database.js';
+import type { ReportTargetType } from './reports.schemas.js';
+
+export type ContentType = Exclude<ReportTargetType, 'member'>;
+
+/** Whether the place, photo or comment with the SQL expression `targetId` is hidden. */
+export function isContentHidden(targetId: Sql): Sql {
+  return sql`(
+    EXISTS (SELECT FROM place WHERE place.id = ${targetId} AND place.status = 'hidden')
+    OR EXISTS (SELECT FROM photo WHERE photo.id = ${targetId} AND photo.status = 'hidden')
+    OR EXISTS (SELECT FROM comment WHERE comment.id = ${targetId} AND hidden AND deleted_at IS NULL))`;
+}
+
+/** Returns the place of the content if its state changed. */
+export function updateContentHidden(
+  database: Database,
+  type: ContentType,
+  id: string,
+  isHidden: boolean,
+): Promise<{ placeId: string } | undefined> {
+  const [oldStatus, newStatus] = isHidden ? ['approved', 'hidden'] : ['hidden', 'approved'];
+  const changeStatus = sql`SET status = ${newStatus} WHERE id = ${id} AND status = ${oldStatus}`;
+  const statementsByType: Record<ContentType, Sql> = {
+    place: sql`UPDATE place ${changeStatus} RETURNING id AS place_id`,
+    photo: sql`UPDATE photo ${changeStatus} RETURNING place_id`,
+    comment: sql`
+      UPDATE comment SET hidden = ${isHidden}
+      WHERE id = ${id} AND hidden <> ${isHidden} AND deleted_at IS NULL RETURNING place_id`,
+  };
+  return queryFirstRow(database, statementsByType[type]);
+}
