@@ -20,5 +20,9 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./dev/testing/jestSetup.ts'],
   transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
-  testTimeout: 120_000,
+  // The first test of a file waits for Babel, which takes minutes with an empty cache on a slow machine.
+  testTimeout: 300_000,
+  // Rendered screens leave timers of third-party libraries behind. This limit makes Jest use workers
+  // even on two cores, and end them after the run.
+  workerIdleMemoryLimit: '2GB',
 };

@@ -1,4 +1,4 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '../../src/AppProviders';
@@ -31,6 +31,8 @@ export async function renderRoot(
   const store: AppStore = screen.UNSAFE_getByType(AppProviders).props.store;
   resetStoreAfterTest(store);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  // The navigator is ready before the effects that follow the first render have run.
+  await act(async () => undefined);
   return { services, store };
 }
 

@@ -3,7 +3,8 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { FALLBACK_LANGUAGE, LANGUAGES } from './languages';
-import { en } from './locales/en';
+import type { en } from './locales/en';
+import { resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,7 +16,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en },
+  resources,
   lng: FALLBACK_LANGUAGE,
   fallbackLng: FALLBACK_LANGUAGE,
   supportedLngs: LANGUAGES,
