@@ -35,10 +35,10 @@ function useNotice({ source, isEmpty, hasFilters, onZoomOut }: MapNoticeProps): 
 
   const retryAction = { label: t('common:actions.retry'), onPress: source.retry };
   if (source.offlineRegions.length > 0) {
-    const [{ name }] = source.offlineRegions;
+    const name = source.offlineRegions.map(region => region.name).join(', ');
     return {
       icon: 'cloud-offline-outline',
-      message: t('notices.offlineRegion', { name, count: source.offlineRegions.length }),
+      message: t('notices.offlineRegion', { name }),
       action: isOnline ? retryAction : undefined,
     };
   }
