@@ -12,7 +12,6 @@ import {
   createPendingPlace,
   getBody,
   postPlace,
-  upholdNewReport,
 } from './support/submissions.js';
 import { createClient, queryRows, setUpTestServer, testServer } from './support/testServer.js';
 
@@ -125,7 +124,10 @@ describe('DELETE /me', () => {
       targetLang: 'de',
       leaseExpiresAt: new Date(),
     });
-    await upholdNewReport('place', place);
+    await createClient(await createReviewer())
+      .post(`/review/places/${place.id}/remove`)
+      .send({})
+      .expect(204);
 
     await deleteAccount(owner);
 

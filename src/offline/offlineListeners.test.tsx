@@ -91,15 +91,16 @@ it('sends a report that was queued offline', async () => {
 });
 
 it('keeps the warning about a hidden duplicate after a restart', async () => {
+  const place = { id: 'mill', lat: 52.4, lng: 13.1 };
   api.overrides.post('/places', (_request, response) =>
-    response.json({ id: 'mill', hasHiddenDuplicate: true }),
+    response.json({ ...place, hasHiddenDuplicate: true }),
   );
   await act(() => getAccount().queue.enqueueWrite(createSubmissionWrite('mill', 0)));
   await waitFor(() => expect(selectQueueEntries(app.store.getState())).toEqual([]));
 
   await restartApp();
 
-  expect(selectHasHiddenDuplicate(app.store.getState(), 'mill')).toBe(true);
+  expect(selectHasHiddenDuplicate(app.store.getState(), place)).toBe(true);
 });
 
 it('gives the next account nothing of one that signed out during a request', async () => {

@@ -1,19 +1,26 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Place } from '../api/generatedApi';
 import { signedOut } from './actions';
 
-const initialState: { placeIds: string[] } = { placeIds: [] };
+type PlacePosition = Pick<Place, 'id' | 'lat' | 'lng'>;
+
+const initialState: { places: PlacePosition[] } = { places: [] };
 
 /** Own submissions near a place that the member may not see. The server reports that only when saving. */
 export const hiddenDuplicatesSlice = createSlice({
   name: 'hiddenDuplicates',
   initialState,
   reducers: {
-    hiddenDuplicateFound(state, { payload: placeId }: PayloadAction<string>) {
-      state.placeIds.push(placeId);
+    hiddenDuplicateFound(state, { payload: place }: PayloadAction<PlacePosition>) {
+      state.places.push(place);
     },
   },
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
-  selectors: { selectHasHiddenDuplicate: (state, placeId: string) => state.placeIds.includes(placeId) },
+  selectors: {
+    /** `false` once an edit has moved the pin. */
+    selectHasHiddenDuplicate: (state, { id, lat, lng }: PlacePosition) =>
+      state.places.some(place => place.id === id && place.lat === lat && place.lng === lng),
+  },
 });
 
 export const { hiddenDuplicateFound } = hiddenDuplicatesSlice.actions;

@@ -12,9 +12,12 @@ export interface SubmissionWrite {
   photos: FormPhoto[];
 }
 
-export function handleSavedPlace(dispatch: AppDispatch, { id, hasHiddenDuplicate }: SavedPlace): void {
+export function handleSavedPlace(
+  dispatch: AppDispatch,
+  { id, lat, lng, hasHiddenDuplicate }: SavedPlace,
+): void {
   if (hasHiddenDuplicate) {
-    dispatch(hiddenDuplicateFound(id));
+    dispatch(hiddenDuplicateFound({ id, lat, lng }));
   }
   dispatch(api.util.invalidateTags(['Submissions', { type: 'Place', id }]));
 }

@@ -27,12 +27,14 @@ export function SubmissionCard({ submission, isHighlighted }: SubmissionCardProp
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const { id, type, status, photos, xp, reviewedAt, createdAt } = submission;
+  const { type, status, photos, xp, reviewedAt, createdAt } = submission;
   const place = 'name' in submission.place ? submission.place : undefined;
   const title = place?.name ?? t('place:locked.title');
   const cover = photos.at(0) ?? place?.cover;
   const actions = useSubmissionActions(submission, title);
-  const hasHiddenDuplicate = useAppSelector(state => selectHasHiddenDuplicate(state, id));
+  const hasHiddenDuplicate = useAppSelector(
+    state => type === 'place' && selectHasHiddenDuplicate(state, submission.place),
+  );
 
   const photoCount = type === 'place' ? place?.photoCount : photos.length;
   const content =
