@@ -4,4 +4,5 @@ export { motion } from './motion';
 export { themes, type Theme } from './theme';
 export { ThemeProvider, useStyles, useTheme } from './ThemeProvider';
 export type { TextVariant } from './typography';
+export { useColumnCount } from './useColumnCount';
 export { useIsLargeText } from './useIsLargeText';

@@ -10,8 +10,8 @@ export interface ListRowProps {
   title: ReactNode;
   /** A string gets the caption style; an element is rendered as it is. */
   subtitle?: ReactNode;
-  /** The current setting, shown before the chevron. */
-  value?: string;
+  /** The current setting or a tag, shown before the chevron. */
+  value?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -45,7 +45,7 @@ export function ListRow({
           <AppText variant={titleVariant} color={color} style={styles.title}>
             {title}
           </AppText>
-          {value !== undefined && <AppText color="foregroundSecondary">{value}</AppText>}
+          {typeof value === 'string' ? <AppText color="foregroundSecondary">{value}</AppText> : value}
         </View>
         {typeof subtitle === 'string' ? (
           <AppText variant="caption" color="foregroundSecondary">

@@ -1,17 +1,14 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStyles, useTheme, type Theme } from '../../styles';
+import { StyleSheet, View } from 'react-native';
+import { useColumnCount, useStyles, useTheme, type Theme } from '../../styles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { PressableScale } from '../common/PressableScale';
 import { CATEGORY_IDS, getCategoryContainerColor, type CategoryId } from './categories';
 import { CategoryIcon } from './CategoryIcon';
 
-/** The grid has the most columns in which the longest word fits. */
-const COLUMN_COUNTS = [5, 3, 2];
-const CHARACTER_WIDTH = 6.5;
-const HORIZONTAL_MARGIN = 24;
+const GRID = { columnCounts: [5, 3, 2], fontSize: 12, columnPadding: 0, margin: 24 };
 
 interface CategoryPickerProps {
   selectedIds: readonly CategoryId[];
@@ -23,10 +20,10 @@ export function CategoryPicker({ selectedIds, onPress, isMultiple }: CategoryPic
   const { t } = useTranslation('place');
   const theme = useTheme();
   const styles = useStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
-  const words = CATEGORY_IDS.flatMap(categoryId => t(`categories.${categoryId}`).split(' '));
-  const labelWidth = Math.max(...words.map(word => word.length)) * CHARACTER_WIDTH * fontScale;
-  const columnCount = COLUMN_COUNTS.find(count => count * labelWidth <= width - HORIZONTAL_MARGIN) ?? 1;
+  const columnCount = useColumnCount(
+    CATEGORY_IDS.map(categoryId => t(`categories.${categoryId}`)),
+    GRID,
+  );
 
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={t('labels.category')} style={styles.grid}>

@@ -1,11 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStyles, type Theme } from '../../styles';
+import { StyleSheet, View } from 'react-native';
+import { useColumnCount, useStyles, type Theme } from '../../styles';
 import { AppText } from '../common/AppText';
 import { PressableScale } from '../common/PressableScale';
 import { ConditionIcon } from './ConditionIcon';
 import { CONDITIONS, type Condition } from './conditions';
+
+const GRID = { columnCounts: [4, 2], fontSize: 12, columnPadding: 20, margin: 32 };
 
 interface ConditionPickerProps {
   selectedConditions: readonly Condition[];
@@ -20,8 +22,12 @@ export function ConditionPicker({
 }: ConditionPickerProps): React.JSX.Element {
   const { t } = useTranslation('place');
   const styles = useStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
-  const minWidth = width / fontScale >= 360 ? '20%' : '40%';
+  const columnCount = useColumnCount(
+    CONDITIONS.map(condition => t(`conditions.${condition}`)),
+    GRID,
+  );
+  // Less than a full share, which leaves room for the gaps.
+  const flexBasis = `${80 / columnCount}%` as const;
 
   return (
     <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={t('labels.condition')} style={styles.row}>
@@ -35,7 +41,7 @@ export function ConditionPicker({
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onPress(condition)}
-            style={[styles.option, { minWidth }, isSelected && styles.selected]}
+            style={[styles.option, { flexBasis }, isSelected && styles.selected]}
           >
             <ConditionIcon condition={condition} size={20} color={color} />
             <AppText variant="labelSmall" color={color} isCentered>
@@ -57,7 +63,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.space6,
-      paddingHorizontal: spacing.space4,
       paddingVertical: spacing.space8,
       borderWidth: 1,
       borderRadius: radii.radius16,

@@ -74,7 +74,7 @@ export function DrawerContent({ onClose }: { onClose(): void }): React.JSX.Eleme
             <DrawerRow
               icon="file-tray-full-outline"
               title={t('drawer.mySubmissions')}
-              trailing={<PendingSubmissionCount />}
+              value={<PendingSubmissionCount />}
               onPress={() => openRoute('MySubmissions')}
             />
           </>

@@ -32,7 +32,7 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): React.JS
   return (
     <Card style={styles.card}>
       <View style={[styles.heading, isLargeText && styles.stacked]}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, !isLargeText && styles.inlineTitles]}>
           <AppText variant="overline" color="foregroundSecondary">
             {completedCount === targets.length
               ? t('challenge.completed')
@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   stacked: { flexDirection: 'column' },
-  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  titles: { gap: 2 },
+  inlineTitles: { flex: 1 },
   strip: { marginHorizontal: -PADDING },
   tiles: { gap: GAP, paddingHorizontal: PADDING },
 });

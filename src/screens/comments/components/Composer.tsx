@@ -106,5 +106,11 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderColor: colors.outline,
     },
     invalidField: { borderColor: colors.error },
-    input: { maxHeight: 132, paddingHorizontal: spacing.space16, paddingTop: 11, paddingBottom: 11 },
+    input: {
+      minHeight: MIN_TOUCH_SIZE,
+      maxHeight: 132,
+      paddingHorizontal: spacing.space16,
+      paddingTop: 11,
+      paddingBottom: 11,
+    },
   });

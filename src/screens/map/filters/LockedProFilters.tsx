@@ -6,7 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { ProTag } from '../../../components/common/ProTag';
-import { MIN_TOUCH_SIZE, useIsLargeText, useStyles, type Theme } from '../../../styles';
+import { MIN_TOUCH_SIZE, useColumnCount, useStyles, type Theme } from '../../../styles';
 
 const PRO_FILTERS = [
   { icon: 'calendar-outline', labelKey: 'filters.year' },
@@ -14,11 +14,15 @@ const PRO_FILTERS = [
   { icon: 'radio-outline', labelKey: 'filters.distance' },
   { icon: 'eye-off-outline', labelKey: 'filters.notVisited' },
 ] as const;
+const GRID = { columnCounts: [2], fontSize: 14, columnPadding: 46, margin: 72 };
 
 export function LockedProFilters(): React.JSX.Element {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
-  const isLargeText = useIsLargeText();
+  const columnCount = useColumnCount(
+    PRO_FILTERS.map(({ labelKey }) => t(labelKey)),
+    GRID,
+  );
   const { requirePro } = useProGate();
   return (
     <PressableScale
@@ -40,7 +44,7 @@ export function LockedProFilters(): React.JSX.Element {
       </View>
       <View style={styles.row}>
         {PRO_FILTERS.map(({ icon, labelKey }) => (
-          <View key={labelKey} style={[styles.filter, isLargeText && styles.fullWidth]}>
+          <View key={labelKey} style={[styles.filter, columnCount === 1 && styles.fullWidth]}>
             <Icon name={icon} size={16} color="onProSecondary" />
             <AppText color="onProSecondary" style={styles.filterLabel}>
               {t(labelKey)}
