@@ -75,9 +75,10 @@ test('tours without content', async ({ app, api, page }) => {
   await app.captureScreenshots('tours-loading');
   await page.route(TOUR_LIST_URL, route => route.fulfill({ status: 500 }));
   await page.getByRole('radio', { name: 'Joined' }).tap();
+  await expect(page.getByText('Tours didn’t load')).toBeVisible();
   await app.captureScreenshots('tours-error');
   await page.unroute(TOUR_LIST_URL);
-  await tapButton(page, 'Try again');
+  await openToursTab(app, await api.createAccount());
   await app.captureScreenshots('tours-empty');
 });
 

@@ -62,6 +62,35 @@ describe('challenges', () => {
     expect((await getBody(user, '/me')).xp).toBe(0);
   });
 
+  it('awards xpReward when the last incomplete target is removed', async () => {
+    const [user, first, second] = [await createUser(), await createPlace(), await createPlace()];
+    await createChallenge([first, second]);
+    await addApprovedPhotos(user, first);
+
+    await upholdNewReport('place', second);
+
+    expect((await getBody(user, '/me')).xp).toBe(10 + 150);
+  });
+
+  it('reverses the reward when the only target is removed', async () => {
+    const [user, place] = [await createUser(), await createPlace()];
+    await createChallenge([place]);
+    await addApprovedPhotos(user, place);
+
+    await upholdNewReport('place', place);
+
+    expect((await getBody(user, '/me')).xp).toBe(0);
+  });
+
+  it('earns the challenger badge with a completion', async () => {
+    const [user, place] = [await createUser(), await createPlace()];
+    await createChallenge([place]);
+
+    await addApprovedPhotos(user, place);
+
+    expect((await getBody(user, `/members/${user.id}`)).badgeIds).toContain('challenger');
+  });
+
   it('does not list an ended challenge', async () => {
     await createChallenge([await createPlace()], { endsAt: '2020-01-01' });
 

@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
+import { postComment } from './support/comments.js';
 import { createPhoto, createPlace, createReviewer, createUser, insertRow } from './support/factories.js';
-import { getBody, postPlace } from './support/submissions.js';
+import { addApprovedPhotos, getBody, postPlace } from './support/submissions.js';
 import { createClient, queryRows, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
@@ -201,6 +202,32 @@ describe('hidden content', () => {
     await postDecision(reportCaseId, 'restore');
 
     expect(await getBody(owner, '/me')).toMatchObject({ xp: 10 });
+  });
+
+  it('returns the XP of the remaining comments on a restored place', async () => {
+    const [user, place] = [await createUser(), await createPlace()];
+    await postComment(user, place);
+    const deletedComment = await postComment(user, place);
+    await createClient(user).delete(`/comments/${deletedComment.id}`).expect(204);
+
+    await postDecision(await hideContent('place', place), 'restore');
+
+    expect(await getBody(user, '/me')).toMatchObject({ xp: 2 });
+  });
+
+  it.each(['place', 'photo'])('returns the challenge reward of a restored %s', async targetType => {
+    const [user, place] = [await createUser(), await createPlace()];
+    await insertRow('challenge', {
+      title: { en: 'Winter light' },
+      targetPlaceIds: [place.id],
+      xpReward: 150,
+      endsAt: '2999-01-01',
+    });
+    const [photo] = await addApprovedPhotos(user, place);
+
+    await postDecision(await hideContent(targetType, targetType === 'place' ? place : photo), 'restore');
+
+    expect(await getBody(user, '/me')).toMatchObject({ xp: 10 + 150 });
   });
 
   it.each(['place', 'photo'])('deletes the photo row when a hidden %s is removed', async targetType => {

@@ -29,6 +29,7 @@ export type DomainEvent =
   | { type: 'commentRestored'; placeId: string; commentId: string }
   | { type: 'commentCreated'; placeId: string; commentId: string; userId: string; parentId: string | null }
   | { type: 'placeRated'; placeId: string; userId: string }
+  | { type: 'challengeCompleted'; userId: string }
   | { type: 'badgeEarned'; userId: string; badgeId: BadgeId; userBadgeId: string }
   | { type: 'tourJoined'; tourId: string; ownerId: string; userId: string }
   | { type: 'inviteAccepted'; inviterId: string; userId: string };

@@ -7,7 +7,7 @@ import { insertBadges } from './badges.repository.js';
 import { badgeIdSchema, type BadgeId } from './badges.schemas.js';
 import { getBadges } from './badges.service.js';
 
-const PHOTO_METRICS: Metric[] = ['photos', 'yearsOfOnePlace', 'countries', 'categories', 'challenges'];
+const PHOTO_METRICS: Metric[] = ['photos', 'yearsOfOnePlace', 'countries', 'categories'];
 
 async function grantBadges(database: Database, userId: string, badgeIds: BadgeId[]): Promise<DomainEvent[]> {
   const newBadges = await insertBadges(database, userId, badgeIds);
@@ -47,6 +47,8 @@ export async function awardBadges({ database }: Context, event: DomainEvent): Pr
       return grantReachedBadges(database, event.userId, ['comments']);
     case 'placeRated':
       return grantReachedBadges(database, event.userId, ['ratings']);
+    case 'challengeCompleted':
+      return grantReachedBadges(database, event.userId, ['challenges']);
     case 'inviteAccepted':
       return grantBadges(database, event.inviterId, ['ambassador']);
     case 'tourJoined':

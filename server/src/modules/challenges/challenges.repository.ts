@@ -38,6 +38,16 @@ export function findChallengesOfPlace(
   );
 }
 
+/** The members who have completed a target of a challenge that also targets `placeId`. */
+export async function findParticipantIds(database: Database, placeId: string): Promise<string[]> {
+  const rows = await database.queryRows<{ userId: string }>(sql`
+    SELECT DISTINCT user_id FROM challenge JOIN photo ON place_id = ANY(target_place_ids)
+    WHERE target_place_ids @> ARRAY[${placeId}::uuid] AND status = 'approved'
+      AND photo.created_at BETWEEN starts_at AND ends_at
+    ORDER BY user_id`);
+  return rows.map(row => row.userId);
+}
+
 export function insertChallenge(database: Database, challenge: ChallengeInput): Promise<{ id: string }> {
   return queryOneRow(
     database,

@@ -2,7 +2,7 @@ import type { Context } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import type { DomainEvent } from '../../events/domainEvent.js';
 import { lockUser } from '../users/users.repository.js';
-import { awardXp, reverseCommentXpOfPlace, setXpReversed, sumCommentXpOfToday } from './xp.repository.js';
+import { awardXp, findCountedCommentIds, setXpReversed, sumCommentXpOfToday } from './xp.repository.js';
 
 export const PLACE_XP = 50;
 export const PHOTO_XP = 10;
@@ -24,11 +24,13 @@ export async function applyXpRules({ database }: Context, event: DomainEvent): P
     await awardXp(database, event.submitterId, 'photo', event.photoIds, PHOTO_XP);
   } else if (event.type === 'commentCreated') {
     await awardCommentXp(database, event.userId, event.commentId);
-  } else if (event.type === 'placeRemoved') {
-    await setXpReversed(database, [event.placeId, ...event.photoIds], true);
-    await reverseCommentXpOfPlace(database, event.placeId);
-  } else if (event.type === 'placeRestored') {
-    await setXpReversed(database, [event.placeId, ...event.photoIds], false);
+  } else if (event.type === 'placeRemoved' || event.type === 'placeRestored') {
+    const commentIds = await findCountedCommentIds(database, event.placeId);
+    await setXpReversed(
+      database,
+      [event.placeId, ...event.photoIds, ...commentIds],
+      event.type === 'placeRemoved',
+    );
   } else if (event.type === 'photoRemoved' || event.type === 'photoRestored') {
     await setXpReversed(database, [event.photoId], event.type === 'photoRemoved');
   } else if (event.type === 'commentRemoved' || event.type === 'commentRestored') {

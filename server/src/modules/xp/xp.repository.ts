@@ -29,9 +29,11 @@ export async function setXpReversed(
     WHERE source_id = ANY(${sourceIds}) AND user_id = coalesce(${userId}, user_id)`);
 }
 
-export async function reverseCommentXpOfPlace(database: Database, placeId: string): Promise<void> {
-  await database.queryRows(sql`
-    UPDATE xp_entry SET is_reversed = true FROM comment WHERE source_id = comment.id AND place_id = ${placeId}`);
+/** Omits hidden and deleted comments, whose XP stays reversed whatever happens to the place. */
+export async function findCountedCommentIds(database: Database, placeId: string): Promise<string[]> {
+  const comments = await database.queryRows<{ id: string }>(sql`
+    SELECT id FROM comment WHERE place_id = ${placeId} AND NOT hidden AND deleted_at IS NULL`);
+  return comments.map(comment => comment.id);
 }
 
 /** Includes reversed entries, so that a later restoration cannot exceed the daily limit. */
