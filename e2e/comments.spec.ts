@@ -115,7 +115,7 @@ test('a reported comment reaches the review queue, where it is hidden', async ({
   await page.getByRole('button', { name }).tap();
   await page.getByRole('button', { name: 'Hide comment' }).tap();
 
-  await expect(page.getByText('Report upheld.')).toBeVisible();
+  await expect(page.getByText('Hidden. You can restore it')).toBeVisible();
   expect(await api.send('GET', `/places/${placeId}/comments`)).toMatchObject({ items: [] });
 });
 

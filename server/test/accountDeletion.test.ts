@@ -113,7 +113,7 @@ describe('DELETE /me', () => {
     expect(items).toMatchObject([{ user: { id: replier.id }, xp: 2 }]);
   });
 
-  it("leaves no translation of others' comments on the member's hidden place", async () => {
+  it("leaves no translation of others' comments on the member's removed place", async () => {
     const { owner, place } = await createPendingPlace();
     await approvePlace(await createReviewer(), place);
     const comment = await postComment(await createUser(), place);

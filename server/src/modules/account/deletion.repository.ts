@@ -26,12 +26,11 @@ export async function lockAccount(database: Database, userId: string): Promise<v
     ORDER BY id FOR NO KEY UPDATE`);
 }
 
-/** Returns the ids of the deleted places and of the comments that went with them. */
+/** Returns the ids of the deleted places. */
 export async function deleteUnapprovedPlaces(database: Database, userId: string): Promise<string[]> {
-  const places = await database.queryRows<{ id: string; commentIds: string[] }>(sql`
-    DELETE FROM place WHERE submitted_by = ${userId} AND status NOT IN ('approved', 'hidden')
-    RETURNING id, ARRAY(SELECT id FROM comment WHERE place_id = place.id) AS comment_ids`);
-  return places.flatMap(place => [place.id, ...place.commentIds]);
+  const places = await database.queryRows<{ id: string }>(sql`
+    DELETE FROM place WHERE submitted_by = ${userId} AND status NOT IN ('approved', 'hidden') RETURNING id`);
+  return places.map(place => place.id);
 }
 
 /** Reports about the member's places stay open, because those places stay. */
