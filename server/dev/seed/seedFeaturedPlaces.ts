@@ -5,10 +5,15 @@ import { FEATURED_PLACES } from './data/featuredPlaces.js';
 import type { FeaturedPlace } from './data/featuredPlaceType.js';
 import { SEED_MEMBERS } from './data/members.js';
 import { insertRows } from './insertRows.js';
-import { getPastDate, pickInteger } from './seedValues.js';
+import { getPastDate, pickInteger, pickItem } from './seedValues.js';
 
 const TAKEN_YEARS = [2009, 2017, 2026] as const;
-const STAGE_INDEXES = [0, 1, 2] as const;
+const UPLOAD_INDEXES = [0, 1, 2] as const;
+const STAGE_ORDERS = [
+  [0, 1, 2],
+  [0, 2, 1],
+  [1, 2, 0],
+] as const;
 
 export async function seedFeaturedPlaces(context: Context): Promise<void> {
   const places: FeaturedPlace[] = Object.values(FEATURED_PLACES);
@@ -17,9 +22,9 @@ export async function seedFeaturedPlaces(context: Context): Promise<void> {
   await insertRows(context, 'condition_record', places.flatMap(createConditionRows));
 }
 
-/** Each stage has its own range of ages, so that the newest photos show 24 different places. */
-function getApprovalDate(place: FeaturedPlace, stageIndex: number): Date {
-  const ageHours = (2 - stageIndex) * 240 + pickInteger(`${place.id}:${stageIndex}`, 2, 240);
+/** Each upload has its own range of ages, so that the newest photos show 24 different places. */
+function getApprovalDate(place: FeaturedPlace, uploadIndex: number): Date {
+  const ageHours = (2 - uploadIndex) * 240 + pickInteger(`${place.id}:${uploadIndex}`, 2, 240);
   return getPastDate(ageHours / 24);
 }
 
@@ -41,17 +46,20 @@ function createPlaceRow(place: FeaturedPlace): object {
   };
 }
 
+/** The stages are uploaded in varying orders, so that the newest photos are from different years. */
 function createPhotoRows(place: FeaturedPlace): object[] {
-  return STAGE_INDEXES.map(stageIndex =>
-    createApprovedPhotoRow({
+  const stageIndexes = pickItem(`${place.id}:stageOrder`, STAGE_ORDERS);
+  return UPLOAD_INDEXES.map(uploadIndex => {
+    const stageIndex = stageIndexes[uploadIndex];
+    return createApprovedPhotoRow({
       placeId: place.id,
-      userId: SEED_MEMBERS[place.photographers[stageIndex]].id,
+      userId: SEED_MEMBERS[place.photographers[uploadIndex]].id,
       imageName: `${place.scene}-${stageIndex + 1}`,
       position: 2 - stageIndex,
       takenYear: TAKEN_YEARS[stageIndex],
-      approvedAt: getApprovalDate(place, stageIndex),
-    }),
-  );
+      approvedAt: getApprovalDate(place, uploadIndex),
+    });
+  });
 }
 
 function createConditionRows(place: FeaturedPlace): object[] {

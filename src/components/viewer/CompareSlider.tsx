@@ -34,13 +34,23 @@ export function CompareSlider({
   const [width, setWidth] = useState(0);
   const [restingFraction, setRestingFraction] = useState(0.5);
   const fraction = useSharedValue(restingFraction);
-  const urlField = isPreview ? 'thumbnailUrl' : 'url';
   const handleSize = isPreview ? 32 : 48;
 
   function moveDivider(targetFraction: number): void {
     const boundedFraction = clamp(targetFraction, 0, 1);
     fraction.set(withTiming(boundedFraction, motion.timing));
     setRestingFraction(boundedFraction);
+  }
+
+  function renderPhoto({ url, thumbnailUrl, blurhash, ...size }: PlacePhoto): React.JSX.Element {
+    const isTopCrop = isPreview && size.height > size.width;
+    return (
+      <Photo
+        uri={isPreview ? thumbnailUrl : url}
+        blurhash={blurhash}
+        style={[StyleSheet.absoluteFill, isTopCrop && styles.topCrop]}
+      />
+    );
   }
 
   const panGesture = Gesture.Pan()
@@ -64,10 +74,10 @@ export function CompareSlider({
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={[styles.clip, style]}
       >
-        <Photo uri={nowPhoto[urlField]} blurhash={nowPhoto.blurhash} style={StyleSheet.absoluteFill} />
+        {renderPhoto(nowPhoto)}
         <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
-            <Photo uri={thenPhoto[urlField]} blurhash={thenPhoto.blurhash} style={StyleSheet.absoluteFill} />
+            {renderPhoto(thenPhoto)}
           </Animated.View>
         </Animated.View>
         {children}
@@ -99,6 +109,8 @@ const { colors, radii, shadows } = themes.light;
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
+  // A centred crop of a portrait photo cuts off roofs and towers.
+  topCrop: { bottom: '-60%' },
   divider: {
     position: 'absolute',
     top: 0,

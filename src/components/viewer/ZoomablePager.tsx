@@ -163,6 +163,7 @@ const styles = StyleSheet.create({
   pager: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden' },
   backdrop: { backgroundColor: themes.dark.colors.scrim },
   viewport: { flex: 1, minHeight: 120, pointerEvents: 'none' },
-  controls: { backgroundColor: themes.dark.colors.overlayFill },
-  hiddenControls: { backgroundColor: themes.dark.colors.overlayFill, pointerEvents: 'none' },
+  // Opaque, so that secondary text keeps its contrast over a zoomed photo.
+  controls: { backgroundColor: themes.dark.colors.scrim },
+  hiddenControls: { backgroundColor: themes.dark.colors.scrim, pointerEvents: 'none' },
 });

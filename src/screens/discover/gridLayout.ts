@@ -4,7 +4,7 @@ import { clamp } from '../../utils/clamp';
 export const COLUMN_COUNT = 2;
 export const GRID_MARGIN = 16;
 export const TILE_GAP = 8;
-export const MIN_TILE_HEIGHT = 150;
+export const MIN_TILE_HEIGHT = 170;
 export const FEATURED_HEIGHT = 208;
 const MAX_TILE_HEIGHT = 250;
 

@@ -13,7 +13,7 @@ export interface FeaturedPlace {
   proOnly: boolean;
   /** The average that its seeded ratings approximate. */
   targetRating: number;
-  /** The authors of the three photos, oldest first. The first one also submitted the place. */
+  /** The authors of the three photos, in upload order. The first one also submitted the place. */
   photographers: [SeedMemberKey, SeedMemberKey, SeedMemberKey];
   description: string;
   history: string;
