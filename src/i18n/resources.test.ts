@@ -4,7 +4,8 @@ import { LANGUAGES } from './languages';
 import { resources } from './resources';
 
 const SERVER_LOCALES_DIRECTORY = path.join(__dirname, '../../server/locales');
-const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
+// The suffix _zero is not listed: i18next uses it for 0 in every language, so it is an ordinary key.
+const PLURAL_SUFFIX_PATTERN = /_(one|other)$/;
 
 function readServerTexts(language) {
   const directory = path.join(SERVER_LOCALES_DIRECTORY, language);
