@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
-import { Skeleton } from '../../../components/common/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { BillingPlan } from '../../../services/billing';
 import { getYearlySavingPercent } from '../planPricing';
-import { PLAN_CARD_HEIGHT, PlanCard } from './PlanCard';
+import { PlanCard } from './PlanCard';
+import { PlanCardSkeleton } from './PlanCardSkeleton';
 
 interface PlanPickerProps {
   plans: BillingPlan[];
@@ -28,15 +28,8 @@ export function PlanPicker({
   if (isLoading) {
     return (
       <View style={styles.plans}>
-        {['yearly', 'monthly'].map(period => (
-          <Skeleton
-            key={period}
-            height={PLAN_CARD_HEIGHT}
-            radius={20}
-            color="proControlBackground"
-            style={styles.skeleton}
-          />
-        ))}
+        <PlanCardSkeleton />
+        <PlanCardSkeleton />
       </View>
     );
   }
@@ -67,5 +60,4 @@ export function PlanPicker({
 
 const styles = StyleSheet.create({
   plans: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  skeleton: { flex: 1 },
 });
