@@ -1,6 +1,5 @@
 import sql from 'sql-template-tag';
 import { afterAll, beforeEach, expect, it } from 'vitest';
-import { translateText } from '../src/i18n/translateText.js';
 import { deliverPush } from '../src/modules/push/push.service.js';
 import { startApnsMock } from './support/apnsMock.js';
 import { createPlace, createUser, insertRow } from './support/factories.js';
@@ -45,11 +44,11 @@ it('pushes a new notification to the registered device', async () => {
 
 it('writes in the language of the member', async () => {
   const user = await createUser({ language: 'de' });
-  await createNotification(user);
+  await createNotification(user, { details: { badgeId: 'timeKeeper' } });
 
   await deliverNewestNotification(user);
 
-  expect(apns.requests[0].payload.aps.alert.title).toBe(translateText('de', 'push:titles.badge'));
+  expect(apns.requests[0].payload.aps.alert).toEqual({ title: 'Neues Abzeichen', body: 'Zeitzeuge' });
 });
 
 it('names a new badge', async () => {

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../auth/useSession';
 import { BaseMap } from '../../components/map/BaseMap';
@@ -52,6 +52,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
     route,
     navigation,
   });
+  const openLayers = useCallback(() => openSheet('layers'), [openSheet]);
   const { selectedPin, selectPin, pressMarker } = useMarkerSelection(control, listCluster);
   const preview = usePreviewPlace(selectedPin?.id);
   // The map stays mounted, so it keeps the cached fields current for the places of offline regions.
@@ -112,12 +113,12 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
         controls={
           <>
             {!selectedPin && lockedCount > 0 && <LockedCountPill lockedCount={lockedCount} />}
-            {!selectedPin && isSatellite && <SatellitePill onPress={() => openSheet('layers')} />}
+            {!selectedPin && isSatellite && <SatellitePill onPress={openLayers} />}
             <MapControls
               control={control}
               isSatellite={isSatellite}
               isCompact={selectedPin !== null}
-              onOpenLayers={() => openSheet('layers')}
+              onOpenLayers={openLayers}
             />
           </>
         }

@@ -1,4 +1,5 @@
-import React from 'react';
+import isEqual from 'fast-deep-equal';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Comment } from '../../../api/generatedApi';
@@ -21,7 +22,8 @@ interface CommentRowProps extends CommentHandlers {
   hasReplies?: boolean;
 }
 
-export function CommentRow({
+// Each keystroke in the composer renders the screen, which creates new objects for unchanged comments.
+export const CommentRow = memo(function MemoizedRow({
   comment,
   hasReplies,
   highlightedId,
@@ -69,7 +71,7 @@ export function CommentRow({
       )}
     </CommentFrame>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   placeholder: { paddingVertical: 7, fontStyle: 'italic' },

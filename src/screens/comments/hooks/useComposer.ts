@@ -1,4 +1,4 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import type { Comment } from '../../../api/generatedApi';
 import { limits } from '../../../api/generatedLimits';
@@ -19,6 +19,7 @@ export interface ComposerState {
   canSend: boolean;
   setText(text: string): void;
   toggleQuestion(): void;
+  /** Stable, so that memoised rows can take it. */
   startReply(comment: Comment): void;
   cancelReply(): void;
   /** Puts the text of a refused write back, after anything that is already typed. */
@@ -39,12 +40,14 @@ export function useComposer(placeId: string, onThreadStarted: () => void): Compo
   const isTooLong = body.length > MAX_BODY_LENGTH;
   useDiscardGuard(body !== '');
 
-  function startReply(comment: Comment): void {
-    requireSignIn('comment', () => {
-      setReplyTarget(comment);
-      inputRef.current?.focus();
-    });
-  }
+  const startReply = useCallback(
+    (comment: Comment) =>
+      requireSignIn('comment', () => {
+        setReplyTarget(comment);
+        inputRef.current?.focus();
+      }),
+    [requireSignIn],
+  );
 
   function restoreWrite(write: CommentWrite, parent: Comment | null): void {
     setText(body ? `${text}\n${write.body}` : write.body);

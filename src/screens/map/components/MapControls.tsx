@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
@@ -17,7 +17,8 @@ interface MapControlsProps {
   onOpenLayers: () => void;
 }
 
-export function MapControls({
+/** Memoised, because the map screen renders on each viewport change. */
+export const MapControls = memo(function MemoizedControls({
   control,
   isSatellite,
   isCompact,
@@ -63,7 +64,7 @@ export function MapControls({
       />
     </View>
   );
-}
+});
 
 const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
   StyleSheet.create({

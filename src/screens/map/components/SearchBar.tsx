@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import React from 'react';
+import React, { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../../auth/useSession';
@@ -11,7 +11,8 @@ import { ConnectedBellButton } from '../../../components/layout/ConnectedBellBut
 import { useOpenDrawer } from '../../../hooks/useOpenDrawer';
 import { useStyles, type Theme } from '../../../styles';
 
-export function SearchBar(): React.JSX.Element {
+/** Memoised, because the map screen renders on each viewport change. */
+export const SearchBar = memo(function MemoizedSearchBar(): React.JSX.Element {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -43,7 +44,7 @@ export function SearchBar(): React.JSX.Element {
       <ConnectedBellButton isFloating />
     </View>
   );
-}
+});
 
 const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
   StyleSheet.create({

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { IconButton } from '../../../components/common/IconButton';
-import { CATEGORY_ICONS, CATEGORY_IDS } from '../../../components/place/categories';
 import { useAppDispatch } from '../../../store/hooks';
 import { filtersChanged, type FilterSelection } from '../../../store/mapSlice';
-import { useTheme } from '../../../styles';
-import { countActiveFilters, toggleValue } from './filterSelection';
+import { CategoryChips } from './CategoryChips';
+import { countActiveFilters } from './filterSelection';
 import { useActiveFilterChips } from './useActiveFilterChips';
 
 const CHIP_HEIGHT = 36;
@@ -19,9 +18,8 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ selection, onOpenFilters, onOpenList }: FilterChipsProps): React.JSX.Element {
-  const { t } = useTranslation(['map', 'place']);
+  const { t } = useTranslation('map');
   const dispatch = useAppDispatch();
-  const { categoryColors } = useTheme();
   const activeChips = useActiveFilterChips(selection);
   return (
     <ScrollView
@@ -54,19 +52,7 @@ export function FilterChips({ selection, onOpenFilters, onOpenList }: FilterChip
           onPress={() => dispatch(filtersChanged(removal))}
         />
       ))}
-      {CATEGORY_IDS.map(categoryId => (
-        <Chip
-          key={categoryId}
-          isFloating
-          isSelected={selection.categoryIds.includes(categoryId)}
-          icon={CATEGORY_ICONS[categoryId]}
-          iconTint={categoryColors[categoryId]}
-          label={t(`place:categories.${categoryId}`)}
-          onPress={() =>
-            dispatch(filtersChanged({ categoryIds: toggleValue(selection.categoryIds, categoryId) }))
-          }
-        />
-      ))}
+      <CategoryChips selectedIds={selection.categoryIds} />
     </ScrollView>
   );
 }
