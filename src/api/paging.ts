@@ -13,3 +13,15 @@ export const CURSOR_PAGING = {
 export function flattenPages<Item>(data: { pages: Page<Item>[] } | undefined): Item[] {
   return data?.pages.flatMap(page => page.items) ?? [];
 }
+
+interface PagedQuery {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage(): unknown;
+}
+
+export function loadNextPage(query: PagedQuery): void {
+  if (query.hasNextPage && !query.isFetching) {
+    query.fetchNextPage();
+  }
+}

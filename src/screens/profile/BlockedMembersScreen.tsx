@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Author } from '../../api/generatedApi';
 import { useListBlockedMembersPagesInfiniteQuery } from '../../api/generatedPagedApi';
-import { flattenPages } from '../../api/paging';
+import { flattenPages, loadNextPage } from '../../api/paging';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -63,7 +63,7 @@ export function BlockedMembersScreen(): React.JSX.Element {
             data={members}
             keyExtractor={member => member.id}
             renderItem={renderMember}
-            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+            onEndReached={() => loadNextPage(query)}
             contentContainerStyle={{ paddingBottom: insets.bottom }}
           />
         )}

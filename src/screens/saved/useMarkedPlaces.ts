@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListedPlace, MarkType } from '../../api/generatedApi';
 import { useListMarkedPlacesPagesInfiniteQuery } from '../../api/generatedPagedApi';
-import { flattenPages } from '../../api/paging';
+import { flattenPages, loadNextPage } from '../../api/paging';
 import type { QueryState } from '../../components/common/QueryBoundary';
 import { useSnackbar } from '../../components/common/useSnackbar';
 import { useEnqueueWrite } from '../../hooks/useEnqueueWrite';
@@ -55,7 +55,7 @@ export function useMarkedPlaces(mark: MarkType): MarkedPlaces {
   return {
     query: { ...query, data: query.data && flattenPages(query.data).filter(isListed) },
     savedAt: query.savedAt,
-    loadNextPage: () => query.hasNextPage && !query.isFetching && query.fetchNextPage(),
+    loadNextPage: () => loadNextPage(query),
     removeMark,
   };
 }

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGetSubmissionCountsQuery } from '../../api/generatedApi';
 import { useListSubmissionsPagesInfiniteQuery } from '../../api/generatedPagedApi';
-import { flattenPages } from '../../api/paging';
+import { flattenPages, loadNextPage } from '../../api/paging';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { IconButton } from '../../components/common/IconButton';
@@ -89,7 +89,7 @@ export function MySubmissionsScreen({
             renderItem={renderItem}
             ListHeaderComponent={banner}
             contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+            onEndReached={() => loadNextPage(query)}
           />
         )}
       </QueryBoundary>

@@ -1,7 +1,7 @@
 import { baseApi } from '../../../api/baseApi';
 import type { CommentThread } from '../../../api/generatedApi';
 import { useListCommentsPagesInfiniteQuery } from '../../../api/generatedPagedApi';
-import { flattenPages } from '../../../api/paging';
+import { flattenPages, loadNextPage } from '../../../api/paging';
 import { useSession } from '../../../auth/useSession';
 import type { NextPageQuery } from '../../../components/common/NextPageFooter';
 import type { QueryState } from '../../../components/common/QueryBoundary';
@@ -49,6 +49,6 @@ export function useThreads(placeId: string, commentId: string | undefined): Thre
       commentId !== undefined &&
       query.currentData !== undefined &&
       !comments.some(({ id }) => id === commentId),
-    loadNextPage: () => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage(),
+    loadNextPage: () => !query.isError && loadNextPage(query),
   };
 }

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 import type { DiscoverItem, ListDiscoverItemsApiArg } from '../../../api/generatedApi';
 import { useListDiscoverItemsPagesInfiniteQuery } from '../../../api/generatedPagedApi';
-import { flattenPages } from '../../../api/paging';
+import { flattenPages, loadNextPage } from '../../../api/paging';
 import type { QueryState } from '../../../components/common/QueryBoundary';
 import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
@@ -72,7 +72,7 @@ export function useDiscoverItems(filter: DiscoverFilter): DiscoverItems {
     hasNextPage: Boolean(data?.pages.at(-1)?.nextCursor),
     isLoadingNextPage: query.isFetchingNextPage,
     isRefreshing,
-    loadNextPage: () => query.hasNextPage && !query.isFetching && query.fetchNextPage(),
+    loadNextPage: () => loadNextPage(query),
     refreshItems,
     retryLoading: () => (query.hasNextPage ? query.fetchNextPage() : query.refetch()),
   };

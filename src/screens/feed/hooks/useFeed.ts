@@ -3,7 +3,7 @@ import { baseApi } from '../../../api/baseApi';
 import { LATEST_FEED_ITEM_TAG } from '../../../api/cacheTags/community';
 import { useListFeedQuery, type FeedItem, type FeedItemType } from '../../../api/generatedApi';
 import { useListFeedPagesInfiniteQuery } from '../../../api/generatedPagedApi';
-import { flattenPages } from '../../../api/paging';
+import { flattenPages, loadNextPage } from '../../../api/paging';
 import type { NextPageQuery } from '../../../components/common/NextPageFooter';
 import type { QueryState } from '../../../components/common/QueryBoundary';
 import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
@@ -45,6 +45,6 @@ export function useFeed(type: FeedItemType | undefined): Feed {
     query: { ...query, data: query.data && items.filter(({ author }) => !blockedUserIds.has(author.id)) },
     hasNewItems: isLatestItemMissing && query.data !== undefined && !query.isFetching,
     reloadFeed: () => query.refetch({ refetchCachedPages: false }),
-    loadNextPage: () => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage(),
+    loadNextPage: () => !query.isError && loadNextPage(query),
   };
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Notification } from '../../../api/generatedApi';
 import { useListNotificationsPagesInfiniteQuery } from '../../../api/generatedPagedApi';
-import { flattenPages } from '../../../api/paging';
+import { flattenPages, loadNextPage } from '../../../api/paging';
 import type { NextPageQuery } from '../../../components/common/NextPageFooter';
 import type { QueryState } from '../../../components/common/QueryBoundary';
 import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
@@ -48,6 +48,6 @@ export function useNotificationList(exitingIds: ReadonlySet<string>): Notificati
     isFetchNextPageError: query.isFetchNextPageError,
     fetchNextPage: query.fetchNextPage,
     refreshList,
-    loadNextPage: () => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage(),
+    loadNextPage: () => !query.isError && loadNextPage(query),
   };
 }

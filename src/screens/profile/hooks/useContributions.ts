@@ -4,7 +4,7 @@ import {
   useListMemberPhotosPagesInfiniteQuery,
   useListMemberPlacesPagesInfiniteQuery,
 } from '../../../api/generatedPagedApi';
-import { flattenPages } from '../../../api/paging';
+import { flattenPages, loadNextPage } from '../../../api/paging';
 
 export type ContributionType = 'photos' | 'places';
 export type Contribution = MemberPhoto | ListedPlace;
@@ -26,7 +26,7 @@ export function useContributions(userId: string, type: ContributionType): Contri
     items: flattenPages<Contribution>(query.currentData),
     error: query.error,
     isFetching: query.isFetching,
-    loadNextPage: () => query.hasNextPage && !query.isFetching && query.fetchNextPage(),
+    loadNextPage: () => loadNextPage(query),
     refetch: () => query.refetch(),
   };
 }

@@ -1,7 +1,7 @@
 import React, { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { flattenPages, type Page } from '../../../api/paging';
+import { flattenPages, type Page, loadNextPage } from '../../../api/paging';
 import { QueryBoundary } from '../../../components/common/QueryBoundary';
 import { ConnectionBanner } from './ConnectionBanner';
 
@@ -49,7 +49,7 @@ export function PagedList<Item extends { id: string }>({
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
           refreshing={isRefreshing}
           onRefresh={refreshList}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+          onEndReached={() => loadNextPage(query)}
         />
       )}
     </QueryBoundary>

@@ -1,6 +1,6 @@
 import type { TourSummary } from '../../../api/generatedApi';
 import { useListToursPagesInfiniteQuery } from '../../../api/generatedPagedApi';
-import { flattenPages } from '../../../api/paging';
+import { flattenPages, loadNextPage } from '../../../api/paging';
 import type { QueryState } from '../../../components/common/QueryBoundary';
 import type { TourRole } from '../../../navigation/routes';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
@@ -17,15 +17,11 @@ export function useTourList(role: TourRole): TourList {
     `tours/${role}`,
     useListToursPagesInfiniteQuery({ role }, { refetchOnMountOrArgChange: true }),
   );
-  const { data, error, isFetching, refetch, savedAt, hasNextPage, fetchNextPage } = query;
+  const { data, error, isFetching, refetch, savedAt, hasNextPage } = query;
   return {
     query: { data: data && flattenPages(data), error, isFetching, refetch },
     savedAt,
     hasNextPage,
-    loadNextPage() {
-      if (hasNextPage && !isFetching) {
-        fetchNextPage();
-      }
-    },
+    loadNextPage: () => loadNextPage(query),
   };
 }
