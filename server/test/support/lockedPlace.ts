@@ -79,7 +79,7 @@ export async function listAllIds() {
     WHERE schemaname = 'public' AND attname = 'id' AND atttypid = 'uuid'::regtype
       AND tablename NOT IN ('session', 'media', 'audit_entry', 'subscription')`);
   const rows = await Promise.all(
-    tables.map(({ tablename }) => queryRows(sql`SELECT id FROM ${raw(tablename)}`)),
+    tables.map(({ tablename }) => queryRows(sql`SELECT id FROM ${raw(tablename)} ORDER BY id`)),
   );
   return [...new Set(rows.flat().map(row => row.id))];
 }
