@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -32,4 +33,12 @@ it('keeps the state of a sheet when the sheet below it unmounts', async () => {
   fireEvent.press(screen.getByText('Count 0', { includeHiddenElements: true }));
 
   expect(screen.getByText('Count 1')).toBeOnTheScreen();
+});
+
+it('closes the keyboard when it opens', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await renderWithProviders(<Sheet onClose={jest.fn()}>{null}</Sheet>);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
