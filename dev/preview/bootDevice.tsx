@@ -8,6 +8,7 @@ import { presetApp } from '../presetApp';
 import { DeviceScreen } from './DeviceScreen';
 import { findLayoutProblems } from './layout/findLayoutProblems';
 import { simulateFontScale } from './layout/simulateFontScale';
+import { waitForIdleStorage } from './services/browserStorage';
 import { createBrowserServices } from './services/createBrowserServices';
 import { failRequestsWhileOffline } from './services/failRequestsWhileOffline';
 import { incomingUrls, systemActions } from './services/system';
@@ -37,6 +38,7 @@ export async function bootDevice(): Promise<React.JSX.Element> {
       navigationRef.dispatch(CommonActions.navigate(routeName, params, { pop: routeName === 'Main' })),
     deliverPushMessage: message => services.push.messages.emit(message),
     approvePendingPurchases: () => services.billing.approvePendingPurchases(),
+    waitForIdleStorage,
     listStorageKeys: () => services.storage.getAllKeys(),
     async eraseData() {
       localStorage.clear();

@@ -17,6 +17,7 @@ export interface DeviceControls {
   navigate(routeName: string, params?: object): void;
   deliverPushMessage(message: PushMessage): void;
   approvePendingPurchases(): Promise<void>;
+  waitForIdleStorage(): Promise<void>;
   listStorageKeys(): Promise<string[]>;
   eraseData(): Promise<void>;
   findLayoutProblems(): LayoutProblem[];

@@ -82,6 +82,7 @@ export class AppDriver {
 
   /** A cold start that keeps the stored data and the device settings, including offline. */
   async restart(link = '/'): Promise<void> {
+    await this.page.evaluate(() => window.device?.waitForIdleStorage());
     this.pendingRequests.clear();
     await this.page.goto(this.previewUrl + link);
     await this.page.waitForFunction(() => window.device?.isNavigationReady());

@@ -1,8 +1,7 @@
-import { del, get, keys, set } from 'idb-keyval';
 import { createSocketRealtime } from '../../../src/realtime/createSocketRealtime';
 import type { Location } from '../../../src/services/location';
 import type { Services } from '../../../src/services/services';
-import type { KeyValueStorage, TokenStorage } from '../../../src/services/storage';
+import type { TokenStorage } from '../../../src/services/storage';
 import { FakeBilling } from '../../FakeBilling';
 import type { FakePush } from '../../FakePush';
 import { FakeNetwork } from '../../fakes/FakeNetwork';
@@ -10,6 +9,7 @@ import { createLeafletMap } from '../map/createLeafletMap';
 import { getSettings, updateSettings, watchSettings } from '../settings';
 import { BlurhashCanvas } from './BlurhashCanvas';
 import { BrowserFileStore } from './BrowserFileStore';
+import { browserStorage } from './browserStorage';
 import { disconnectWhileOffline } from './disconnectWhileOffline';
 import { fileInputPicker } from './fileInputPicker';
 import { BannerPush, browserLinks, createBrowserSharing } from './system';
@@ -19,13 +19,6 @@ interface BrowserServices extends Services {
   files: BrowserFileStore;
   push: FakePush;
 }
-
-const storage: KeyValueStorage = {
-  getItem: async key => (await get<string>(key)) ?? null,
-  setItem: (key, value) => set(key, value),
-  removeItem: key => del(key),
-  getAllKeys: () => keys<string>(),
-};
 
 function createTokenStorage(key: 'sessionToken' | 'endedSessionTokens'): TokenStorage {
   return {
@@ -51,7 +44,7 @@ const simulatedLocation: Location = {
 };
 
 export async function createBrowserServices(): Promise<BrowserServices> {
-  const billing = new FakeBilling(storage);
+  const billing = new FakeBilling(browserStorage);
   const network = new FakeNetwork();
   watchSettings(({ billingOutcome, isOnline }) => {
     billing.outcome = billingOutcome;
@@ -77,7 +70,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     push: new BannerPush(),
     realtime: disconnectWhileOffline(createSocketRealtime(import.meta.env.VITE_API_URL), network),
     sharing: createBrowserSharing(files),
-    storage,
+    storage: browserStorage,
     systemPreferences: { getLocale: () => navigator.language },
     tokenStorage: createTokenStorage('sessionToken'),
     endedSessionStorage: createTokenStorage('endedSessionTokens'),

@@ -24,7 +24,8 @@ function releaseEndedConnections(pool: pg.Pool): void {
 }
 
 export function createSocketServer(databaseUrl: string, logger: Logger): SocketServer {
-  const pool = createPool(databaseUrl, 3, logger);
+  // One connection listens and one publishes, so the events of a process keep their order.
+  const pool = createPool(databaseUrl, 2, logger);
   releaseEndedConnections(pool);
   const io = new Server({
     // Long polling would need sticky sessions behind a load balancer.

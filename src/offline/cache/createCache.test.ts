@@ -20,6 +20,16 @@ it('returns a value and the time it was saved after a restart', async () => {
   expect(await openCache().getItem('place/1')).toEqual({ value: { name: 'Old Mill' }, savedAt: 1_234 });
 });
 
+it('keeps the earlier value when its replacement is never written', async () => {
+  const cache = openCache();
+  await cache.setItem('place/1', 'earlier');
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('terminated'));
+
+  await cache.setItem('place/1', 'later');
+
+  expect(await openCache().getItem('place/1')).toMatchObject({ value: 'earlier' });
+});
+
 it('keeps accounts apart', async () => {
   await openCache('first').setItem('feed', ['item']);
 

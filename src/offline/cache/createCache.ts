@@ -64,9 +64,22 @@ export function createCache({ accountId, storage, canSeeProPlaces, reportError }
     }
   }
 
-  async function evictRecords(index: CacheIndex, requiredBytes: number): Promise<void> {
+  /** Writes before it removes, so that a termination in between leaves the item readable. */
+  async function replaceRecord(index: CacheIndex, record: CacheRecord, json: string): Promise<void> {
+    const previous = index.get(record.key);
+    const storageKey = getStorageKey(accountId, record);
+    await storage.setItem(storageKey, json);
+    // The index is in the order of saving, and setting an existing key would keep its position.
+    index.delete(record.key);
+    index.set(record.key, record);
+    if (previous && getStorageKey(accountId, previous) !== storageKey) {
+      await storage.removeItem(getStorageKey(accountId, previous));
+    }
+  }
+
+  async function evictRecords(index: CacheIndex): Promise<void> {
     const records = [...index.values()];
-    let totalBytes = records.reduce((sum, record) => sum + record.byteCount, requiredBytes);
+    let totalBytes = records.reduce((sum, record) => sum + record.byteCount, 0);
     for (const record of records) {
       if (totalBytes <= MAX_CACHE_BYTES) {
         return;
@@ -94,11 +107,11 @@ export function createCache({ accountId, storage, canSeeProPlaces, reportError }
       const byteCount = new TextEncoder().encode(json).length + ITEM_OVERHEAD_BYTES;
       const record = { key, savedAt: Date.now(), byteCount, hasProDetails: canSeeProPlaces() };
       return runWithIndex(async index => {
-        await removeRecord(index, key);
-        if (byteCount <= MAX_ITEM_BYTES) {
-          await evictRecords(index, byteCount);
-          await storage.setItem(getStorageKey(accountId, record), json);
-          index.set(key, record);
+        if (byteCount > MAX_ITEM_BYTES) {
+          await removeRecord(index, key);
+        } else {
+          await replaceRecord(index, record, json);
+          await evictRecords(index);
         }
       });
     },
