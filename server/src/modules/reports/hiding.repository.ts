@@ -6,10 +6,12 @@ export type ContentType = Exclude<ReportTargetType, 'member'>;
 
 /** Whether the place, photo or comment with the SQL expression `targetId` is hidden. */
 export function isContentHidden(targetId: Sql): Sql {
-  return sql`(
-    EXISTS (SELECT FROM place WHERE place.id = ${targetId} AND place.status = 'hidden')
-    OR EXISTS (SELECT FROM photo WHERE photo.id = ${targetId} AND photo.status = 'hidden')
-    OR EXISTS (SELECT FROM comment WHERE comment.id = ${targetId} AND hidden AND deleted_at IS NULL))`;
+  // Scalar subqueries use the primary keys. With EXISTS, the planner may hash a scan of each whole table.
+  return sql`coalesce(
+    (SELECT place.status = 'hidden' FROM place WHERE place.id = ${targetId}),
+    (SELECT photo.status = 'hidden' FROM photo WHERE photo.id = ${targetId}),
+    (SELECT hidden AND deleted_at IS NULL FROM comment WHERE comment.id = ${targetId}),
+    false)`;
 }
 
 /** Returns the place of the content if its state changed. */
