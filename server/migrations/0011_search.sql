@@ -23,6 +23,8 @@ ALTER TABLE place ADD search_name text GENERATED ALWAYS AS (normalize_search_tex
 
 CREATE INDEX place_search_prefix ON place (search_name COLLATE "C") WHERE status = 'approved';
 CREATE INDEX place_search_trigram ON place USING gin (search_name gin_trgm_ops) WHERE status = 'approved';
+-- A whole word has one short posting list here, against several long ones of its trigrams.
+CREATE INDEX place_search_words ON place USING gin (string_to_array(trim(search_name), ' '));
 
 -- A word, and the word without each of its letters. Two words that differ by one typo share a variant.
 CREATE FUNCTION list_word_variants(word text) RETURNS text[]

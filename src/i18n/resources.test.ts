@@ -10,7 +10,10 @@ const PLURAL_SUFFIX_PATTERN = /_(one|other)$/;
 function readServerTexts(language) {
   const directory = path.join(SERVER_LOCALES_DIRECTORY, language);
   return Object.fromEntries(
-    readdirSync(directory).map(fileName => [fileName, JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'))]),
+    readdirSync(directory).map(fileName => [
+      fileName,
+      JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
+    ]),
   );
 }
 
@@ -23,7 +26,9 @@ function flattenTexts(node, prefix = '') {
 function listPlaceholders(key, text) {
   const placeholders = [...new Set(text.match(/\{\{[^}]*\}\}|<\/?\w+>/g))].sort();
   // The singular may spell the number out.
-  return key.endsWith('_one') ? placeholders.filter(placeholder => !placeholder.startsWith('{{count')) : placeholders;
+  return key.endsWith('_one')
+    ? placeholders.filter(placeholder => !placeholder.startsWith('{{count'))
+    : placeholders;
 }
 
 /** The English text for each key that `language` needs: a plural has one key per category of that language. */
@@ -50,6 +55,8 @@ describe.each([
   it.each(LANGUAGES)('have every key, plural form and placeholder in %s', language => {
     const expectedTexts = listExpectedTexts(flattenTexts(getTexts('en')), language);
 
-    expect(getPlaceholdersByKey(flattenTexts(getTexts(language)))).toEqual(getPlaceholdersByKey(expectedTexts));
+    expect(getPlaceholdersByKey(flattenTexts(getTexts(language)))).toEqual(
+      getPlaceholdersByKey(expectedTexts),
+    );
   });
 });

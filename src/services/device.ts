@@ -4,11 +4,7 @@ export interface Network {
 }
 
 export type HapticType =
-  | 'selection'
-  | 'impactLight'
-  | 'impactMedium'
-  | 'notificationSuccess'
-  | 'notificationError';
+  'selection' | 'impactLight' | 'impactMedium' | 'notificationSuccess' | 'notificationError';
 
 export interface Haptics {
   triggerHaptic(type: HapticType): void;

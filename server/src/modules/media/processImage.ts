@@ -21,6 +21,9 @@ const DISPLAY_SIZE = 2048;
 const THUMBNAIL_SIZE = 640;
 const BLURHASH_SIZE = 16;
 
+// No upload is processed twice, so the cache of libvips would only keep decoded images in memory.
+sharp.cache(false);
+
 /** Re-encodes a JPEG, PNG or HEIC file as upright sRGB JPEGs that hold no metadata. */
 export async function processImage(file: Buffer): Promise<ProcessedImage> {
   const bitmap = await decodeToDisplaySize(file).catch((error: Error) => {

@@ -1,4 +1,4 @@
-import sql, { join } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import { queryOneRow, type Database } from '../../database/database.js';
 import type { Viewer } from '../auth/viewer.js';
 import { isPlaceUnlocked } from '../visibility/visibility.repository.js';
@@ -6,11 +6,25 @@ import { isPlaceUnlocked } from '../visibility/visibility.repository.js';
 /** Ranking every match of a common word would slow down as places are added. */
 const MAX_CANDIDATE_COUNT = 200;
 
+/** Matches a name that has one of the substrings or whole words. In a substring, `_` matches any character. */
+export interface MatchGroup {
+  substrings: string[];
+  words?: string[];
+}
+
 export interface NameQuery {
   /** The result of `normalizeSearchText`, which has no wildcard of `LIKE`. */
   text: string;
-  /** A name must contain one substring of each group. In a substring, `_` matches any character. */
-  substringGroups: string[][];
+  /** A name must match every group. */
+  matchGroups: MatchGroup[];
+}
+
+function matchesGroup({ substrings, words = [] }: MatchGroup): Sql {
+  const predicates = substrings.map(substring => sql`search_name LIKE ${`%${substring}%`}`);
+  if (words.length > 0) {
+    predicates.push(sql`string_to_array(trim(search_name), ' ') && ${words}`);
+  }
+  return join(predicates, ' OR ', '(', ')');
 }
 
 export async function normalizeSearchText(database: Database, input: string): Promise<string> {
@@ -35,18 +49,10 @@ export async function findSimilarWords(database: Database, word: string): Promis
 export async function findMatchingPlaceIds(
   database: Database,
   viewer: Viewer,
-  { text, substringGroups }: NameQuery,
+  { text, matchGroups }: NameQuery,
   rowCount: number,
 ): Promise<string[]> {
   const prefix = text.trimEnd();
-  const groupPredicates = substringGroups.map(substrings =>
-    join(
-      substrings.map(substring => sql`search_name LIKE ${`%${substring}%`}`),
-      ' OR ',
-      '(',
-      ')',
-    ),
-  );
   const selectCandidates = sql`
     SELECT id, search_name, rating_count FROM place WHERE status = 'approved' AND ${isPlaceUnlocked(viewer)}`;
   const rows = await database.queryRows<{ id: string }>(sql`
@@ -54,7 +60,7 @@ export async function findMatchingPlaceIds(
       (${selectCandidates} AND search_name COLLATE "C" LIKE ${`${prefix}%`}
         ORDER BY search_name COLLATE "C" LIMIT ${rowCount})
       UNION
-      (${selectCandidates} AND ${join(groupPredicates, ' AND ')} LIMIT ${MAX_CANDIDATE_COUNT})
+      (${selectCandidates} AND ${join(matchGroups.map(matchesGroup), ' AND ')} LIMIT ${MAX_CANDIDATE_COUNT})
     ) AS candidate
     ORDER BY search_name = ${text} DESC, starts_with(search_name, ${prefix}) DESC,
       strpos(search_name, ${prefix}) > 0 DESC, similarity(search_name, ${text}) DESC, rating_count DESC, id

@@ -2,7 +2,12 @@ import type { Context } from '../../context.js';
 import type { Viewer } from '../auth/viewer.js';
 import type { PlaceSummary } from '../places/places.schemas.js';
 import { getListedPlaces } from '../visibility/visibility.service.js';
-import { findMatchingPlaceIds, findSimilarWords, normalizeSearchText } from './search.repository.js';
+import {
+  findMatchingPlaceIds,
+  findSimilarWords,
+  normalizeSearchText,
+  type MatchGroup,
+} from './search.repository.js';
 import { listHalves, listTypoPatterns } from './typoPatterns.js';
 
 export const MAX_RESULT_COUNT = 20;
@@ -22,22 +27,22 @@ function toSubstring(term: string): string {
   return term.length < MIN_SUBSTRING_LENGTH || term.includes(' ') ? ` ${term}` : term;
 }
 
-function correctJapaneseTerm(term: string): string[][] {
+function correctJapaneseTerm(term: string): MatchGroup[] {
   const characters = term.split(' ');
   if (characters.length < MIN_CORRECTED_LENGTH || characters.length > MAX_CORRECTED_JAPANESE_LENGTH) {
-    return [[toSubstring(term)]];
+    return [{ substrings: [toSubstring(term)] }];
   }
   // Given the patterns alone, the planner expects enough matches to prefer a scan of the whole table.
-  return [listHalves(characters), listTypoPatterns(characters)];
+  return [{ substrings: listHalves(characters) }, { substrings: listTypoPatterns(characters) }];
 }
 
-/** Returns the `substringGroups` that match `term` with up to one typo. */
-async function correctTerm({ database }: Context, term: string): Promise<string[][]> {
+/** Returns the groups that match `term` with up to one typo. */
+async function correctTerm({ database }: Context, term: string): Promise<MatchGroup[]> {
   if (term.includes(' ')) {
     return correctJapaneseTerm(term);
   }
   const words = term.length < MIN_CORRECTED_LENGTH ? [] : await findSimilarWords(database, term);
-  return [[toSubstring(term), ...words.map(word => ` ${word} `)]];
+  return [{ substrings: [toSubstring(term)], words }];
 }
 
 /**
@@ -50,10 +55,10 @@ export async function searchPlaces(context: Context, viewer: Viewer, query: stri
   if (terms.length === 0) {
     return [];
   }
-  const findPlaceIds = (substringGroups: string[][]): Promise<string[]> =>
-    findMatchingPlaceIds(context.database, viewer, { text, substringGroups }, MAX_RESULT_COUNT);
+  const findPlaceIds = (matchGroups: MatchGroup[]): Promise<string[]> =>
+    findMatchingPlaceIds(context.database, viewer, { text, matchGroups }, MAX_RESULT_COUNT);
 
-  let placeIds = await findPlaceIds(terms.map(term => [toSubstring(term)]));
+  let placeIds = await findPlaceIds(terms.map(term => ({ substrings: [toSubstring(term)] })));
   if (placeIds.length === 0) {
     const corrections = await Promise.all(terms.map(term => correctTerm(context, term)));
     placeIds = await findPlaceIds(corrections.flat());
