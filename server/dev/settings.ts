@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { parseConfig, type Config } from '../src/config.js';
 import { DEVELOPMENT_DATABASE_URL } from './databaseAdmin.js';
 
@@ -20,6 +22,8 @@ export function getDevelopmentConfig(): Config {
     SUPPORT_EMAIL: 'support@vestige.test',
     TOKEN_SECRET: 'development-token-secret',
     LOG_LEVEL: 'warn',
+    // The database outlives a checkout, so the files that its rows name are kept outside the checkout too.
+    MEDIA_DIRECTORY: join(homedir(), '.vestige', new URL(DEVELOPMENT_DATABASE_URL).pathname),
     ...process.env,
     PORT: String(API_PORT),
     DATABASE_URL: DEVELOPMENT_DATABASE_URL,
