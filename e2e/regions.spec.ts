@@ -87,7 +87,7 @@ test('the list, the filter count and search use a region in airplane mode', asyn
   await expect(page.getByText(name)).toBeVisible();
   await app.restart();
   await app.navigate('Search');
-  await page.getByPlaceholder('Name or coordinates').fill(name.toUpperCase());
+  await page.getByPlaceholder('Search places').fill(name.toUpperCase());
   await expect(page.getByText(name)).toBeVisible();
 });
 

@@ -17,7 +17,7 @@ async function openSearch(): Promise<MapApi> {
 }
 
 function typeText(text: string): void {
-  fireEvent.changeText(screen.getByPlaceholderText('Name or coordinates'), text);
+  fireEvent.changeText(screen.getByPlaceholderText('Search places'), text);
 }
 
 describe('SearchScreen', () => {

@@ -27,7 +27,7 @@ export function SearchField({ text, onChangeText, onSubmit }: SearchFieldProps):
           autoCorrect={false}
           role="searchbox"
           aria-label={t('label')}
-          placeholder={t('placeholder')}
+          placeholder={t('label')}
           enterKeyHint="search"
           value={text}
           onChangeText={onChangeText}
