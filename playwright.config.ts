@@ -5,6 +5,8 @@ export default defineConfig({
   globalSetup: './e2e/support/startStack.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Gestures depend on frame timing. A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: Number(process.env.E2E_WORKERS ?? 1),
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -39,6 +39,10 @@ export class Touchscreen {
 
   /** Holds before it moves and before it releases, as a reorder gesture needs. */
   async drag(from: Target, to: Target): Promise<void> {
+    // Scrolling to one target moves the other, and a sortable list ignores drags until it has been measured.
+    await getCenter(to);
+    await getCenter(from);
+    await this.waitInPage(LONG_PRESS_MS);
     await this.performStrokes([[await getCenter(from), await getCenter(to)]], LONG_PRESS_MS);
   }
 
