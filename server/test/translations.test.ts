@@ -35,7 +35,7 @@ function failTranslations() {
 function holdResponses() {
   let releaseResponses;
   const release = new Promise(resolve => (releaseResponses = resolve));
-  mock.respond = (body, response) => release.then(() => mock.translate(body, response));
+  mock.respond = (body, response) => release.then(() => mock.translateText(body, response));
   return releaseResponses;
 }
 
@@ -111,7 +111,7 @@ describe('failures', () => {
     failTranslations();
     await getTranslation(comment);
     await queryRows(sql`UPDATE translation SET status = ${status}, lease_expires_at = '2000-01-01'`);
-    mock.respond = mock.translate;
+    mock.respond = mock.translateText;
 
     expect((await getTranslation(comment)).body.isTranslated).toBe(true);
   });

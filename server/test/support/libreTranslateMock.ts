@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import express from 'express';
 import { afterAll, beforeEach } from 'vitest';
 
-function translate({ q, target }, response) {
+function translateText({ q, target }, response) {
   response.json({ translatedText: `[${target}] ${q}` });
 }
 
 /** A loopback server with LibreTranslate's `POST /translate`. A test replaces `respond` to delay or fail. */
 export async function setUpLibreTranslateMock() {
-  const mock = { url: '', requests: [], respond: translate, translate };
+  const mock = { url: '', requests: [], respond: translateText, translateText };
   const server = express()
     .post('/translate', express.json(), ({ body }, response) => {
       mock.requests.push(body);
@@ -22,7 +22,7 @@ export async function setUpLibreTranslateMock() {
   await once(server, 'listening');
   mock.url = `http://127.0.0.1:${server.address().port}`;
 
-  beforeEach(() => void Object.assign(mock, { requests: [], respond: translate }));
+  beforeEach(() => void Object.assign(mock, { requests: [], respond: translateText }));
   afterAll(() => server.close().closeAllConnections());
   return mock;
 }
