@@ -55,6 +55,8 @@ test('Restore purchases brings back a subscription that the server does not have
   await expect(page.getByText(/^Yearly · renews/)).toBeVisible();
   await api.queryDatabase('DELETE FROM subscription WHERE user_id = $1', [session.user.id]);
   await app.restart();
+  // The stored user is Pro until the server answers, and only a free member's map offers locked places.
+  await page.getByText(/here with Pro/).waitFor();
 
   await app.navigate('Paywall', { trigger: 'general' });
   await tapButton(page, 'Restore purchases');

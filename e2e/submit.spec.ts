@@ -27,6 +27,8 @@ test('submits a place with its photos in the chosen order and years', async ({ a
   await addPhotos(app, getPhotoPaths(2));
 
   await page.getByRole('button', { name: /^Photo 2/ }).tap();
+  // A tap on a sheet that is still rising would scroll its container.
+  await expect(getButton(page, 'Make cover')).toBeInViewport();
   await page.getByRole('radio', { name: 'Earlier…' }).tap();
   await page.getByRole('textbox', { name: 'Year taken, photo 2' }).fill('1998');
   await getButton(page, 'Make cover').tap();

@@ -35,4 +35,5 @@ export async function addPhotos(app: AppDriver, filePaths: string[]): Promise<vo
   await getButton(page, 'Add photos').last().tap();
   await app.pickPhotos(getButton(page, 'Choose from library'), filePaths);
   await expect(getButton(page, 'Remove photo 1')).toBeVisible({ timeout: 30_000 });
+  await expect(getButton(page, 'Choose from library')).toBeHidden();
 }
