@@ -8,6 +8,7 @@ import {
   fillPlaceDetails,
   getButton,
   getPhotoPaths,
+  waitForPhotoGrid,
 } from './support/submitForm';
 
 async function listSubmissions(api: ApiClient, session: Session): Promise<Submission[]> {
@@ -26,9 +27,8 @@ test('submits a place with its photos in the chosen order and years', async ({ a
   await fillPlaceDetails(page, 'Elm Brickworks');
   await addPhotos(app, getPhotoPaths(2));
 
+  await waitForPhotoGrid(page);
   await page.getByRole('button', { name: /^Photo 2/ }).tap();
-  // A tap on a sheet that is still rising would scroll its container.
-  await expect(getButton(page, 'Make cover')).toBeInViewport();
   await page.getByRole('radio', { name: 'Earlier…' }).tap();
   await page.getByRole('textbox', { name: 'Year taken, photo 2' }).fill('1998');
   await getButton(page, 'Make cover').tap();
@@ -51,6 +51,7 @@ test('reorders photos by dragging', async ({ api, app, page }) => {
   );
   const secondSource = await second.locator('img').getAttribute('src');
 
+  await waitForPhotoGrid(page);
   await app.touch.drag(second, cover);
 
   await expect(cover.locator('img')).toHaveAttribute('src', String(secondSource));

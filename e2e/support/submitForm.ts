@@ -37,3 +37,12 @@ export async function addPhotos(app: AppDriver, filePaths: string[]): Promise<vo
   await expect(getButton(page, 'Remove photo 1')).toBeVisible({ timeout: 30_000 });
   await expect(getButton(page, 'Choose from library')).toBeHidden();
 }
+
+/** The add tile slides across two new photos, and would take a touch that is meant for one of them. */
+export async function waitForPhotoGrid(page: Page): Promise<void> {
+  await expect(async () => {
+    const photo = await page.getByRole('button', { name: /^Photo 2/ }).boundingBox();
+    const addTile = await getButton(page, 'Add photos').last().boundingBox();
+    expect(addTile?.x).toBeGreaterThan(Number(photo?.x) + Number(photo?.width));
+  }).toPass({ timeout: 20_000 });
+}

@@ -5,8 +5,6 @@ import { SheetCountContext } from './overlayContexts';
 import { SheetPanel, type SheetContentProps } from './sheet/SheetPanel';
 import { useBackButton } from './useBackButton';
 
-const CLOSE_TIMEOUT_MS = 1000;
-
 interface SheetProps extends SheetContentProps {
   /** Setting it to `false` slides the sheet out; unmounting removes it at once. */
   isOpen?: boolean;
@@ -32,15 +30,6 @@ export function Sheet({ isOpen = true, ...contentProps }: SheetProps): React.JSX
     changeSheetCount?.(1);
     return () => changeSheetCount?.(-1);
   }, [isOpen, changeSheetCount]);
-
-  // The library can miss a close during its opening animation, and the sheet would then block the screen.
-  useEffect(() => {
-    if (isOpen || !isMounted) {
-      return;
-    }
-    const timer = setTimeout(() => setIsMounted(false), CLOSE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen, isMounted]);
 
   if (isOpen && !isMounted) {
     setIsMounted(true);
