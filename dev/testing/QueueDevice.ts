@@ -1,4 +1,4 @@
-import type { LocalPhoto } from '../../src/offline/photos/photo';
+import type { DatedPhoto } from '../../src/offline/photos/photo';
 import { createQueue, type Queue } from '../../src/offline/queue/createQueue';
 import type { QueueEntry } from '../../src/offline/queue/queueEntry';
 import type { Transport } from '../../src/offline/queue/transport';
@@ -8,7 +8,7 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeQueueServer } from '../fakes/FakeQueueServer';
 
 export function createSubmissionWrite(name: string, photoCount = 1): SubmissionWrite {
-  const photos = Array.from({ length: photoCount }, (_, index): LocalPhoto => ({
+  const photos = Array.from({ length: photoCount }, (_, index): DatedPhoto => ({
     path: `photos/${name}-${index + 1}.jpg`,
     mimeType: 'image/jpeg',
     takenYear: 2020,

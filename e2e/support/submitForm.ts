@@ -30,12 +30,20 @@ export async function fillPlaceDetails(page: Page, name: string): Promise<void> 
     .fill('Sunk in 1888 and closed after the flood of 1964. The red headframe is visible from the footpath.');
 }
 
-export async function addPhotos(app: AppDriver, filePaths: string[]): Promise<void> {
+export async function pickLibraryPhotos(app: AppDriver, filePaths: string[]): Promise<void> {
   const { page } = app;
   await getButton(page, 'Add photos').last().tap();
   await app.pickPhotos(getButton(page, 'Choose from library'), filePaths);
   await expect(getButton(page, 'Remove photo 1')).toBeVisible({ timeout: 30_000 });
   await expect(getButton(page, 'Choose from library')).toBeHidden();
+}
+
+/** The files have no capture date, so the form needs a year. */
+export async function addPhotos(app: AppDriver, filePaths: string[]): Promise<void> {
+  await pickLibraryPhotos(app, filePaths);
+  const yearChip = app.page.getByRole('radio', { name: String(new Date().getFullYear()) });
+  await yearChip.tap();
+  await expect(yearChip).toBeChecked();
 }
 
 /** The add tile slides across two new photos, and would take a touch that is meant for one of them. */

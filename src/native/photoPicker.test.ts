@@ -1,8 +1,11 @@
+import { FileSystem } from 'react-native-file-access';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
+import { createExifDateSegment, createJpeg } from '../../dev/testing/createJpeg';
 import { photoPicker } from './photoPicker';
 import { setPlatform } from './testing/setPlatform';
 
+jest.mock('react-native-file-access', () => ({ FileSystem: { readFileChunk: jest.fn() } }));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 
@@ -26,6 +29,32 @@ it('corrects the type that iOS reports', async () => {
   expect(await photoPicker.pickPhotos('library', 1)).toEqual({
     status: 'picked',
     photos: [{ uri: ASSET.uri, mimeType: 'image/jpeg', byteCount: 1200, takenYear: null }],
+  });
+});
+
+describe('an original file on Android', () => {
+  beforeEach(() => {
+    jest
+      .mocked(launchImageLibrary)
+      .mockResolvedValue({ assets: [{ ...ASSET, originalPath: '/sdcard/a.jpg' }] });
+  });
+
+  it('gives the year that re-encoding dropped', async () => {
+    const original = createJpeg(createExifDateSegment('2019:12:31 23:30:00'));
+    // The library pads a short file to the requested length.
+    jest
+      .mocked(FileSystem.readFileChunk)
+      .mockImplementation(async (_path, _offset, length) =>
+        Buffer.concat([original], length).toString('base64'),
+      );
+
+    expect(await photoPicker.pickPhotos('library', 1)).toMatchObject({ photos: [{ takenYear: 2019 }] });
+  });
+
+  it('leaves the year unknown when it is unreadable', async () => {
+    jest.mocked(FileSystem.readFileChunk).mockRejectedValue(new Error('EACCES'));
+
+    expect(await photoPicker.pickPhotos('library', 1)).toMatchObject({ photos: [{ takenYear: null }] });
   });
 });
 

@@ -40,7 +40,9 @@ async function restartApp(): Promise<void> {
 }
 
 async function pickPhoto(): Promise<LocalPhoto[]> {
-  return (await importPhotos(app.services, getPhotoDirectory(userId), [createPickedPhoto()], 1)).photos;
+  return (
+    await importPhotos(app.services, getPhotoDirectory(userId), [createPickedPhoto(undefined, 2020)], 1)
+  ).photos;
 }
 
 async function enqueuePhoto(): Promise<void> {

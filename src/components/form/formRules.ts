@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { limits } from '../../api/generatedLimits';
-import type { FormPhoto } from '../../offline/photos/photo';
+import { type DatedPhoto, type FormPhoto, hasTakenYear } from '../../offline/photos/photo';
 
 export type Translate = TFunction<['submit', 'common']>;
 
@@ -42,11 +42,13 @@ export function createYearAbandonedRule(t: Translate): z.ZodType<number | null, 
     .refine(year => year === null || isValid(year), message);
 }
 
-export function createPhotosRule(t: Translate): z.ZodType<FormPhoto[], FormPhoto[]> {
+export function createPhotosRule(t: Translate): z.ZodType<DatedPhoto[], FormPhoto[]> {
   const { isValid, message } = getYearRule(t, limits.PhotoInput.takenYear.minimum);
   return z
     .custom<FormPhoto[]>()
     .refine(photos => photos.length > 0, t('photos.required'))
     .refine(photos => photos.length <= MAX_PHOTO_COUNT, t('photos.limit', { count: MAX_PHOTO_COUNT }))
+    .refine(photos => photos.every(hasTakenYear), t('photos.yearRequired'))
+    .transform(photos => photos.filter(hasTakenYear))
     .refine(photos => photos.every(photo => isValid(photo.takenYear)), message);
 }

@@ -1,5 +1,6 @@
 import { FileSystem, Util } from 'react-native-file-access';
 import type { DownloadOptions, FileStore } from '../../services/fileStore';
+import { decodeBase64 } from './decodeBase64';
 import { createTemporaryPath, ensureDirectory, getAbsolutePath, removeIfExists } from './paths';
 
 /** `write` fills a temporary file that then replaces `path`, so `path` never holds partial content. */
@@ -37,15 +38,6 @@ async function fetchToFile(
   if (status !== 200) {
     throw new Error(`the download status is ${status}, expected 200`);
   }
-}
-
-function decodeBase64(text: string): Uint8Array {
-  const binary = atob(text);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < binary.length; index++) {
-    bytes[index] = binary.charCodeAt(index);
-  }
-  return bytes;
 }
 
 async function getByteCount(path: string): Promise<number> {

@@ -67,10 +67,10 @@ it.each([
   expect(photos[0].takenYear).toBe(expectedYear);
 });
 
-it('uses the current year for a photo without a date', async () => {
+it('leaves the year of a photo without a date unknown', async () => {
   const { photos } = await runImport([createPickedPhoto()]);
 
-  expect(photos[0].takenYear).toBe(new Date().getFullYear());
+  expect(photos[0].takenYear).toBeNull();
 });
 
 it('keeps maxCount photos when the picker ignores its limit', async () => {

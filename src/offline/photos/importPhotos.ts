@@ -31,8 +31,7 @@ async function importPhoto(
     await files.removePath(path);
     return metadata ? 'hasGpsData' : 'unsupported';
   }
-  const currentYear = new Date().getFullYear();
-  const takenYear = Math.min(pickedPhoto.takenYear ?? metadata.takenYear ?? currentYear, currentYear);
+  const takenYear = pickedPhoto.takenYear ?? metadata.takenYear;
   return { path, mimeType: metadata.mimeType, takenYear };
 }
 

@@ -1,5 +1,5 @@
 import type { ApiError } from '../../api/apiError';
-import type { FormPhoto } from '../photos/photo';
+import type { DatedPhoto } from '../photos/photo';
 import type { QueuedWrite } from './writes/queuedWrite';
 
 export interface PhotoUpload {
@@ -31,6 +31,6 @@ export interface QueueEntry<Write extends QueuedWrite = QueuedWrite> {
   error: QueueFailure | null;
 }
 
-export function getWritePhotos(write: QueuedWrite): FormPhoto[] {
+export function getWritePhotos(write: QueuedWrite): DatedPhoto[] {
   return 'photos' in write ? write.photos : [];
 }

@@ -24,8 +24,9 @@ async function confirmCoordinates(text = '52.52, 13.405'): Promise<void> {
   await pressButton('Confirm location');
 }
 
-async function pickPhotos(photoCount: number): Promise<void> {
-  app.services.photoPicker.result = { status: 'picked', photos: Array(photoCount).fill(createPickedPhoto()) };
+async function pickPhotos(photoCount: number, takenYear: number | null = 2019): Promise<void> {
+  const photos = Array(photoCount).fill(createPickedPhoto(undefined, takenYear));
+  app.services.photoPicker.result = { status: 'picked', photos };
   await pressButton('Add photos');
   await pressButton('Choose from library');
   await screen.findByRole('button', { name: 'Add photos', busy: false });
@@ -133,6 +134,29 @@ describe('details', () => {
     expect(screen.getAllByText('Choose one.')).toHaveLength(2);
     expect(screen.getByText(/^Enter a year from/)).toBeVisible();
     expect(screen.getByText('Add at least one photo.')).toBeVisible();
+  });
+
+  it('asks for the year of a photo that has no date', async () => {
+    await fillDetails();
+    await pickPhotos(1, null);
+
+    await pressButton('Submit for review');
+
+    expect(await screen.findByText('Choose the year in which each photo was taken.')).toBeVisible();
+    expect(getQueuedWrites()).toEqual([]);
+  });
+
+  it('applies the next chosen year only to the photos that have no date', async () => {
+    const year = new Date().getFullYear() - 1;
+    await fillDetails();
+    await pickPhotos(2, null);
+
+    fireEvent.press(screen.getByRole('radio', { name: String(year) }));
+    await submitForm();
+
+    expect(getQueuedWrites()).toMatchObject([
+      { photos: [{ takenYear: 2019 }, { takenYear: year }, { takenYear: year }] },
+    ]);
   });
 
   it('restores the draft after a restart', async () => {

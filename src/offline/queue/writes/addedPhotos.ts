@@ -1,12 +1,12 @@
 import { api, type PhotosInput } from '../../../api/generatedApi';
-import type { FormPhoto } from '../../photos/photo';
+import type { DatedPhoto } from '../../photos/photo';
 import type { WriteContext } from './writeContext';
 
 export interface AddedPhotosWrite {
   type: 'addedPhotos';
   placeId: string;
   placeName?: string;
-  photos: FormPhoto[];
+  photos: DatedPhoto[];
 }
 
 export async function sendAddedPhotos(

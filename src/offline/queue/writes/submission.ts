@@ -1,7 +1,7 @@
 import { api, type PlaceInput, type SavedPlace } from '../../../api/generatedApi';
 import { hiddenDuplicateFound } from '../../../store/hiddenDuplicatesSlice';
 import type { AppDispatch } from '../../../store/types';
-import type { FormPhoto } from '../../photos/photo';
+import type { DatedPhoto } from '../../photos/photo';
 import type { WriteContext } from './writeContext';
 
 export type PlaceFields = Omit<PlaceInput, 'photos'>;
@@ -9,7 +9,7 @@ export type PlaceFields = Omit<PlaceInput, 'photos'>;
 export interface SubmissionWrite {
   type: 'submission';
   place: PlaceFields;
-  photos: FormPhoto[];
+  photos: DatedPhoto[];
 }
 
 export function handleSavedPlace(

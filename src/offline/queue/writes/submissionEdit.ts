@@ -1,5 +1,5 @@
 import type { PlaceEdit } from '../../../api/generatedApi';
-import type { FormPhoto } from '../../photos/photo';
+import type { DatedPhoto } from '../../photos/photo';
 import { handleSavedPlace, type PlaceFields } from './submission';
 import type { WriteContext } from './writeContext';
 
@@ -8,7 +8,7 @@ export interface SubmissionEditWrite {
   placeId: string;
   version: number;
   place: PlaceFields;
-  photos: FormPhoto[];
+  photos: DatedPhoto[];
 }
 
 export async function sendSubmissionEdit(

@@ -6,7 +6,7 @@ import { Field } from '../../../components/common/Field';
 import { Icon } from '../../../components/common/Icon';
 import { PhotoProblems } from '../../../components/common/PhotoProblems';
 import { PhotoSourceSheet } from '../../../components/common/PhotoSourceSheet';
-import { type FormPhoto, getPhotoKey } from '../../../offline/photos/photo';
+import { type FormPhoto, getPhotoKey, hasTakenYear } from '../../../offline/photos/photo';
 import { usePhotoPicker } from '../../../offline/photos/usePhotoPicker';
 import { MAX_PHOTO_COUNT } from '../../../components/form/formRules';
 import { PhotoGrid } from './PhotoGrid';
@@ -20,7 +20,7 @@ interface PhotoFieldProps {
   onChange: (photos: FormPhoto[]) => void;
 }
 
-/** The year controls apply to the selected photo, or to all photos while none is selected. */
+/** The year controls apply to the selected photos, or to all photos while none is selected. */
 export function PhotoField({
   photos,
   isOrdered = false,
@@ -30,18 +30,33 @@ export function PhotoField({
   const { t } = useTranslation(['submit', 'common']);
   const { pickPhotos, isPicking, problems, clearProblems } = usePhotoPicker();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const [selectedKey, setSelectedKey] = useState<string | null>(null);
-  const selectedIndex = photos.findIndex(photo => getPhotoKey(photo) === selectedKey);
-  const selectedPhoto: FormPhoto | undefined = photos[selectedIndex];
-  const targetPhotos = selectedPhoto ? [selectedPhoto] : photos;
+  const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
+  const selectedPhotos = photos.filter(photo => selectedKeys.includes(getPhotoKey(photo)));
+  const selectedIndex = selectedPhotos.length === 1 ? photos.indexOf(selectedPhotos[0]) : null;
+  const targetPhotos = selectedPhotos.length > 0 ? selectedPhotos : photos;
   const targetYears = [...new Set(targetPhotos.map(photo => photo.takenYear))];
   const freeCount = MAX_PHOTO_COUNT - photos.length;
+  const isCountValid = photos.length > 0 && freeCount >= 0;
 
   async function addPhotos(source: 'library' | 'camera'): Promise<void> {
     const pickedPhotos = await pickPhotos(source, freeCount);
     if (pickedPhotos.length > 0) {
-      onChange([...photos, ...pickedPhotos]);
+      const allPhotos = [...photos, ...pickedPhotos];
+      // Selecting the photos without a year keeps the next choice from overwriting the known years.
+      const undatedPhotos = allPhotos.filter(photo => !hasTakenYear(photo));
+      setSelectedKeys(allPhotos.some(hasTakenYear) ? undatedPhotos.map(getPhotoKey) : []);
+      onChange(allPhotos);
     }
+  }
+
+  function getYearLabel(): string {
+    if (selectedIndex !== null) {
+      return t('photos.yearOfPhoto', { position: selectedIndex + 1 });
+    }
+    if (selectedPhotos.length > 0) {
+      return t('photos.yearOfSelected');
+    }
+    return t(photos.length > 1 ? 'photos.yearOfAll' : 'photos.year');
   }
 
   function changePhotos(changedPhotos: FormPhoto[]): void {
@@ -50,8 +65,12 @@ export function PhotoField({
   }
 
   function moveSelectedPhoto(targetIndex: number): void {
-    const otherPhotos = photos.filter(photo => photo !== selectedPhoto);
-    changePhotos([...otherPhotos.slice(0, targetIndex), ...targetPhotos, ...otherPhotos.slice(targetIndex)]);
+    const otherPhotos = photos.filter(photo => !selectedPhotos.includes(photo));
+    changePhotos([
+      ...otherPhotos.slice(0, targetIndex),
+      ...selectedPhotos,
+      ...otherPhotos.slice(targetIndex),
+    ]);
   }
 
   return (
@@ -59,16 +78,18 @@ export function PhotoField({
       <Field
         label={t('photos.label')}
         note={t('common:field.counter', { length: photos.length, limit: MAX_PHOTO_COUNT })}
-        error={error}
+        error={isCountValid ? undefined : error}
         style={isPicking && styles.busy}
       >
         <PhotoGrid
           photos={photos}
           isOrdered={isOrdered}
           isPicking={isPicking}
-          selectedPhoto={selectedPhoto}
+          selectedPhotos={selectedPhotos}
           onChange={changePhotos}
-          onPhotoPress={photo => setSelectedKey(photo === selectedPhoto ? null : getPhotoKey(photo))}
+          onPhotoPress={photo =>
+            setSelectedKeys(photos.indexOf(photo) === selectedIndex ? [] : [getPhotoKey(photo)])
+          }
           onAddPress={() => (freeCount > 0 ? setIsChoosingSource(true) : addPhotos('library'))}
         />
       </Field>
@@ -79,17 +100,14 @@ export function PhotoField({
           {t('photos.privacy')}
         </AppText>
       </View>
-      {selectedPhoto && isOrdered && (
+      {selectedIndex !== null && isOrdered && (
         <PhotoOrderButtons index={selectedIndex} photoCount={photos.length} onMove={moveSelectedPhoto} />
       )}
       {photos.length > 0 && (
         <YearChips
-          key={selectedKey}
-          label={
-            selectedPhoto
-              ? t('photos.yearOfPhoto', { position: selectedIndex + 1 })
-              : t(photos.length > 1 ? 'photos.yearOfAll' : 'photos.year')
-          }
+          key={selectedKeys.join()}
+          label={getYearLabel()}
+          error={isCountValid ? error : undefined}
           year={targetYears.length === 1 ? targetYears[0] : null}
           onChange={takenYear =>
             changePhotos(
@@ -98,7 +116,7 @@ export function PhotoField({
           }
         />
       )}
-      {photos.length > 1 && !selectedPhoto && (
+      {photos.length > 1 && selectedIndex === null && (
         <AppText variant="caption" color="foregroundSecondary">
           {t(isOrdered ? 'photos.orderHint' : 'photos.yearHint')}
         </AppText>

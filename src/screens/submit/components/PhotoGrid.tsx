@@ -16,7 +16,7 @@ interface PhotoGridProps {
   /** The first photo is the cover, and dragging changes the order. */
   isOrdered: boolean;
   isPicking: boolean;
-  selectedPhoto: FormPhoto | undefined;
+  selectedPhotos: FormPhoto[];
   onChange: (photos: FormPhoto[]) => void;
   onPhotoPress: (photo: FormPhoto) => void;
   onAddPress: () => void;
@@ -26,7 +26,7 @@ export function PhotoGrid({
   photos,
   isOrdered,
   isPicking,
-  selectedPhoto,
+  selectedPhotos,
   onChange,
   onPhotoPress,
   onAddPress,
@@ -50,7 +50,7 @@ export function PhotoGrid({
           photo={item}
           position={index + 1}
           isCover={isOrdered && index === 0}
-          isSelected={item === selectedPhoto}
+          isSelected={selectedPhotos.includes(item)}
           showsYear={hasMixedYears}
           onPress={() => onPhotoPress(item)}
           onRemove={() => onChange(photos.filter(photo => photo !== item))}

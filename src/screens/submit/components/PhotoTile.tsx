@@ -33,17 +33,23 @@ export function PhotoTile({
   const { files } = useServices();
   const styles = useStyles(createStyles);
   const year = photo.takenYear;
+  const datedLabelKey = isCover ? 'photos.coverTile' : 'photos.tile';
   return (
     <View>
       <PressableScale
-        aria-label={t(isCover ? 'photos.coverTile' : 'photos.tile', { position, year })}
+        aria-label={t(year === null ? 'photos.undatedTile' : datedLabelKey, { position, year })}
         aria-expanded={isSelected}
         haptic="selection"
         onPress={onPress}
       >
         <Photo uri={getPhotoUri(files, photo)} style={styles.photo}>
           {isCover && <Tag label={t('photos.cover')} tone="overlay" />}
-          {showsYear && <Tag label={String(year)} tone="overlay" />}
+          {showsYear &&
+            (year === null ? (
+              <Tag label={t('photos.undated')} tone="warning" />
+            ) : (
+              <Tag label={String(year)} tone="overlay" />
+            ))}
         </Photo>
         {isSelected && <View style={styles.selection} />}
       </PressableScale>

@@ -9,12 +9,13 @@ const RECENT_YEAR_COUNT = 3;
 
 interface YearChipsProps {
   label: string;
-  /** `null` when the photos have different years. */
+  /** `null` when the photos have no year, or different years. */
   year: number | null;
-  onChange: (year: number) => void;
+  error?: string;
+  onChange: (year: number | null) => void;
 }
 
-export function YearChips({ label, year, onChange }: YearChipsProps): React.JSX.Element {
+export function YearChips({ label, year, error, onChange }: YearChipsProps): React.JSX.Element {
   const { t } = useTranslation('submit');
   const [isEarlierChosen, setIsEarlierChosen] = useState(false);
   const currentYear = new Date().getFullYear();
@@ -22,7 +23,7 @@ export function YearChips({ label, year, onChange }: YearChipsProps): React.JSX.
   const isEarlier = isEarlierChosen || (year !== null && !recentYears.includes(year));
 
   return (
-    <Field label={label}>
+    <Field label={label} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {recentYears.map(recentYear => (
           <Chip
@@ -50,10 +51,12 @@ export function YearChips({ label, year, onChange }: YearChipsProps): React.JSX.
           inputMode="numeric"
           maxLength={4}
           selectTextOnFocus
-          value={year ? String(year) : ''}
+          autoFocus={isEarlierChosen}
+          placeholder={String(currentYear - RECENT_YEAR_COUNT)}
+          value={String(year ?? '')}
           onChangeText={text => {
             setIsEarlierChosen(true);
-            onChange(Number(text.replace(/\D/g, '')));
+            onChange(Number(text.replace(/\D/g, '')) || null);
           }}
         />
       )}
