@@ -1,21 +1,27 @@
 import { defineConfig } from 'vitest/config';
 import baseConfig from './vitest.config.js';
 
-// The API tests that need no stand-in or spy inside the server, and so can address another process.
-const API_TESTS =
-  'badges,idempotency,map,mapProFilters,marks,media,ratings,reports,review,reviewQueue,search,submissions,tours,users,visibility,xp';
+/** The tests that the scale-out run omits, with the reason. Any other test file runs there. */
+const SINGLE_PROCESS_TESTS = {
+  'test/{apns,translator}.test.ts': 'Calls an adapter without a server',
+  'test/tiles/!(tileRoutes).test.ts': 'Calls the tile renderer and its caches without a server',
+  'test/importFormats.test.ts': 'Calls the file readers and sends no request',
+  'test/roomRefresh.test.ts': "Concerns one process's own sockets and sends no request",
+  'test/seed.test.ts': 'Calls the development seed',
+  'test/startup.test.ts': 'Starts job runners without a server',
+};
 
 /** Tests that need more than the README's prerequisites: PostgreSQL's programs and SeaweedFS. */
 export default defineConfig({
   test: {
-    maxWorkers: 2,
+    maxWorkers: baseConfig.test?.maxWorkers,
     projects: [
       { test: { ...baseConfig.test, name: 'faults', include: ['test/**/*.faults.ts'] } },
       {
         test: {
           ...baseConfig.test,
           name: 'scale-out',
-          include: [`test/{${API_TESTS}}.test.ts`],
+          exclude: Object.keys(SINGLE_PROCESS_TESTS),
           globalSetup: ['test/support/globalSetup.ts', 'test/faults/startBucket.ts'],
         },
       },

@@ -1,7 +1,7 @@
 import { Router, type Response } from 'express';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import type { SMTPServer } from 'smtp-server';
 import type { Mail } from '../src/adapters/mailer.js';
+import { createSmtpReceiver } from './smtpReceiver.js';
 
 export interface Inbox {
   smtpServer: SMTPServer;
@@ -20,17 +20,6 @@ export function createInbox(): Inbox {
     eventStreams.forEach(stream => stream.write(`data: ${JSON.stringify(mail)}\n\n`));
   }
 
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData(stream, { envelope }, acknowledge) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
-        envelope.rcptTo.forEach(({ address }) => receiveMail({ to: address, subject, text }));
-        acknowledge();
-      }, acknowledge);
-    },
-  });
-
   const router = Router()
     .get('/messages', ({ query }, response) => {
       response.json(mails.filter(mail => !query.to || mail.to === query.to));
@@ -41,5 +30,5 @@ export function createInbox(): Inbox {
       response.on('close', () => eventStreams.delete(response));
     });
 
-  return { smtpServer, router };
+  return { smtpServer: createSmtpReceiver(receiveMail), router };
 }

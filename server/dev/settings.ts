@@ -6,7 +6,7 @@ import { DEVELOPMENT_DATABASE_URL } from './databaseAdmin.js';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 // The app's dev/ports.ts has the same defaults.
-export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
 export const INBOX_PORT = Number(process.env.INBOX_PORT ?? 8025);
 export const SMTP_PORT = Number(process.env.SMTP_PORT ?? 2525);
 const API_PORT = Number(process.env.PORT ?? 3000);

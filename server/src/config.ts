@@ -12,6 +12,7 @@ const environmentSchema = z.object({
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  SOCKET_REFRESH_INTERVAL_MS: z.coerce.number().int().min(1).default(30_000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   MEDIA_DIRECTORY: z.string().default('data/media'),
   TILE_CACHE_DIRECTORY: z.string().default('data/tiles'),

@@ -14,6 +14,7 @@ import { jobs } from './jobs.js';
 import { createJobRunner } from './jobs/jobQueue.js';
 import { createTileProvider } from './modules/tiles/tileProvider.js';
 import { acceptSockets } from './realtime/acceptSockets.js';
+import { startRoomRefresh } from './realtime/roomRefresh.js';
 import { createSocketServer } from './realtime/socketServer.js';
 import { routes } from './routes.js';
 
@@ -63,11 +64,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   acceptSockets(socketServer.io, context);
   socketServer.attachServer(httpServer);
   await once(httpServer.listen(config.PORT, host), 'listening');
+  const stopRoomRefresh = startRoomRefresh(socketServer.io, context);
 
   return {
     context,
     port: (httpServer.address() as AddressInfo).port,
     async stopServer() {
+      stopRoomRefresh();
       await socketServer.closeServer();
       await jobRunner.stopWorkers();
       await Promise.all([requestPool.end(), rateLimitPool.end(), tiles.close()]);

@@ -1,16 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import legalTexts from '../locales/en/legal.json' with { type: 'json' };
 import { createUser } from './support/factories.js';
-import { createClient, setUpTestServer, testServer } from './support/testServer.js';
+import { createClient, setUpTestServer, smtpMock } from './support/testServer.js';
 
-setUpTestServer(() => ({ environment: { SUPPORT_EMAIL: 'support@vestige.test' } }));
+setUpTestServer({ SUPPORT_EMAIL: 'support@vestige.test' });
 
 function submitForm(path: string, fields) {
   return createClient().post(path).type('form').send(fields);
-}
-
-function readLastCode() {
-  return testServer.mails.at(-1).subject.match(/\d{6}/)[0];
 }
 
 async function hasAccount(user) {
@@ -24,7 +20,7 @@ describe('the account deletion page', () => {
 
     const { text } = await submitForm('/account/delete', {
       email: user.email.toUpperCase(),
-      code: readLastCode(),
+      code: smtpMock.readLastCode(),
     });
 
     expect(text).toContain('Your account is deleted');
@@ -35,7 +31,10 @@ describe('the account deletion page', () => {
     const user = await createUser();
     await createClient().post('/auth/code').send({ email: user.email });
 
-    const { text } = await submitForm('/account/delete', { email: user.email, code: readLastCode() });
+    const { text } = await submitForm('/account/delete', {
+      email: user.email,
+      code: smtpMock.readLastCode(),
+    });
 
     expect(text).toContain('That code is wrong or has expired.');
     expect(await hasAccount(user)).toBe(true);
@@ -44,13 +43,17 @@ describe('the account deletion page', () => {
   it('refuses the right code after 5 wrong ones', async () => {
     const { email } = await createUser();
     await submitForm('/account/delete/code', { email });
-    const code = readLastCode();
+    const code = smtpMock.readLastCode();
     const wrongCode = code === '000000' ? '000001' : '000000';
     await Promise.all([1, 2, 3, 4, 5].map(() => submitForm('/account/delete', { email, code: wrongCode })));
 
     const response = await submitForm('/account/delete', { email, code });
 
-    expect(response).toMatchObject({ status: 429, type: 'text/html' });
+    expect(response).toMatchObject({
+      status: 429,
+      type: 'text/html',
+      headers: { 'retry-after': expect.stringMatching(/^\d+$/) },
+    });
   });
 
   it('asks for the code in the same way whether or not the account exists', async () => {

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { createUser } from './support/factories.js';
-import { createClient, queryRows, setUpTestServer, testServer } from './support/testServer.js';
+import { createClient, queryRows, setUpTestServer, smtpMock } from './support/testServer.js';
 
 setUpTestServer();
 
@@ -13,7 +13,7 @@ function postCodeRequest(email = EMAIL) {
 
 async function requestCode(email = EMAIL) {
   await postCodeRequest(email).expect(204);
-  return testServer.mails.at(-1).subject.match(/\d{6}/)[0];
+  return smtpMock.readLastCode();
 }
 
 function verifyCode(code, email = EMAIL) {
@@ -36,7 +36,7 @@ describe('sign-in', () => {
   it('puts the code in the text of the mail too', async () => {
     const code = await requestCode();
 
-    expect(testServer.mails[0].text).toContain(code);
+    expect(smtpMock.mails[0].text).toContain(code);
   });
 
   it('finds the account regardless of case and surrounding spaces', async () => {

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { publishTestEvent } from './support/events.js';
 import { createPlace, createReviewer, createUser } from './support/factories.js';
-import { addApprovedPhotos, approvePlace, createPendingPlace, getBody } from './support/submissions.js';
-import { createClient, setUpTestServer } from './support/testServer.js';
+import { addApprovedPhotos, approvePlace, createPendingPlace } from './support/submissions.js';
+import { createClient, getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

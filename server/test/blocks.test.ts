@@ -3,8 +3,7 @@ import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { MAX_BLOCK_COUNT } from '../src/modules/blocks/blocks.service.js';
 import { createUser } from './support/factories.js';
-import { getBody } from './support/submissions.js';
-import { createClient, queryRows, setUpTestServer } from './support/testServer.js';
+import { createClient, getBody, queryRows, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

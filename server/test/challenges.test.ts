@@ -1,22 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { runCommand } from './support/cli.js';
-import { createPhoto, createPlace, createUser, insertRow } from './support/factories.js';
-import { addApprovedPhotos, getBody, upholdNewReport } from './support/submissions.js';
-import { setUpTestServer } from './support/testServer.js';
+import { createChallenge, createPhoto, createPlace, createUser } from './support/factories.js';
+import { addApprovedPhotos, upholdNewReport } from './support/submissions.js';
+import { getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
-
-function createChallenge(places, columns = {}) {
-  const targetPlaceIds = places.map(place => place.id);
-  return insertRow('challenge', {
-    title: { en: 'Winter light' },
-    targetPlaceIds,
-    xpReward: 150,
-    endsAt: '2999-01-01',
-    ...columns,
-  });
-}
 
 async function getCompletion(user) {
   return (await getBody(user, '/challenges')).items[0].targets.map(target => target.isCompleted);
@@ -30,6 +19,15 @@ describe('challenges', () => {
     await addApprovedPhotos(user, second);
 
     expect(await getCompletion(user)).toEqual([false, true]);
+  });
+
+  it("ignores another member's photo", async () => {
+    const place = await createPlace();
+    await createChallenge([place]);
+
+    await addApprovedPhotos(await createUser(), place);
+
+    expect(await getCompletion(await createUser())).toEqual([false]);
   });
 
   it('ignores a photo from before the challenge', async () => {

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { runCommand } from './support/cli.js';
 import { createUser } from './support/factories.js';
-import { getBody } from './support/submissions.js';
-import { setUpTestServer } from './support/testServer.js';
+import { getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

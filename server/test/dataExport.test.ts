@@ -4,8 +4,7 @@ import { MAX_SECTION_ROW_COUNT } from '../src/modules/account/export.service.js'
 import { EXPORT_SECTIONS } from '../src/modules/account/exportSections.js';
 import { postComment } from './support/comments.js';
 import { createPhoto, createPlace, createUser, insertRow } from './support/factories.js';
-import { getBody } from './support/submissions.js';
-import { createClient, queryRows, setUpTestServer } from './support/testServer.js';
+import { createClient, getBody, queryRows, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

@@ -164,10 +164,13 @@ describe('GET /discover near a position', () => {
   });
 
   it('logs no coordinates', async () => {
-    await getPage({ lat: 47.123, lng: 8.456 });
-    await createClient().get('/discover').query({ lat: 47.123, lng: 8.456, radius: -1 });
+    const client = createClient();
+    await client.get('/discover').query({ lat: 47.123, lng: 8.456 });
+    await client.get('/discover').query({ lat: 47.123, lng: 8.456, radius: -1 });
+    // The lines of one process arrive in order, so this request's line follows those above.
+    await client.get('/health');
 
-    await expect.poll(() => testServer.logLines.filter(line => line.includes('/discover'))).toHaveLength(2);
+    await expect.poll(() => testServer.logLines.join()).toContain('/health');
     expect(testServer.logLines.join()).not.toMatch(/lat=|lng=|"lat"|"lng"/);
   });
 });

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { parseConfig } from '../src/config.js';
+import { CODES_PER_CLIENT } from '../src/modules/auth/auth.service.js';
 import { createUser } from './support/factories.js';
+import { exhaustLimit } from './support/rateLimits.js';
 import { createClient, setUpTestServer, testServer } from './support/testServer.js';
 
 setUpTestServer();
@@ -34,6 +36,25 @@ describe('errors', () => {
     const response = await createClient().get('/places/duplicates?lat=&lng=13');
 
     expect(Object.keys(response.body.error.fields)).toEqual(['lat']);
+  });
+});
+
+describe('rate limits', () => {
+  async function requestCodeOverLimit(headers = {}) {
+    await exhaustLimit(CODES_PER_CLIENT, '127.0.0.1');
+    return createClient().post('/auth/code').set(headers).send({ email: 'ada@vestige.test' });
+  }
+
+  it('gives the rest of the window as Retry-After', async () => {
+    const { headers } = await requestCodeOverLimit();
+
+    expect(Number(headers['retry-after'])).toSatisfy(
+      seconds => Number.isInteger(seconds) && seconds > 0 && seconds <= CODES_PER_CLIENT.windowSeconds,
+    );
+  });
+
+  it('ignores X-Forwarded-For without TRUSTED_PROXY_COUNT', async () => {
+    expect((await requestCodeOverLimit({ 'X-Forwarded-For': '203.0.113.8' })).status).toBe(429);
   });
 });
 

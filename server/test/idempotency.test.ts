@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createPlace, createUser } from './support/factories.js';
-import { createPlaceInput, getBody } from './support/submissions.js';
-import { createClient, setUpTestServer } from './support/testServer.js';
+import { createPlaceInput } from './support/submissions.js';
+import { createClient, getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

@@ -1,10 +1,10 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { rowConditionSchema } from '../src/modules/import/import.schemas.js';
+import { runCommand } from './support/cli.js';
 import { createFile, importFile } from './support/importFile.js';
-import { createClient, queryRows, setUpTestServer, testServer } from './support/testServer.js';
+import { countMarkedPlaces, getMap } from './support/map.js';
+import { createClient, queryRows, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 
@@ -15,8 +15,7 @@ function importCsv(content = CSV, options = {}) {
 }
 
 async function countMapPlaces() {
-  const { body } = await createClient().get('/places?bbox=13,52,14,53');
-  return body.clusters.reduce((count, cluster) => count + cluster.placeCount, body.places.length);
+  return countMarkedPlaces(await getMap({ bbox: '13,52,14,53' }));
 }
 
 describe('importPlaces', () => {
@@ -126,11 +125,7 @@ describe('import-places', () => {
     const filePath = await createFile('places.csv', `${CSV}Far Mill,,1,Closed`);
     const options = '--category civic --source Archive --approve --where status=closed --map history=status';
 
-    const { stdout, stderr } = await promisify(execFile)(
-      process.execPath,
-      ['--import', 'tsx', 'src/cli/main.ts', 'import-places', filePath, ...options.split(' ')],
-      { env: { ...process.env, DATABASE_URL: testServer.context.config.DATABASE_URL } },
-    );
+    const { stdout, stderr } = await runCommand('import-places', filePath, ...options.split(' '));
 
     expect(stderr).toContain('3 of 3 rows (100%)');
     expect(stdout).toBe(

@@ -5,13 +5,11 @@ import { createClient, setUpTestServer } from './support/testServer.js';
 
 const FINGERPRINTS = ['AB', 'CD'].map(byte => Array(32).fill(byte).join(':'));
 
-setUpTestServer(() => ({
-  environment: {
-    APPLE_TEAM_ID: 'ABCDE12345',
-    ANDROID_CERTIFICATE_FINGERPRINTS: FINGERPRINTS.join(', '),
-    APP_STORE_URL: 'https://store.test/vestige',
-  },
-}));
+setUpTestServer({
+  APPLE_TEAM_ID: 'ABCDE12345',
+  ANDROID_CERTIFICATE_FINGERPRINTS: FINGERPRINTS.join(', '),
+  APP_STORE_URL: 'https://store.test/vestige',
+});
 
 describe('GET /p/:id', () => {
   it('gives a link preview the name and the cover', async () => {

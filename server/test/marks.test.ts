@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createPlace, createUser } from './support/factories.js';
-import { getBody } from './support/submissions.js';
-import { createClient, setUpTestServer } from './support/testServer.js';
+import { createClient, getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

@@ -6,7 +6,8 @@ import { MAX_UPLOAD_BYTES } from '../src/modules/media/media.schemas.js';
 import { UPLOAD_LIMIT } from '../src/modules/media/media.service.js';
 import { createUser } from './support/factories.js';
 import { createImage, downloadFile, ROTATED_HEIC, uploadFile, uploadImage } from './support/images.js';
-import { createClient, queryRows, setUpTestServer, testServer } from './support/testServer.js';
+import { exhaustLimit } from './support/rateLimits.js';
+import { createClient, queryRows, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 
@@ -133,9 +134,7 @@ describe('POST /media', () => {
 
   it('refuses an upload past the hourly limit', async () => {
     const user = await createUser();
-    for (let count = 0; count < UPLOAD_LIMIT.maxCount; count++) {
-      await testServer.context.rateLimiter.consumeLimit(UPLOAD_LIMIT, user.id);
-    }
+    await exhaustLimit(UPLOAD_LIMIT, user.id);
 
     expect((await uploadImage(user)).status).toBe(429);
   });

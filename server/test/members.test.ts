@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createPhoto, createPlace, createProUser, createUser, insertRow } from './support/factories.js';
-import { getBody } from './support/submissions.js';
-import { createClient, setUpTestServer } from './support/testServer.js';
+import { createClient, getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { CODES_PER_CLIENT } from '../src/modules/auth/auth.service.js';
-import { createClient, setUpTestServer, testServer } from './support/testServer.js';
+import { exhaustLimit } from './support/rateLimits.js';
+import { createClient, setUpTestServer } from './support/testServer.js';
 
-setUpTestServer(() => ({ environment: { TRUSTED_PROXY_COUNT: '1' } }));
+setUpTestServer({ TRUSTED_PROXY_COUNT: '1' });
 
 const LIMITED_ADDRESS = '203.0.113.7';
 
@@ -12,9 +13,7 @@ describe('rate limits behind a proxy', () => {
     ['the limited client with a forged first entry', `198.51.100.1, ${LIMITED_ADDRESS}`, 429],
     ['another client of the same proxy', '203.0.113.8', 204],
   ])('answers %s (%s) with %i', async (_client, forwardedFor, expectedStatus) => {
-    for (let count = 0; count < CODES_PER_CLIENT.maxCount; count += 1) {
-      await testServer.context.rateLimiter.consumeLimit(CODES_PER_CLIENT, LIMITED_ADDRESS);
-    }
+    await exhaustLimit(CODES_PER_CLIENT, LIMITED_ADDRESS);
 
     const response = await createClient()
       .post('/auth/code')

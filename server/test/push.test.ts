@@ -9,7 +9,7 @@ import { createClient, queryRows, setUpTestServer, testServer } from './support/
 const apnsToken = 'ab'.repeat(32);
 const apns = await startApnsMock();
 
-setUpTestServer(() => ({ environment: apns.environment }));
+setUpTestServer(apns.environment);
 beforeEach(() => void apns.requests.splice(0));
 afterAll(() => apns.close());
 
@@ -35,7 +35,7 @@ it('pushes a new notification to the registered device', async () => {
   await createReply(user);
 
   const [{ id }] = await listNotifications(user);
-  await expect.poll(() => apns.requests, { timeout: 20_000 }).toHaveLength(1);
+  await expect.poll(() => apns.requests).toHaveLength(1);
   expect(apns.requests[0].payload).toMatchObject({
     notificationId: id,
     aps: { alert: { body: 'Jonas Weidner replied to you about Brackwater Colliery\nThe pay office.' } },

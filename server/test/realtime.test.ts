@@ -1,50 +1,15 @@
-import { io, type Socket } from 'socket.io-client';
-import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { runTransaction } from '../src/context.js';
 import { createSession } from '../src/modules/auth/auth.service.js';
 import { startServer } from '../src/startServer.js';
 import { createPlace, createUser } from './support/factories.js';
 import { createNotification, createReply, listNotifications } from './support/notifications.js';
+import { collectEventNames, connectSocket, emitToRoom, openSocket, waitForEvent } from './support/sockets.js';
 import { createClient, setUpTestServer, testServer } from './support/testServer.js';
 
 setUpTestServer();
 
 const WAIT_OPTIONS = { timeout: 20_000 };
-const sockets: Socket[] = [];
-
-afterEach(() => sockets.splice(0).forEach(socket => socket.disconnect()));
-
-function waitForEvent(socket: Socket, name: string) {
-  return new Promise(resolve => socket.once(name, resolve));
-}
-
-function openSocket(token?: string, url = testServer.url) {
-  const socket = io(url, { transports: ['websocket'], auth: { token }, forceNew: true });
-  sockets.push(socket);
-  return socket;
-}
-
-async function connectSocket(token?: string, url?: string) {
-  const socket = openSocket(token, url);
-  await waitForEvent(socket, 'connect');
-  return socket;
-}
-
-function emitToEveryone() {
-  const { realtime, database } = testServer.context;
-  realtime.emitEvent(database, 'everyone', { name: 'feed:new', id: 'marker' });
-}
-
-/** Events arrive in order, so a marker sent after `action` shows that no other event is on its way. */
-async function collectEventNames(socket: Socket, action: () => unknown) {
-  const names = [];
-  socket.onAny(name => names.push(name));
-  const marker = waitForEvent(socket, 'feed:new');
-  await action();
-  emitToEveryone();
-  await marker;
-  return names.filter(name => name !== 'feed:new');
-}
 
 /** Starts a second server on the same database, and connects to it once its adapter receives events. */
 async function connectToSecondServer(token: string) {
@@ -55,7 +20,7 @@ async function connectToSecondServer(token: string) {
   const onMarker = vi.fn();
   socket.on('feed:new', onMarker);
   await vi.waitFor(() => {
-    emitToEveryone();
+    emitToRoom('everyone', { name: 'feed:new', id: 'marker' });
     expect(onMarker).toHaveBeenCalled();
   }, WAIT_OPTIONS);
   return socket;
@@ -131,13 +96,12 @@ describe('place subscriptions', () => {
     ['a Pro-only place', { proOnly: true }, []],
     ['a pending place', { status: 'pending' }, []],
   ])('for a visitor and %s', async (_name, columns, expectedNames) => {
-    const { realtime, database } = testServer.context;
     const place = await createPlace(columns);
     const socket = await connectSocket();
     await socket.emitWithAck('place:subscribe', place.id);
 
     const names = await collectEventNames(socket, () =>
-      realtime.emitEvent(database, `place:${place.id}`, { name: 'comment:new', id: 'comment' }),
+      emitToRoom(`place:${place.id}`, { name: 'comment:new', id: 'comment' }),
     );
 
     expect(names).toEqual(expectedNames);

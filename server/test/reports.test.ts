@@ -1,9 +1,16 @@
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { postComment } from './support/comments.js';
-import { createPhoto, createPlace, createReviewer, createUser, insertRow } from './support/factories.js';
-import { addApprovedPhotos, getBody, postPlace } from './support/submissions.js';
-import { createClient, queryRows, setUpTestServer } from './support/testServer.js';
+import {
+  createChallenge,
+  createPhoto,
+  createPlace,
+  createReviewer,
+  createUser,
+  insertRow,
+} from './support/factories.js';
+import { addApprovedPhotos, postPlace, upholdNewReport } from './support/submissions.js';
+import { createClient, getBody, queryRows, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 
@@ -40,11 +47,6 @@ async function decideOpenReport(action) {
   const { items } = await getBody(await createReviewer(), '/review/queue?type=report');
   expect((await postDecision(items[0].id, action)).status).toBe(204);
   return items[0].id;
-}
-
-async function hideContent(targetType, target) {
-  await postReport(await createUser(), targetType, target);
-  return decideOpenReport('uphold');
 }
 
 function findPhotoRows(place) {
@@ -164,7 +166,7 @@ describe('hidden content', () => {
     const place = await createPlace();
     const photo = await createPhoto(place.id);
 
-    await postDecision(await hideContent('photo', photo), 'restore');
+    await postDecision(await upholdNewReport('photo', photo), 'restore');
 
     expect(await getBody(undefined, `/places/${place.id}`)).toMatchObject({
       photos: [{ id: photo.id }],
@@ -175,7 +177,7 @@ describe('hidden content', () => {
   it('restores a place with its approved photos only', async () => {
     const place = await createPlace();
     await createPhoto(place.id);
-    const reportCaseId = await hideContent('place', place);
+    const reportCaseId = await upholdNewReport('place', place);
     await createPhoto(place.id, { status: 'rejected' });
 
     await postDecision(reportCaseId, 'restore');
@@ -197,7 +199,7 @@ describe('hidden content', () => {
       amount: 10,
     });
 
-    const reportCaseId = await hideContent(targetType, target);
+    const reportCaseId = await upholdNewReport(targetType, target);
     expect(await getBody(owner, '/me')).toMatchObject({ xp: 0 });
     await postDecision(reportCaseId, 'restore');
 
@@ -210,22 +212,17 @@ describe('hidden content', () => {
     const deletedComment = await postComment(user, place);
     await createClient(user).delete(`/comments/${deletedComment.id}`).expect(204);
 
-    await postDecision(await hideContent('place', place), 'restore');
+    await postDecision(await upholdNewReport('place', place), 'restore');
 
     expect(await getBody(user, '/me')).toMatchObject({ xp: 2 });
   });
 
   it.each(['place', 'photo'])('returns the challenge reward of a restored %s', async targetType => {
     const [user, place] = [await createUser(), await createPlace()];
-    await insertRow('challenge', {
-      title: { en: 'Winter light' },
-      targetPlaceIds: [place.id],
-      xpReward: 150,
-      endsAt: '2999-01-01',
-    });
+    await createChallenge([place]);
     const [photo] = await addApprovedPhotos(user, place);
 
-    await postDecision(await hideContent(targetType, targetType === 'place' ? place : photo), 'restore');
+    await postDecision(await upholdNewReport(targetType, targetType === 'place' ? place : photo), 'restore');
 
     expect(await getBody(user, '/me')).toMatchObject({ xp: 10 + 150 });
   });
@@ -234,13 +231,13 @@ describe('hidden content', () => {
     const place = await createPlace();
     const photo = await createPhoto(place.id);
 
-    await postDecision(await hideContent(targetType, targetType === 'place' ? place : photo), 'remove');
+    await postDecision(await upholdNewReport(targetType, targetType === 'place' ? place : photo), 'remove');
 
     expect(await findPhotoRows(place)).toEqual([]);
   });
 
   it('applies one of two concurrent restorations', async () => {
-    const reportCaseId = await hideContent('place', await createPlace());
+    const reportCaseId = await upholdNewReport('place', await createPlace());
 
     const responses = await Promise.all([
       postDecision(reportCaseId, 'restore'),
@@ -259,7 +256,7 @@ describe('hidden content', () => {
   });
 
   it('links the audit entry to the report case', async () => {
-    const reportCaseId = await hideContent('place', await createPlace());
+    const reportCaseId = await upholdNewReport('place', await createPlace());
 
     const { items } = await getBody(await createReviewer(), '/review/audit-log');
 

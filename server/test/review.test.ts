@@ -3,13 +3,12 @@ import { createPhoto, createPlace, createProUser, createReviewer, createUser } f
 import {
   approvePlace,
   createPendingPlace,
-  getBody,
   postPhotos,
   postPlace,
   postUpdate,
   rejectPlace,
 } from './support/submissions.js';
-import { createClient, setUpTestServer } from './support/testServer.js';
+import { createClient, getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

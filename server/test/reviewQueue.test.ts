@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { hasEntryInstructions } from '../src/modules/screening/entryInstructions.js';
 import { createPlace, createReviewer, createUser } from './support/factories.js';
-import { createPendingPlace, getBody, postPhotos, postPlace, postUpdate } from './support/submissions.js';
-import { createClient, setUpTestServer } from './support/testServer.js';
+import { createPendingPlace, postPhotos, postPlace, postUpdate } from './support/submissions.js';
+import { createClient, getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

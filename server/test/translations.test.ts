@@ -11,7 +11,7 @@ const GERMAN_TEXT = 'Mein Großvater hat hier bis zur letzten Woche in der Nacht
 
 const mock = await setUpLibreTranslateMock();
 const environment = { TRANSLATION_URL: mock.url, TRANSLATION_TIMEOUT_MS: '50000' };
-setUpTestServer(() => ({ environment }));
+setUpTestServer(environment);
 
 async function createGermanComment(placeColumns = {}) {
   const author = await createProUser();

@@ -7,8 +7,7 @@ import {
   createSubscription,
   createUser,
 } from './support/factories.js';
-import { getBody } from './support/submissions.js';
-import { createClient, setUpTestServer } from './support/testServer.js';
+import { createClient, getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

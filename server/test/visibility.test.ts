@@ -1,8 +1,7 @@
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { createPhoto, createPlace, createProUser, createReviewer, createUser } from './support/factories.js';
-import { getBody } from './support/submissions.js';
-import { createClient, queryRows, setUpTestServer } from './support/testServer.js';
+import { createClient, getBody, queryRows, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
 

@@ -1,18 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { publishTestEvent } from './support/events.js';
 import { createPlace, createReviewer, createUser, insertRow } from './support/factories.js';
 import {
   addApprovedPhotos,
   approvePlace,
   createPendingPlace,
-  getBody,
   rejectPlace,
   upholdNewReport,
 } from './support/submissions.js';
-import { setUpTestServer } from './support/testServer.js';
+import { getBody, setUpTestServer } from './support/testServer.js';
 
 setUpTestServer();
+
+const DAY_MS = 86_400_000;
+const MIDNIGHT_MARGIN_MS = 60_000;
+
+// The comment limit and the weekly leaderboard start anew at midnight UTC, so no test may run across it.
+beforeEach(() =>
+  vi.waitUntil(() => DAY_MS - (Date.now() % DAY_MS) > MIDNIGHT_MARGIN_MS, {
+    timeout: 1.5 * MIDNIGHT_MARGIN_MS,
+  }),
+);
 
 async function getXp(user) {
   return (await getBody(user, '/me')).xp;
@@ -24,7 +33,7 @@ function insertXp(user, amount, createdAt = new Date(), sourceType = 'challenge'
 
 function getWeekStart(offsetMs = 0) {
   const today = new Date(new Date().toISOString().slice(0, 10));
-  return new Date(today.getTime() - ((today.getUTCDay() + 6) % 7) * 86_400_000 + offsetMs);
+  return new Date(today.getTime() - ((today.getUTCDay() + 6) % 7) * DAY_MS + offsetMs);
 }
 
 async function publishComment(user, place) {

@@ -3,8 +3,8 @@ import type { z } from 'zod';
 import type { Context } from '../context.js';
 import type { Access, ViewerByAccess } from '../modules/auth/viewer.js';
 
-type Schema = z.ZodType | undefined;
-type ObjectSchema = z.ZodObject | undefined;
+export type Schema = z.ZodType | undefined;
+export type ObjectSchema = z.ZodObject | undefined;
 export type Parsed<Input extends Schema> = Input extends z.ZodType ? z.output<Input> : undefined;
 
 /** What openapi.json and the router need to know about a route. */
@@ -57,5 +57,3 @@ export interface FileReply {
 export interface Route extends RouteDeclaration {
   handleRequest(context: Context, request: Request, response: Response): Promise<void>;
 }
-
-export type { ObjectSchema, Schema };

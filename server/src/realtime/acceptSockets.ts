@@ -2,10 +2,9 @@ import type { Server, Socket } from 'socket.io';
 import type { Context } from '../context.js';
 import { ApiError } from '../http/apiError.js';
 import { idSchema } from '../http/schemas.js';
-import { authorizeViewer } from '../modules/auth/authorization.service.js';
 import type { Member, Viewer } from '../modules/auth/viewer.js';
-import { requireVisiblePlace } from '../modules/visibility/visibility.service.js';
 import type { Room } from './realtime.js';
+import { authorizePlaceRoom, authorizeSocket } from './socketAuthorization.js';
 
 const MAX_ROOM_COUNT = 20;
 
@@ -16,16 +15,11 @@ function getViewerRooms(viewer: Viewer | Member): Room[] {
   return ['everyone', ...memberRooms, ...tierRooms];
 }
 
-function authorizeSocket(context: Context, socket: Socket): Promise<Viewer | Member> {
-  const token: unknown = socket.handshake.auth.token;
-  return authorizeViewer(context, 'public', typeof token === 'string' ? token : undefined);
-}
-
-async function subscribeToPlace(context: Context, socket: Socket, placeId: unknown): Promise<void> {
-  const viewer = await authorizeSocket(context, socket);
-  const place = await requireVisiblePlace(context.database, viewer, idSchema.parse(placeId));
+async function subscribeToPlace(context: Context, socket: Socket, input: unknown): Promise<void> {
+  const placeId = idSchema.parse(input);
+  await authorizePlaceRoom(context, socket, placeId);
   if (socket.connected && socket.rooms.size < MAX_ROOM_COUNT) {
-    await socket.join(`place:${place.id}`);
+    await socket.join(`place:${placeId}`);
   }
 }
 
@@ -33,6 +27,7 @@ export function acceptSockets(io: Server, context: Context): void {
   io.use((socket, next) => {
     authorizeSocket(context, socket).then(
       viewer => {
+        socket.data.userId = viewer.userId;
         socket.data.rooms = getViewerRooms(viewer);
         next();
       },

@@ -1,15 +1,8 @@
 import type { Database } from '../database/database.js';
 
-export const REALTIME_EVENT_NAMES = [
-  'notification:new',
-  'notification:changed',
-  'feed:new',
-  'comment:new',
-] as const;
-
 /** Events carry ids only, so that the routes remain the single place where visibility is applied. */
 export interface RealtimeEvent {
-  name: (typeof REALTIME_EVENT_NAMES)[number];
+  name: 'notification:new' | 'notification:changed' | 'feed:new' | 'comment:new';
   id: string;
   placeId?: string;
 }

@@ -8,7 +8,7 @@ import { DAY_MS, getMe, getSubscription, getTimestamp, MONTHLY } from './mockSto
 
 const appStore = await startMockAppStore();
 const { sendNotification } = appStore;
-setUpTestServer(() => ({ environment: { ...appStore.environment, STORE_TIMEOUT_MS: '30000' } }));
+setUpTestServer({ ...appStore.environment, STORE_TIMEOUT_MS: '30000' });
 
 const YESTERDAY = Date.now() - DAY_MS;
 

@@ -6,7 +6,7 @@ import { getMe, getSubscription, getTimestamp, MONTHLY } from './mockStore.js';
 
 const googlePlay = await startMockGooglePlay();
 const { createPurchase, sendNotification, sendReceipt } = googlePlay;
-setUpTestServer(() => ({ environment: { ...googlePlay.environment, STORE_TIMEOUT_MS: '30000' } }));
+setUpTestServer({ ...googlePlay.environment, STORE_TIMEOUT_MS: '30000' });
 
 async function createSubscriber() {
   const user = await createUser();

@@ -1,11 +1,11 @@
-import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import express, { type RequestHandler, type Router } from 'express';
 import { afterAll, beforeEach } from 'vitest';
-import { createClient } from '../support/testServer.js';
+import { listenOnLoopback } from '../support/loopback.js';
+import { getBody } from '../support/testServer.js';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const MONTHLY = 'app.vestige.pro.monthly';
@@ -18,13 +18,12 @@ export function getTimestamp(dayCountFromNow: number): string {
 /** Serves `router` on the loopback interface. `interceptor`, while set, sees each request first. */
 export async function startMockStore(router: Router) {
   const directory = await mkdtemp(join(tmpdir(), 'vestige-store-'));
-  const server = express()
+  const app = express()
     .use((request, response, next) => (mock.interceptor ? mock.interceptor(request, response, next) : next()))
-    .use(router)
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
+    .use(router);
+  const server = createServer(app);
   const mock = {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${await listenOnLoopback(server)}`,
     interceptor: undefined as RequestHandler | undefined,
     async writeSettingFile(name: string, content: string | Buffer) {
       await writeFile(join(directory, name), content);
@@ -42,10 +41,10 @@ export async function startMockStore(router: Router) {
   return mock;
 }
 
-export async function getMe(user) {
-  return (await createClient(user).get('/me')).body;
+export function getMe(user) {
+  return getBody(user, '/me');
 }
 
 export async function getSubscription(user) {
-  return (await createClient(user).get('/me/subscription')).body.subscription;
+  return (await getBody(user, '/me/subscription')).subscription;
 }

@@ -10,8 +10,8 @@ import { dropDatabase, ensureDatabase, getDatabaseUrl } from '../../dev/database
 import { createReviewer, createUser } from '../support/factories.js';
 import { downloadFile, uploadImage } from '../support/images.js';
 import { startServerProcess } from '../support/serverProcess.js';
-import { approvePlace, getBody, postPlace } from '../support/submissions.js';
-import { setUpTestServer, testServer } from '../support/testServer.js';
+import { approvePlace, postPlace } from '../support/submissions.js';
+import { getBody, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 

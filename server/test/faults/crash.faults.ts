@@ -1,5 +1,4 @@
 import { setTimeout } from 'node:timers/promises';
-import getPort from 'get-port';
 import sql from 'sql-template-tag';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createDatabase } from '../../src/database/database.js';
@@ -19,15 +18,18 @@ const RETRY_DELAY_MS = 200;
 let cluster;
 let pool;
 let server;
-let environment;
+
+async function startServer() {
+  server = await startServerProcess({ DATABASE_URL: cluster.databaseUrl });
+  testServer.url = server.url;
+}
 
 beforeAll(async () => {
   cluster = await startPostgresCluster();
   await migrateDatabase(cluster.databaseUrl);
   pool = createPool(cluster.databaseUrl, 2, createLogger('silent'));
-  environment = { DATABASE_URL: cluster.databaseUrl, PORT: String(await getPort()) };
-  server = await startServerProcess(environment);
-  Object.assign(testServer, { url: server.url, context: { database: createDatabase(pool) } });
+  testServer.context = { database: createDatabase(pool) };
+  await startServer();
 });
 
 afterAll(async () => {
@@ -61,7 +63,7 @@ async function sendQueue(member, place, acknowledgedIds) {
 
 async function restartServer() {
   await server.stopProcess('SIGKILL');
-  server = await startServerProcess(environment);
+  await startServer();
 }
 
 async function restartCluster() {

@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { once } from 'node:events';
 import { createServer } from 'node:http2';
 import { json } from 'node:stream/consumers';
+import { listenOnLoopback } from './loopback.js';
 
 /** A loopback HTTP/2 server that records requests. It answers from `responses`, and then with 200. */
 export async function startApnsMock() {
@@ -19,13 +19,12 @@ export async function startApnsMock() {
     }
   });
   server.on('session', session => sessions.push(session));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     requests,
     responses,
     publicKey,
     environment: {
-      APNS_URL: `http://127.0.0.1:${server.address().port}`,
+      APNS_URL: `http://${await listenOnLoopback(server)}`,
       APNS_TOPIC: 'app.vestige',
       APNS_TEAM_ID: 'TEAM123456',
       APNS_KEY_ID: 'KEY1234567',

@@ -78,3 +78,13 @@ export async function createPhoto(placeId: string, { userId, status = 'approved'
     ...columns,
   });
 }
+
+export function createChallenge(places: { id: string }[], columns = {}) {
+  return insertRow('challenge', {
+    title: { en: 'Winter light' },
+    targetPlaceIds: places.map(place => place.id),
+    xpReward: 150,
+    endsAt: '2999-01-01',
+    ...columns,
+  });
+}

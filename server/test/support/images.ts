@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { createClient } from './testServer.js';
+import { getMediaKey } from '../../src/modules/media/mediaUrls.js';
+import { createClient, testServer } from './testServer.js';
 
 /** The image of `createImage` with a 90° rotation in both its container and its EXIF, and a position. */
 export const ROTATED_HEIC = readFileSync(new URL('../fixtures/rotated-with-gps.heic', import.meta.url));
@@ -22,5 +23,15 @@ export async function uploadImage(user) {
 }
 
 export function downloadFile(url: string) {
-  return createClient().get(new URL(url).pathname);
+  const { pathname, search } = new URL(url);
+  return createClient().get(pathname + search);
+}
+
+/** Reads the storage itself, because the route refuses deleted media before its files are gone. */
+export async function listStoredSizes(media: { id: string }) {
+  const sizes = ['display', 'thumbnail'] as const;
+  const files = await Promise.all(
+    sizes.map(size => testServer.context.mediaStorage.readFile(getMediaKey(media.id, size))),
+  );
+  return sizes.filter((_size, index) => files[index]);
 }

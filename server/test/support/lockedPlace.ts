@@ -1,6 +1,6 @@
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { postComment } from './comments.js';
-import { createPlace, createProUser, createReviewer, createUser, insertRow } from './factories.js';
+import { createChallenge, createPlace, createProUser, createReviewer, createUser } from './factories.js';
 import {
   addApprovedPhotos,
   approvePlace,
@@ -47,12 +47,7 @@ export async function createLockedPlace() {
   const { body: approvedPlace } = await approvePlace(reviewer, place);
   const addedPhotos = await addApprovedPhotos(owner, place);
   await createPlace({ lat: 52.27, lng: 12.93 });
-  await insertRow('challenge', {
-    title: { en: 'Winter light' },
-    targetPlaceIds: [place.id],
-    xpReward: 150,
-    endsAt: '2999-01-01',
-  });
+  await createChallenge([place]);
   await addActivity(member, owner, place);
   await addActivity(proMember, owner, place);
   const tour = await addTour(owner, [member, proMember], place);
@@ -70,16 +65,4 @@ export async function createLockedPlace() {
     'i',
   );
   return { place, owner, member, proMember, tour, secretPattern };
-}
-
-/** The UUID of every row that a route can address, from whichever tables exist. */
-export async function listAllIds() {
-  const tables = await queryRows(sql`
-    SELECT tablename FROM pg_tables JOIN pg_attribute ON attrelid = to_regclass(quote_ident(tablename))
-    WHERE schemaname = 'public' AND attname = 'id' AND atttypid = 'uuid'::regtype
-      AND tablename NOT IN ('session', 'media', 'audit_entry', 'subscription')`);
-  const rows = await Promise.all(
-    tables.map(({ tablename }) => queryRows(sql`SELECT id FROM ${raw(tablename)} ORDER BY id`)),
-  );
-  return [...new Set(rows.flat().map(row => row.id))];
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { publishTestEvent } from './events.js';
 import { createPlace, createUser, insertRow } from './factories.js';
-import { getBody } from './submissions.js';
+import { getBody } from './testServer.js';
 
 /** A new member replies to a comment of `recipient`. */
 export async function createReply(recipient, { author = undefined, place = undefined } = {}) {

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import getPort from 'get-port';
+import { createInterface } from 'node:readline';
 import { vi } from 'vitest';
 
 export const REQUIRED_ENVIRONMENT = {
@@ -23,15 +23,22 @@ export function waitUntilAnswering(url: string) {
   );
 }
 
-/** Runs the production entry as a process of its own. */
-export async function startServerProcess(environment: Record<string, string>) {
-  const PORT = Number(environment.PORT) || (await getPort());
+/** Runs the production entry as a process of its own, on a port that the system chooses. */
+export async function startServerProcess(
+  environment: Record<string, string>,
+  onLogLine = (_line: string) => {},
+) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    env: { ...REQUIRED_ENVIRONMENT, ...environment, PORT: String(PORT) },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...REQUIRED_ENVIRONMENT, ...environment },
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
-  const url = `http://127.0.0.1:${PORT}`;
+  const logLines = createInterface(child.stdout).on('line', onLogLine);
+  const port = await new Promise((resolve, reject) => {
+    logLines.on('line', line => line.includes('"Server started"') && resolve(JSON.parse(line).port));
+    exit.then(([exitCode]) => reject(new Error(`the server exited with code ${exitCode} during its start`)));
+  });
+  const url = `http://127.0.0.1:${port}`;
   await waitUntilAnswering(`${url}/health`);
   return {
     url,

@@ -1,5 +1,5 @@
 import { createMedia, createReviewer, createUser } from './factories.js';
-import { createClient } from './testServer.js';
+import { createClient, getBody } from './testServer.js';
 
 export function createPhotoInputs(user, photoCount = 1) {
   const indexes = Array.from({ length: photoCount }, (_, index) => index);
@@ -54,10 +54,6 @@ export function rejectPlace(reviewer, place, body = {}) {
     .send({ version: place.version, reason: 'duplicate', ...body });
 }
 
-export async function getBody(user, path) {
-  return (await createClient(user).get(path)).body;
-}
-
 /** Adds photos to `place` as `user` and approves them. Returns the photos. */
 export async function addApprovedPhotos(user, place, photoCount = 1) {
   const { body: submission } = await postPhotos(user, place, photoCount);
@@ -68,7 +64,7 @@ export async function addApprovedPhotos(user, place, photoCount = 1) {
   return submission.photos;
 }
 
-/** Reports the target as a new member and upholds the report. */
+/** Reports the target as a new member and upholds the report. Returns the id of the report case. */
 export async function upholdNewReport(targetType, target) {
   const reviewer = await createReviewer();
   await createClient(await createUser())
@@ -79,4 +75,5 @@ export async function upholdNewReport(targetType, target) {
     .post(`/review/reports/${items[0].id}/decide`)
     .send({ action: 'uphold' })
     .expect(204);
+  return items[0].id;
 }

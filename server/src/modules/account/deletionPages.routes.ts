@@ -20,7 +20,10 @@ const fieldSchema = z.string().default('');
 /** Rethrows an error that the form cannot explain. */
 function toProblem(error: unknown, field: 'email' | 'code'): FormState['problem'] {
   if (error instanceof ApiError && error.code === 'rate_limited') {
-    return { key: 'rateLimited', status: error.status };
+    return { key: 'rateLimited', status: error.status, retryAfterSeconds: error.retryAfterSeconds };
+  }
+  if (error instanceof ApiError && error.code === 'unavailable') {
+    return { key: 'mailUnavailable', status: error.status };
   }
   if (error instanceof z.ZodError || (error instanceof ApiError && error.code === 'validation')) {
     return { key: field, status: 400 };

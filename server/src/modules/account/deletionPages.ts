@@ -10,7 +10,11 @@ export const DELETION_CODE_PATH = `${DELETION_PATH}/code`;
 export interface FormState {
   language: Language;
   email?: string;
-  problem?: { key: 'email' | 'code' | 'rateLimited'; status: number };
+  problem?: {
+    key: 'email' | 'code' | 'rateLimited' | 'mailUnavailable';
+    status: number;
+    retryAfterSeconds?: number;
+  };
 }
 
 function renderProblem({ language, problem }: FormState): Html | undefined {
@@ -28,6 +32,7 @@ export function createEmailPage(state: FormState): FileReply {
     title: getText('email.title'),
     description: getText('email.description'),
     status: problem?.status,
+    retryAfterSeconds: problem?.retryAfterSeconds,
     content: html`<p class="notice">${getText('subscriptionWarning')}</p>
       <form method="post" action="${DELETION_CODE_PATH}">
         <label for="email">${getText('email.label')}</label>
@@ -46,6 +51,7 @@ export function createCodePage(state: FormState): FileReply {
     title: getText('code.title'),
     description: getText('code.description'),
     status: problem?.status,
+    retryAfterSeconds: problem?.retryAfterSeconds,
     content: html`<form method="post" action="${DELETION_PATH}">
         <input name="email" type="hidden" value="${email}" />
         <label for="code">${getText('code.label')}</label>

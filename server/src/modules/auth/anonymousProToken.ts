@@ -1,32 +1,16 @@
-import { timingSafeEqual } from 'node:crypto';
-import { HOUR_SECONDS } from '../../utils/duration.js';
-import { signText } from '../../utils/tokens.js';
+import { createExpiringToken, isValidExpiringToken, type ExpiringToken } from '../../utils/expiringToken.js';
 
-const TOKEN_PREFIX = 'pro.';
+const PURPOSE = 'pro';
 
-function signExpiry(secret: string, expirySeconds: number): string {
-  return `${TOKEN_PREFIX}${expirySeconds}.${signText(secret, `anonymous-pro:${expirySeconds}`)}`;
-}
-
-/** Identical for everyone within an hour, so it identifies nobody. It expires at the end of the next hour. */
-export function createAnonymousProToken(
-  secret: string,
-  now = Date.now(),
-): { token: string; expiresAt: string } {
-  const expirySeconds = (Math.floor(now / 1000 / HOUR_SECONDS) + 2) * HOUR_SECONDS;
-  return {
-    token: signExpiry(secret, expirySeconds),
-    expiresAt: new Date(expirySeconds * 1000).toISOString(),
-  };
+/** Identical for everyone within an hour, so it identifies nobody. */
+export function createAnonymousProToken(secret: string, now?: number): ExpiringToken {
+  return createExpiringToken(secret, PURPOSE, now);
 }
 
 export function hasAnonymousProPrefix(token: string): boolean {
-  return token.startsWith(TOKEN_PREFIX);
+  return token.startsWith(`${PURPOSE}.`);
 }
 
-export function isValidAnonymousProToken(secret: string, token: string, now = Date.now()): boolean {
-  const expirySeconds = Number(token.split('.')[1]);
-  const actual = Buffer.from(token);
-  const expected = Buffer.from(signExpiry(secret, expirySeconds));
-  return expirySeconds * 1000 > now && actual.length === expected.length && timingSafeEqual(actual, expected);
+export function isValidAnonymousProToken(secret: string, token: string, now?: number): boolean {
+  return isValidExpiringToken(secret, PURPOSE, token, now);
 }

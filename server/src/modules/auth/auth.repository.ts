@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryFirstRow, type Database } from '../../database/database.js';
-import { isProExpression } from '../subscriptions/subscriptions.repository.js';
+import { hasFullAccessExpression } from '../subscriptions/subscriptions.repository.js';
 import type { Member } from './viewer.js';
 
 export async function insertSignInCode(
@@ -36,16 +36,13 @@ export async function deleteSession(database: Database, sessionId: string): Prom
   await database.queryRows(sql`DELETE FROM session WHERE id = ${sessionId}`);
 }
 
-export function findSessionMember(
-  database: Database,
-  tokenHash: string,
-): Promise<Omit<Member, 'hasFullAccess'> | undefined> {
+export function findSessionMember(database: Database, tokenHash: string): Promise<Member | undefined> {
   return queryFirstRow(
     database,
     sql`
       SELECT session.id AS session_id, user_id, language, role = 'reviewer' AS is_reviewer,
         suspended_at IS NOT NULL AS is_suspended, terms_accepted_at IS NOT NULL AS has_accepted_terms,
-        ${isProExpression} AS is_pro
+        ${hasFullAccessExpression} AS has_full_access
       FROM session JOIN app_user ON app_user.id = session.user_id
       WHERE token_hash = ${tokenHash}`,
   );

@@ -12,7 +12,7 @@ const authorizeMember: Authorizer<Member> = async (context, token) => {
   if (!member) {
     throw new ApiError('unauthorized', 'The session token is missing or revoked');
   }
-  return { ...member, hasFullAccess: member.isPro || member.isReviewer };
+  return member;
 };
 
 const authorizeContributor: Authorizer<Member> = async (context, token) => {

@@ -12,7 +12,6 @@ export interface Member extends Viewer {
   userId: string;
   sessionId: string;
   language: Language;
-  isPro: boolean;
   isSuspended: boolean;
   hasAcceptedTerms: boolean;
 }

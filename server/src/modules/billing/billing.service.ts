@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import { createFieldError } from '../../http/apiError.js';
 import type { RateLimit } from '../../http/rateLimiter.js';
 import { enqueueJob } from '../../jobs/job.js';
+import { MINUTE_SECONDS } from '../../utils/duration.js';
 import type { User } from '../users/users.schemas.js';
 import { getUser } from '../users/users.service.js';
 import { refreshSubscriptionJob } from './billing.jobs.js';
@@ -12,7 +13,7 @@ import { PERIOD_BY_PLAN_ID } from './plans.js';
 import { requireStore, syncSubscription } from './subscriptionSync.service.js';
 
 // Each receipt uses a request of the store's quota.
-const RECEIPT_LIMIT: RateLimit = { name: 'receipts', maxCount: 60, windowSeconds: 10 * 60 };
+const RECEIPT_LIMIT: RateLimit = { name: 'receipts', maxCount: 60, windowSeconds: 10 * MINUTE_SECONDS };
 
 /** Google refunds a purchase that stays unacknowledged for three days, so a job retries a failure. */
 async function acknowledgePurchase(

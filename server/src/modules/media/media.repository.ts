@@ -1,6 +1,10 @@
 import sql from 'sql-template-tag';
-import { queryOneRow, type Database } from '../../database/database.js';
+import { prepareStatement, queryFirstRow, queryOneRow, type Database } from '../../database/database.js';
+import { isMediaHidden, isMediaReferenced } from './mediaReference.repository.js';
 import type { MediaRow } from './mediaUrls.js';
+
+// The column rounds to milliseconds, so a row that expired at `now()` can hold a later time.
+const isExpired = sql`expires_at <= now()::timestamptz(3)`;
 
 export function insertMedia(
   database: Database,
@@ -16,21 +20,30 @@ export function insertMedia(
   );
 }
 
+/** Returns `undefined` also for media that only awaits the cleanup job. */
+export function findMediaState(
+  database: Database,
+  mediaId: string,
+): Promise<{ isHidden: boolean } | undefined> {
+  return queryFirstRow(
+    database,
+    prepareStatement(sql`
+      SELECT ${isMediaHidden} AS is_hidden FROM media
+      WHERE id = ${mediaId} AND ((${isExpired}) IS NOT TRUE OR ${isMediaReferenced})`),
+  );
+}
+
 /** Skips rows that another transaction is attaching to a photo or an avatar. */
 export async function lockExpiredMediaIds(database: Database, maxCount: number): Promise<string[]> {
   const rows = await database.queryRows<{ id: string }>(sql`
-    SELECT id FROM media WHERE expires_at <= now() ORDER BY expires_at LIMIT ${maxCount} FOR UPDATE SKIP LOCKED`);
+    SELECT id FROM media WHERE ${isExpired} ORDER BY expires_at LIMIT ${maxCount} FOR UPDATE SKIP LOCKED`);
   return rows.map(row => row.id);
 }
 
 /** Returns the subset of `mediaIds` that it deleted. */
 export async function deleteUnreferencedMedia(database: Database, mediaIds: string[]): Promise<string[]> {
   const rows = await database.queryRows<{ id: string }>(sql`
-    DELETE FROM media
-    WHERE id = ANY(${mediaIds})
-      AND NOT EXISTS (SELECT FROM photo WHERE media_id = media.id)
-      AND NOT EXISTS (SELECT FROM app_user WHERE avatar_media_id = media.id)
-    RETURNING id`);
+    DELETE FROM media WHERE id = ANY(${mediaIds}) AND NOT ${isMediaReferenced} RETURNING id`);
   return rows.map(row => row.id);
 }
 

@@ -1,6 +1,12 @@
 import { defineFileRoute, defineRoute } from '../../http/defineRoute.js';
 import { findIdempotentResult, runIdempotently } from '../../http/idempotency.js';
-import { MAX_UPLOAD_BYTES, mediaKeyParamsSchema, mediaSchema, type Media } from './media.schemas.js';
+import {
+  MAX_UPLOAD_BYTES,
+  mediaKeyParamsSchema,
+  mediaQuerySchema,
+  mediaSchema,
+  type Media,
+} from './media.schemas.js';
 import { getMediaFile, uploadMedia } from './media.service.js';
 
 export const mediaRoutes = [
@@ -27,9 +33,10 @@ export const mediaRoutes = [
     summary: 'Returns a stored image; its unguessable URL is the permission',
     access: 'public',
     params: mediaKeyParamsSchema,
+    query: mediaQuerySchema,
     contentType: 'image/jpeg',
-    handler: async ({ context, params }) => ({
-      body: await getMediaFile(context, params.key),
+    handler: async ({ context, params, query }) => ({
+      body: await getMediaFile(context, params.key, query.token),
       headers: { 'Cache-Control': 'private, max-age=31536000, immutable' },
     }),
   }),

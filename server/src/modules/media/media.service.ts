@@ -3,10 +3,10 @@ import type { Context } from '../../context.js';
 import { ApiError, createFieldError } from '../../http/apiError.js';
 import type { RateLimit } from '../../http/rateLimiter.js';
 import { HOUR_SECONDS } from '../../utils/duration.js';
-import { insertMedia } from './media.repository.js';
+import { findMediaState, insertMedia } from './media.repository.js';
 import type { Media } from './media.schemas.js';
 import { readMediaFile, writeMediaFiles } from './mediaFiles.js';
-import { toImage } from './mediaUrls.js';
+import { getMediaId, isValidMediaToken, toImage } from './mediaUrls.js';
 import { processImage } from './processImage.js';
 
 export const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxCount: 300, windowSeconds: HOUR_SECONDS };
@@ -36,8 +36,11 @@ export async function uploadMedia(
   return { id: media.id, ...toImage(context.config, media) };
 }
 
-export async function getMediaFile(context: Context, key: string): Promise<Buffer> {
-  const file = await readMediaFile(context.mediaStorage, key);
+export async function getMediaFile(context: Context, key: string, token = ''): Promise<Buffer> {
+  const mediaId = getMediaId(key);
+  const media = await findMediaState(context.database, mediaId);
+  const isReadable = media && (!media.isHidden || isValidMediaToken(context.config, mediaId, token));
+  const file = isReadable && (await readMediaFile(context.mediaStorage, key));
   if (!file) {
     throw new ApiError('not_found', `key ${key} does not exist`);
   }

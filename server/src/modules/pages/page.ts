@@ -13,6 +13,7 @@ export interface WebPage {
   /** Follows the description. page.css styles forms, `.button`, `.code`, `.notice` and `.error`. */
   content?: Html;
   status?: number;
+  retryAfterSeconds?: number;
 }
 
 export function getPageLanguage(request: Request): Language {
@@ -26,6 +27,7 @@ export function createPageReply({
   imageUrl,
   content,
   status,
+  retryAfterSeconds,
 }: WebPage): FileReply {
   const page = html`<!doctype html>
     <html lang="${language}">
@@ -52,5 +54,9 @@ export function createPageReply({
         </main>
       </body>
     </html>`;
-  return { body: page.markup, status, headers: { 'Content-Language': language } };
+  const headers = {
+    'Content-Language': language,
+    ...(retryAfterSeconds && { 'Retry-After': String(retryAfterSeconds) }),
+  };
+  return { body: page.markup, status, headers };
 }

@@ -7,7 +7,7 @@ import type { Photo } from './places.schemas.js';
 export function toPhoto(config: Config, row: PhotoRow): Photo {
   return {
     ...row,
-    ...toImage(config, row.media),
+    ...toImage(config, row.media, row.isHidden),
     mediaId: row.media.id,
     author: toAuthor(config, row.author),
   };

@@ -23,9 +23,7 @@ export const conditionSchema = z
 export const placeStatusSchema = z
   .enum(['pending', 'approved', 'rejected', 'withdrawn', 'hidden', 'removed'])
   .meta({ id: 'PlaceStatus' });
-export const photoStatusSchema = z
-  .enum(['pending', 'approved', 'rejected', 'hidden'])
-  .meta({ id: 'PhotoStatus' });
+const photoStatusSchema = z.enum(['pending', 'approved', 'rejected', 'hidden']).meta({ id: 'PhotoStatus' });
 export const latSchema = z.number().min(-90).max(90);
 export const lngSchema = z.number().min(-180).max(180);
 
@@ -103,7 +101,6 @@ export const placeSchema = placeSummarySchema
 export type CategoryId = z.infer<typeof categoryIdSchema>;
 export type Condition = z.infer<typeof conditionSchema>;
 export type PlaceStatus = z.infer<typeof placeStatusSchema>;
-export type PhotoStatus = z.infer<typeof photoStatusSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 export type PlaceSummary = z.infer<typeof placeSummarySchema>;
 export type LockedPlace = z.infer<typeof lockedPlaceSchema>;

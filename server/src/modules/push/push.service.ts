@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import type { Member } from '../auth/viewer.js';
 import { findNotification } from '../notifications/notifications.service.js';
-import { getUser } from '../users/users.service.js';
+import { requireUser } from '../users/users.service.js';
 import { deleteDevice, findDeviceTokens, upsertDevice } from './push.repository.js';
 import type { PushRegistration } from './push.schemas.js';
 import { getPushText } from './pushText.js';
@@ -30,9 +30,8 @@ export async function deliverPush(
   if (!pushSender || !(await findDeviceTokens(database, userId)).includes(apnsToken)) {
     return;
   }
-  const { language, role, isPro } = await getUser(context, userId);
-  const isReviewer = role === 'reviewer';
-  const viewer = { userId, isReviewer, hasFullAccess: isPro || isReviewer };
+  const { language, role, hasFullAccess } = await requireUser(database, userId);
+  const viewer = { userId, isReviewer: role === 'reviewer', hasFullAccess };
   const notification = await findNotification(context, viewer, notificationId);
   if (!notification || notification.isRead || notification.dismissed || notification.isTargetGone) {
     return;

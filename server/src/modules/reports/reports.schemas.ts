@@ -34,6 +34,5 @@ export const reportSchema = reportInputSchema
   .meta({ id: 'Report' });
 
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
-export type ReportReason = z.infer<typeof reportReasonSchema>;
 export type ReportInput = z.infer<typeof reportInputSchema>;
 export type Report = z.infer<typeof reportSchema>;

@@ -1,10 +1,10 @@
 import { runTransaction, type Context } from '../../context.js';
 import { publishEvent } from '../../events/publishEvent.js';
-import { ApiError } from '../../http/apiError.js';
 import type { Member } from '../auth/viewer.js';
 import { findPhotosByIds, findPlacePhotos } from '../places/photos.repository.js';
 import { updateSubmissionStatus } from '../submissions/submissions.repository.js';
-import { findUser, updateUser } from '../users/users.repository.js';
+import { updateUser } from '../users/users.repository.js';
+import { requireUser } from '../users/users.service.js';
 import { insertAuditEntry } from './auditLog.repository.js';
 import { lockForDecision, requireOtherAuthor } from './decision.service.js';
 import { deletePhoto, deletePlaceContent } from './moderation.repository.js';
@@ -49,9 +49,7 @@ export function setSuspension(
 ): Promise<void> {
   return runTransaction(context, async ({ database }) => {
     requireOtherAuthor(reviewer, userId);
-    if (!(await findUser(database, userId))) {
-      throw new ApiError('not_found', `userId ${userId} does not exist`);
-    }
+    await requireUser(database, userId);
     await updateUser(database, userId, { suspendedAt: suspension.isSuspended ? new Date() : null });
     const action = suspension.isSuspended ? 'suspendMember' : 'reinstateMember';
     await insertAuditEntry(database, reviewer.userId, action, { id: userId, placeId: null }, suspension);

@@ -40,7 +40,7 @@ async function loadReviewItems(
     const place = listedPlace && !listedPlace.locked ? listedPlace : null;
     const images = photos
       .filter(photo => photo.photoSubmissionId === row.id)
-      .map(photo => toImage(config, photo.media));
+      .map(photo => toImage(config, photo.media, photo.isHidden));
     const report = reports.find(reportCase => reportCase.id === row.id) ?? null;
     return {
       ...row,

@@ -58,7 +58,7 @@ export const placeEditSchema = placeInputSchema
 export const placeChangesSchema = placeFieldsSchema.partial().meta({ id: 'PlaceChanges' });
 export const photosInputSchema = z.object({ photos: photoListSchema }).meta({ id: 'PhotosInput' });
 
-export const factChangesSchema = placeFactsSchema.partial().meta({ id: 'FactChanges' });
+const factChangesSchema = placeFactsSchema.partial().meta({ id: 'FactChanges' });
 export const updateInputSchema = z
   .object({
     changes: factChangesSchema.refine(changes => Object.keys(changes).length > 0, 'must change a field'),
@@ -109,7 +109,6 @@ export type PhotoInput = z.infer<typeof photoInputSchema>;
 export type PlaceInput = z.infer<typeof placeInputSchema>;
 export type PlaceEdit = z.infer<typeof placeEditSchema>;
 export type PlaceChanges = z.infer<typeof placeChangesSchema>;
-export type FactChanges = z.infer<typeof factChangesSchema>;
 export type UpdateInput = z.infer<typeof updateInputSchema>;
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 export type NearbyPlace = z.infer<typeof nearbyPlaceSchema>;

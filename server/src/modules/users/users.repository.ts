@@ -2,7 +2,11 @@ import sql, { type Sql } from 'sql-template-tag';
 import { createAssignments } from '../../database/assignments.js';
 import { queryFirstRow, queryOneRow, type Database } from '../../database/database.js';
 import type { Language } from '../../i18n/language.js';
-import { isProExpression, proUntilExpression } from '../subscriptions/subscriptions.repository.js';
+import {
+  hasFullAccessExpression,
+  isProExpression,
+  proUntilExpression,
+} from '../subscriptions/subscriptions.repository.js';
 import type { AuthorRow } from './author.js';
 import type { Role } from './users.schemas.js';
 
@@ -14,6 +18,7 @@ export interface UserRow extends AuthorRow {
   inviteCode: string;
   blockedUserIds: string[];
   isPro: boolean;
+  hasFullAccess: boolean;
   proUntil: string | null;
   termsAccepted: boolean;
   isSuspended: boolean;
@@ -54,6 +59,7 @@ export function findUser(database: Database, userId: string): Promise<UserRow | 
       SELECT id, email, display_name, avatar_media_id, language, role, xp, invite_code, created_at,
         terms_accepted_at IS NOT NULL AS terms_accepted, suspended_at IS NOT NULL AS is_suspended,
         ${isProExpression} AS is_pro, ${proUntilExpression} AS pro_until,
+        ${hasFullAccessExpression} AS has_full_access,
         ARRAY(SELECT blocked_user_id FROM user_block WHERE user_id = app_user.id ORDER BY 1) AS blocked_user_ids
       FROM app_user WHERE id = ${userId}`,
   );

@@ -34,8 +34,7 @@ export async function requireUser(database: Database, userId: string): Promise<U
 
 export async function getUser({ database, config }: Context, userId: string): Promise<User> {
   const user = await requireUser(database, userId);
-  const proToken =
-    user.isPro || user.role === 'reviewer' ? createAnonymousProToken(config.TOKEN_SECRET) : undefined;
+  const proToken = user.hasFullAccess ? createAnonymousProToken(config.TOKEN_SECRET) : undefined;
   return {
     ...user,
     ...toAuthor(config, user),

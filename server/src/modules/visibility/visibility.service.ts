@@ -8,7 +8,7 @@ import type { ListedPlace, LockedPlace, PlaceSummary } from '../places/places.sc
 import { findListedPlaces, type PlaceSummaryRow } from './visibility.repository.js';
 
 export function toPlaceSummary(config: Config, row: PlaceSummaryRow): PlaceSummary {
-  return { ...row, locked: false, cover: row.cover && toImage(config, row.cover) };
+  return { ...row, locked: false, cover: row.cover && toImage(config, row.cover, row.status === 'hidden') };
 }
 
 function toLockedPlace({ id, obfuscatedLat, obfuscatedLng, cover }: PlaceSummaryRow): LockedPlace {
