@@ -49,16 +49,10 @@ import { useAppSelector } from '../store/hooks';
 import { selectUserId } from '../store/sessionSlice';
 import { selectIsOnboarded } from '../store/settingsSlice';
 import { DrawerNavigator } from './drawer/DrawerNavigator';
+import { getPresentationOptions } from './getPresentationOptions';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
-
-/** For routes that draw their own backdrop, such as a `RouteSheet`. */
-const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
-  presentation: 'transparentModal',
-  animation: 'fade',
-  contentStyle: { backgroundColor: 'transparent' },
-};
 
 /** For screens with horizontal swipes. From iOS 26, the back gesture otherwise starts anywhere. */
 const EDGE_BACK_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
@@ -74,50 +68,51 @@ export function RootNavigator(): React.JSX.Element {
     <Stack.Navigator
       initialRouteName={isOnboarded ? 'Main' : 'Onboarding'}
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route, navigation }) => ({
+        headerShown: false,
+        ...getPresentationOptions(route, navigation.getState().routes),
+      })}
     >
       <Stack.Screen name="Comments" component={CommentsScreen} />
       <Stack.Screen name="DrawRegion" component={DrawRegionScreen} />
+      <Stack.Screen name="Language" component={LanguageScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Main" component={DrawerNavigator} />
       <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
       <Stack.Screen name="OfflineRegions" component={OfflineRegionsScreen} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'none' }} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
       <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="SharedPlace" component={SharedPlaceScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen
         name="ThenAndNow"
         component={ThenAndNowScreen}
-        options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+        options={{ animation: 'fade', gestureEnabled: false }}
       />
 
       {/* These screens close when the account changes. Their drafts stay with the account that wrote them. */}
       <Stack.Group navigationKey={userId ?? undefined}>
         <Stack.Screen name="Achievements" component={AchievementsScreen} />
-        <Stack.Screen name="AddPhotos" component={AddPhotosScreen} options={OVERLAY_OPTIONS} />
-        <Stack.Screen name="AddToTour" component={AddToTourScreen} options={OVERLAY_OPTIONS} />
+        <Stack.Screen name="AddPhotos" component={AddPhotosScreen} />
+        <Stack.Screen name="AddToTour" component={AddToTourScreen} />
         <Stack.Screen name="AddTourPlaces" component={AddTourPlacesScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
-        <Stack.Screen name="BadgeCelebration" component={BadgeCelebrationScreen} options={OVERLAY_OPTIONS} />
-        <Stack.Screen name="EditTour" component={EditTourScreen} options={OVERLAY_OPTIONS} />
-        <Stack.Screen
-          name="JoinTour"
-          component={JoinTourScreen}
-          options={OVERLAY_OPTIONS}
-          getId={({ params }) => params?.code}
-        />
+        <Stack.Screen name="BadgeCelebration" component={BadgeCelebrationScreen} />
+        <Stack.Screen name="EditTour" component={EditTourScreen} />
+        <Stack.Screen name="JoinTour" component={JoinTourScreen} getId={({ params }) => params?.code} />
         <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
-        <Stack.Screen name="NewTour" component={NewTourScreen} options={OVERLAY_OPTIONS} />
+        <Stack.Screen name="NewTour" component={NewTourScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} options={EDGE_BACK_OPTIONS} />
-        <Stack.Screen name="Report" component={ReportScreen} options={OVERLAY_OPTIONS} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="ReviewDetail" component={ReviewDetailScreen} options={EDGE_BACK_OPTIONS} />
         <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
         <Stack.Screen name="RevisePlace" component={RevisePlaceScreen} options={EDGE_BACK_OPTIONS} />
@@ -127,12 +122,6 @@ export function RootNavigator(): React.JSX.Element {
         <Stack.Screen name="SuggestUpdate" component={SuggestUpdateScreen} />
         <Stack.Screen name="TourDetail" component={TourDetailScreen} />
         <Stack.Screen name="TourMap" component={TourMapScreen} />
-      </Stack.Group>
-
-      <Stack.Group screenOptions={OVERLAY_OPTIONS}>
-        <Stack.Screen name="Language" component={LanguageScreen} />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'none' }} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -7,7 +7,7 @@ interface RouteSheetProps extends Omit<SheetContentProps, 'onClose'> {
   onClose?: () => void;
 }
 
-/** The root of a route whose `presentation` is a transparent modal. */
+/** The root of a route that `getPresentationOptions` presents as an overlay. */
 export function RouteSheet({ onClose, ...contentProps }: RouteSheetProps): React.JSX.Element {
   const navigation = useNavigation();
   const closeRoute = onClose ?? navigation.goBack;
