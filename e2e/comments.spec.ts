@@ -124,9 +124,9 @@ test("a blocked member's posts leave the comments and the cached feed", async ({
   await page.getByRole('tab', { name: 'Feed' }).tap();
   await page.getByRole('radio', { name: 'Questions' }).tap();
   await page.getByRole('button', { name: 'Open the comments on St. Orla Sanatorium' }).tap();
+  await page.getByRole('button', { name: 'Options for the comment by Élise Varenne' }).tap();
   await page.route(/\/(feed|comments)(\?|$)/, route => route.abort());
 
-  await page.getByRole('button', { name: 'Options for the comment by Élise Varenne' }).tap();
   await page.getByRole('button', { name: 'Block Élise Varenne' }).tap();
   await page.getByRole('button', { name: 'Block', exact: true }).tap();
   await expect(page.getByText('This comment is hidden.')).toBeVisible();

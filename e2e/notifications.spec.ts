@@ -4,12 +4,7 @@ import type { ListNotificationsApiResponse } from '../src/api/generatedApi';
 import type { ApiClient } from './support/ApiClient';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-import {
-  extendUndoPeriod,
-  getNotificationRow,
-  insertBadgeNotifications,
-  postReplies,
-} from './support/notifications';
+import { getNotificationRow, insertBadgeNotifications, postReplies } from './support/notifications';
 
 const REPLIES = ['The boiler room.', 'The lamp room.', 'The pay office.'];
 const ROW_MARGIN = 16;
@@ -81,7 +76,7 @@ test('a swiped row stays dismissed after a restart during the undo period', asyn
 
 test('Undo restores the rows of swipes in both directions', async ({ api, app, page }) => {
   await openReplies(api, app);
-  await extendUndoPeriod(page);
+  await app.extendUndoPeriod();
   await app.touch.swipe(getNotificationRow(page, 'The boiler room.'), { x: 190 });
   await app.touch.swipe(getNotificationRow(page, 'The pay office.'), { x: -190 });
   await expect(page.getByText('2 notifications dismissed')).toBeVisible();

@@ -98,6 +98,7 @@ test('Move up saves the order without a drag', async ({ app, api, page }) => {
 
 test('Undo returns a removed place to its position', async ({ app, api, page }) => {
   const getPlaceNames = await openOwnTour(app, api);
+  await app.extendUndoPeriod();
   await tapButton(page, `Move or remove ${HALVORN}`);
   await tapButton(page, 'Remove from tour');
 

@@ -1,6 +1,9 @@
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/submitForm';
 
+const CHALLENGES_URL = /\/challenges$/;
+const LEADERBOARD_URL = /\/leaderboard\?/;
+
 test('achievements', async ({ api, app, page }) => {
   await app.open({ session: await api.getSeededAccount('member') });
   await app.navigate('Achievements');
@@ -34,4 +37,26 @@ test('badge celebration', async ({ api, app, page }) => {
   await app.open({ session, keepsCelebrations: true });
   await expect(page.getByRole('heading', { name: 'First Find' })).toBeVisible();
   await app.captureScreenshots('badge-celebration');
+});
+
+test('achievements loading, failed and empty', async ({ api, app, page }) => {
+  await app.open({ session: await api.createAccount('member', 'Ida Brandt') });
+  await page.route(CHALLENGES_URL, route => route.fulfill({ status: 500 }));
+  await app.navigate('Achievements');
+  await expect(page.getByText('Achievements didn’t load')).toBeVisible();
+  await app.captureScreenshots('achievements-error');
+  await page.route(CHALLENGES_URL, () => undefined);
+  await getButton(page, 'Try again').tap();
+  await app.captureScreenshots('achievements-loading');
+
+  await page.route(LEADERBOARD_URL, () => undefined);
+  await page.getByRole('radio', { name: 'Leaderboard' }).tap();
+  await app.captureScreenshots('leaderboard-loading');
+  await page.route(LEADERBOARD_URL, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), items: [] } });
+  });
+  await page.getByRole('radio', { name: 'All time' }).tap();
+  await expect(page.getByText('Nobody has earned XP yet')).toBeVisible();
+  await app.captureScreenshots('leaderboard-empty');
 });

@@ -1,7 +1,7 @@
 import type { Session } from '../../dev/presetApp';
 import type { ApiClient } from '../support/ApiClient';
 import { expect, test } from '../support/fixtures';
-import { extendUndoPeriod, getNotificationRow } from '../support/notifications';
+import { getNotificationRow } from '../support/notifications';
 
 /** Gives a new account a notification of each type, about seeded places. */
 async function createNotifiedAccount(api: ApiClient): Promise<Session> {
@@ -41,7 +41,7 @@ test('notifications', async ({ api, app, page }) => {
   await app.captureScreenshots('notifications');
 
   await app.touch.swipe(row, { x: -115 }, () => app.captureScreenshots('notifications-swipe'));
-  await extendUndoPeriod(page);
+  await app.extendUndoPeriod();
   await app.touch.swipe(row, { x: -185 }, () => app.captureScreenshots('notifications-threshold'));
   await app.captureScreenshots('notifications-undo');
   await page.getByRole('button', { name: 'Undo' }).tap();

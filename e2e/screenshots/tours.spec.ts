@@ -103,3 +103,29 @@ test('tours after Pro has ended, and offline on a small phone', async ({ app, ap
   await tapButton(page, 'Stillgelegte');
   await app.captureScreenshots('tours-offline');
 });
+
+test('tours detail while loading, without places and after its deletion', async ({ app, api, page }) => {
+  const session = await api.createAccount('member', 'Ida Brandt');
+  const { id: tourId } = await api.createTour(session, 'End of the Line');
+  await app.open({ session });
+  await page.route(
+    `${api.url}/tours/${tourId}`,
+    async route => {
+      await app.captureScreenshots('tours-detail-loading');
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await app.navigate('TourDetail', { tourId });
+  await page.getByText('No places yet').waitFor({ timeout: 60_000 });
+  await app.captureScreenshots('tours-detail-empty');
+  await tapButton(page, 'New code');
+  await app.captureScreenshots('tours-new-code');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Add a place');
+  await app.captureScreenshots('tours-add-places-prompt');
+  await api.send('DELETE', `/tours/${tourId}`, session);
+  await app.navigate('TourMap', { tourId });
+  await expect(page.getByText('This tour is gone').last()).toBeVisible();
+  await app.captureScreenshots('tours-detail-gone');
+});

@@ -31,17 +31,20 @@ const IMAGE_TIMEOUT_MS = 20_000;
 /** Operates the app on one simulated device. */
 export class AppDriver {
   readonly touch: Touchscreen;
-  readonly consoleErrors: string[] = [];
+  readonly consoleProblems: string[] = [];
   private readonly pendingRequests = new Set<Request>();
   private readonly previewUrl = `http://localhost:${getPorts().preview}`;
 
   constructor(readonly page: Page) {
     this.touch = new Touchscreen(page);
-    page.on('pageerror', error => this.consoleErrors.push(error.stack ?? error.message));
+    page.on('pageerror', error => this.consoleProblems.push(error.stack ?? error.message));
     page.on('console', message => {
       // Chromium logs each refused or failed request, which the app handles.
-      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
-        this.consoleErrors.push(message.text());
+      if (
+        ['error', 'warning'].includes(message.type()) &&
+        !message.text().startsWith('Failed to load resource')
+      ) {
+        this.consoleProblems.push(message.text());
       }
     });
     page.on('request', request => this.pendingRequests.add(request));
@@ -119,6 +122,17 @@ export class AppDriver {
   async pickPhotos(control: Locator, filePaths: string[]): Promise<void> {
     const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), control.tap()]);
     await fileChooser.setFiles(filePaths);
+  }
+
+  /** Keeps the snackbar's timer from expiring on a slow machine. */
+  async extendUndoPeriod(): Promise<void> {
+    await this.page.evaluate(() => {
+      const { setTimeout } = window;
+      Object.assign(window, {
+        setTimeout: (callback: () => void, delay = 0) =>
+          setTimeout(callback, delay >= 5000 ? 600_000 : delay),
+      });
+    });
   }
 
   getSystemActions(): Promise<SystemAction[]> {

@@ -10,6 +10,8 @@ type Stroke = [start: Point, end: Point];
 
 const STEP_COUNT = 12;
 const LONG_PRESS_MS = 700;
+/** Velocity trackers discard the samples before a pause of more than 40 ms. */
+const VELOCITY_RESET_MS = 60;
 
 async function getCenter(target: Target): Promise<Point> {
   if ('x' in target) {
@@ -93,7 +95,8 @@ export class Touchscreen {
         type: 'touchMove',
         touchPoints: getTouchPoints(step / STEP_COUNT),
       });
-      await this.waitInPage(0);
+      // A velocity would depend on the machine's load, so only the distance of a stroke counts.
+      await this.waitInPage(step >= STEP_COUNT - 1 ? VELOCITY_RESET_MS : 0);
     }
     await this.waitInPage(holdMs);
     await beforeRelease?.();

@@ -3,7 +3,7 @@ import { ApiClient } from './ApiClient';
 import { AppDriver } from './AppDriver';
 
 interface Fixtures {
-  /** The device that shows `page`. A console error on it fails the test. */
+  /** The device that shows `page`. A console error or warning on it fails the test. */
   app: AppDriver;
   /** Another device, with storage of its own. */
   secondApp: AppDriver;
@@ -14,14 +14,14 @@ export const test = baseTest.extend<Fixtures>({
   app: async ({ page }, provide) => {
     const app = new AppDriver(page);
     await provide(app);
-    expect(app.consoleErrors).toEqual([]);
+    expect(app.consoleProblems).toEqual([]);
   },
   secondApp: async ({ browser }, provide) => {
     const context = await browser.newContext();
     const app = new AppDriver(await context.newPage());
     await provide(app);
     await context.close();
-    expect(app.consoleErrors).toEqual([]);
+    expect(app.consoleProblems).toEqual([]);
   },
   api: ({}, provide) => provide(new ApiClient()),
 });

@@ -19,16 +19,6 @@ export function getNotificationRow(page: Page, text: string): Locator {
   return page.getByRole('button', { name: text });
 }
 
-/** Keeps the snackbar's timer from expiring on a slow machine. */
-export async function extendUndoPeriod(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    const { setTimeout } = window;
-    Object.assign(window, {
-      setTimeout: (callback: () => void, delay = 0) => setTimeout(callback, delay >= 5000 ? 600_000 : delay),
-    });
-  });
-}
-
 export async function insertBadgeNotifications(
   api: ApiClient,
   recipient: Session,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useBlockMemberMutation, type Author } from '../api/generatedApi';
 import { useSignInGate } from '../auth/useSignInGate';
 import { useConfirm } from '../components/common/useConfirm';
-import { useErrorMessage } from '../components/common/useErrorMessage';
+import { useErrorSnackbar } from '../components/common/useErrorSnackbar';
 import { useSnackbar } from '../components/common/useSnackbar';
 
 type NamedMember = Pick<Author, 'id' | 'displayName'>;
@@ -13,7 +13,7 @@ export function useBlockMember(): (member: NamedMember) => void {
   const { requireSignIn } = useSignInGate();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorSnackbar();
   const [blockMember] = useBlockMemberMutation();
 
   async function confirmAndBlock({ id, displayName: name }: NamedMember): Promise<void> {
@@ -25,11 +25,11 @@ export function useBlockMember(): (member: NamedMember) => void {
     });
     if (isConfirmed) {
       const { error } = await blockMember({ id });
-      showSnackbar(
-        error
-          ? { message: getErrorMessage(error), icon: 'alert-circle-outline' }
-          : { message: t('block.blocked', { name }) },
-      );
+      if (error) {
+        showError(error);
+      } else {
+        showSnackbar({ message: t('block.blocked', { name }) });
+      }
     }
   }
 

@@ -5,17 +5,15 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { Banner } from './Banner';
 
 interface OfflineBannerProps {
-  /** When the shown content was cached, in epoch milliseconds. */
+  /** When the shown content was cached, in epoch milliseconds. Set only while the server is unreachable. */
   savedAt?: number | null;
-  /** Defaults to whether the device is offline. Pass `true` when only the server is unreachable. */
-  isVisible?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function OfflineBanner({ savedAt, isVisible, style }: OfflineBannerProps): React.JSX.Element | null {
+export function OfflineBanner({ savedAt, style }: OfflineBannerProps): React.JSX.Element | null {
   const { t } = useTranslation('common');
   const isOnline = useIsOnline();
-  if (!(isVisible ?? !isOnline)) {
+  if (isOnline && !savedAt) {
     return null;
   }
   const message = savedAt ? t('offline.messageWithTime', { time: new Date(savedAt) }) : t('offline.message');

@@ -1,18 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSignInGate } from '../../auth/useSignInGate';
+import { useUnreadCount } from '../../hooks/useUnreadCount';
 import { CountBadge } from '../common/CountBadge';
 import { IconButton } from '../common/IconButton';
 
 interface BellButtonProps {
-  unreadCount: number;
-  onPress: () => void;
   /** Uses the size and shadow of the map controls. */
   isFloating?: boolean;
 }
 
-export function BellButton({ unreadCount, onPress, isFloating }: BellButtonProps): React.JSX.Element {
+export function BellButton({ isFloating }: BellButtonProps): React.JSX.Element {
   const { t } = useTranslation('common');
+  const navigation = useNavigation();
+  const { requireSignIn } = useSignInGate();
+  const unreadCount = useUnreadCount();
   const label =
     unreadCount > 0 ? t('header.unreadNotifications', { count: unreadCount }) : t('header.notifications');
   return (
@@ -21,7 +25,7 @@ export function BellButton({ unreadCount, onPress, isFloating }: BellButtonProps
       label={label}
       variant={isFloating ? 'floating' : 'card'}
       size={isFloating ? 52 : undefined}
-      onPress={onPress}
+      onPress={() => requireSignIn('notifications', () => navigation.navigate('Notifications'))}
     >
       <CountBadge count={unreadCount} style={styles.badge} />
     </IconButton>

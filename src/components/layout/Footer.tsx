@@ -2,6 +2,7 @@ import React, { type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, useTheme, type Theme } from '../../styles';
+import { useBottomBarLayout } from './useBottomBarLayout';
 
 interface FooterProps {
   children: ReactNode;
@@ -13,8 +14,12 @@ export function Footer({ children, style }: FooterProps): React.JSX.Element {
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
+  const handleLayout = useBottomBarLayout();
   return (
-    <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.space12) }, style]}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.space12) }, style]}
+    >
       {children}
     </View>
   );

@@ -1,14 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import React, { useContext, useReducer, type ReactNode } from 'react';
+import React, { useCallback, useContext, useReducer, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmSheet } from '../common/ConfirmSheet';
-import { OverlayStateContext, SheetCountContext } from '../common/overlayContexts';
+import { BottomBarContext, OverlayStateContext, SheetCountContext } from '../common/overlayContexts';
 import { Snackbar } from '../common/Snackbar';
 
-/** Keeps the snackbar above a tab bar or a footer. */
-const SNACKBAR_BOTTOM_OFFSET = 76;
+const SNACKBAR_GAP = 8;
 
 interface ScreenOverlaysProps {
   children: ReactNode;
@@ -22,24 +21,32 @@ export function ScreenOverlays({ children }: ScreenOverlaysProps): React.JSX.Ele
   const { confirmation, snackbar } = useContext(OverlayStateContext);
   const isFocused = useIsFocused();
   const [sheetCount, changeSheetCount] = useReducer((count: number, change: number) => count + change, 0);
-  const insets = useSafeAreaInsets();
+  const [heightByBarId, setHeightByBarId] = useState<Record<string, number>>({});
+  const setBarHeight = useCallback(
+    (barId: string, height: number) => setHeightByBarId(heights => ({ ...heights, [barId]: height })),
+    [],
+  );
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, SNACKBAR_GAP, ...Object.values(heightByBarId));
+
   return (
     <View style={styles.screen}>
       <SheetCountContext.Provider value={changeSheetCount}>
-        <PortalProvider>
-          {/* Android has no modal views, so TalkBack would otherwise reach the screen behind a sheet. */}
-          <View
-            collapsable={false}
-            importantForAccessibility={sheetCount > 0 ? 'no-hide-descendants' : 'auto'}
-            style={styles.screen}
-          >
-            {children}
-          </View>
-          {isFocused && confirmation && <ConfirmSheet {...confirmation} />}
-        </PortalProvider>
+        <BottomBarContext.Provider value={setBarHeight}>
+          <PortalProvider>
+            {/* Android has no modal views, so TalkBack would otherwise reach the screen behind a sheet. */}
+            <View
+              collapsable={false}
+              importantForAccessibility={sheetCount > 0 ? 'no-hide-descendants' : 'auto'}
+              style={styles.screen}
+            >
+              {children}
+            </View>
+            {isFocused && confirmation && <ConfirmSheet {...confirmation} />}
+          </PortalProvider>
+        </BottomBarContext.Provider>
       </SheetCountContext.Provider>
       {isFocused && snackbar && (
-        <View style={[styles.snackbar, { bottom: insets.bottom + SNACKBAR_BOTTOM_OFFSET }]}>
+        <View style={[styles.snackbar, { bottom: bottomInset + SNACKBAR_GAP }]}>
           <Snackbar key={snackbar.expiresAt} {...snackbar} />
         </View>
       )}

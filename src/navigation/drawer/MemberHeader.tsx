@@ -4,11 +4,11 @@ import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import type { SessionUser } from '../../store/sessionSlice';
+import { getLevelProgress } from '../../utils/getLevelProgress';
 
 export function MemberHeader({ user }: { user: SessionUser }): React.JSX.Element {
   const { t } = useTranslation('navigation');
-  const { xp, levelStartXp, nextLevelXp } = user;
-  const progress = (xp - levelStartXp) / (nextLevelXp - levelStartXp);
+  const { xp, nextLevelXp } = user;
   return (
     <View style={styles.header}>
       <Avatar user={user} size={64} />
@@ -21,7 +21,7 @@ export function MemberHeader({ user }: { user: SessionUser }): React.JSX.Element
           {t('drawer.xp', { xp, nextLevelXp })}
         </AppText>
       </View>
-      <ProgressBar progress={progress} label={t('drawer.levelProgress')} height={6} />
+      <ProgressBar progress={getLevelProgress(user)} label={t('drawer.levelProgress')} height={6} />
     </View>
   );
 }

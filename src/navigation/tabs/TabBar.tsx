@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSignInGate } from '../../auth/useSignInGate';
 import { IconButton } from '../../components/common/IconButton';
+import { useBottomBarLayout } from '../../components/layout/useBottomBarLayout';
 import { type Theme, useStyles } from '../../styles';
 import type { TabParamList } from '../routes';
 import { TabButton } from './TabButton';
@@ -11,6 +12,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.
   const { t } = useTranslation('navigation');
   const styles = useStyles(createStyles);
   const { requireSignIn } = useSignInGate();
+  const handleLayout = useBottomBarLayout();
 
   function selectTab(name: keyof TabParamList): void {
     // `useScrollToTop` listens to this event.
@@ -26,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): React.
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" onLayout={handleLayout} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {renderTab('Map')}
       {renderTab('Discover')}
       <View style={styles.addSlot}>

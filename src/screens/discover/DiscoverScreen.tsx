@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/common/Banner';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
-import { ConnectedTabHeader } from '../../components/layout/ConnectedTabHeader';
+import { TabHeader } from '../../components/layout/TabHeader';
 import { Screen } from '../../components/layout/Screen';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { FeaturedCard } from './components/FeaturedCard';
 import { FilterChips } from './components/FilterChips';
 import { GridSkeleton } from './components/GridSkeleton';
@@ -24,7 +23,6 @@ import { useLocationAction } from './hooks/useLocationAction';
 export function DiscoverScreen(): React.JSX.Element {
   const { t } = useTranslation(['discover', 'common']);
   const { position } = useDeviceLocation();
-  const isOnline = useIsOnline();
   const isLocationRefused = useLocationAction() !== null;
   const [chosenFilter, setChosenFilter] = useState(DEFAULT_FILTER);
   const filter: DiscoverFilter = isLocationRefused ? { ...chosenFilter, scope: 'everywhere' } : chosenFilter;
@@ -52,7 +50,7 @@ export function DiscoverScreen(): React.JSX.Element {
 
   return (
     <Screen>
-      <ConnectedTabHeader title={t('title')} overline={getOverline()} />
+      <TabHeader title={t('title')} overline={getOverline()} />
       {!isLocationRefused && <ScopeControl filter={filter} onChange={changeFilter} />}
       {isNearby && !position ? (
         <NoPosition onShowEverywhere={() => changeFilter({ scope: 'everywhere' })} />
@@ -67,11 +65,7 @@ export function DiscoverScreen(): React.JSX.Element {
           >
             {items => (
               <PhotoGrid key={listKey} items={items} list={list} onRefresh={refreshScreen}>
-                <OfflineBanner
-                  isVisible={!isOnline || list.savedAt !== null}
-                  savedAt={list.savedAt}
-                  style={styles.banner}
-                />
+                <OfflineBanner savedAt={list.savedAt} style={styles.banner} />
                 {chosenFilter.scope !== filter.scope && (
                   <Banner
                     tone="info"

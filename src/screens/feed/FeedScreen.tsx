@@ -4,7 +4,7 @@ import type { FeedItemType } from '../../api/generatedApi';
 import { useSession } from '../../auth/useSession';
 import { useSignInGate } from '../../auth/useSignInGate';
 import { EmptyState } from '../../components/common/EmptyState';
-import { ConnectedTabHeader } from '../../components/layout/ConnectedTabHeader';
+import { TabHeader } from '../../components/layout/TabHeader';
 import { Screen } from '../../components/layout/Screen';
 import { FeedFilter } from './components/FeedFilter';
 import { FeedList } from './components/FeedList';
@@ -17,7 +17,7 @@ export function FeedScreen(): React.JSX.Element {
 
   return (
     <Screen>
-      <ConnectedTabHeader title={t('title')} overline={t('overline')} />
+      <TabHeader title={t('title')} overline={t('overline')} />
       {user ? (
         <>
           <FeedFilter type={type} onChange={setType} />

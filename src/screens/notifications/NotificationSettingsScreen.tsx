@@ -32,7 +32,7 @@ export function NotificationSettingsScreen(): React.JSX.Element {
             <OfflineBanner />
             <PermissionBanner />
             <SectionHeader variant="overline" title={t('settings.heading')} style={styles.heading} />
-            <Card padding="none" style={styles.card}>
+            <Card padding="rows">
               <RowGroup>
                 {NOTIFICATION_TYPES.map(type => (
                   <Switch
@@ -60,7 +60,7 @@ export function NotificationSettingsScreen(): React.JSX.Element {
 const styles = StyleSheet.create({
   content: { gap: 10, padding: 16, paddingTop: 8 },
   heading: { marginTop: 10, paddingHorizontal: 4 },
-  card: { paddingHorizontal: 16, paddingVertical: 4 },
+
   row: { paddingVertical: 12 },
   footer: { paddingHorizontal: 4 },
 });

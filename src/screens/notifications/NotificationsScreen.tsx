@@ -23,7 +23,7 @@ const MAX_EXACT_COUNT = 99;
 export function NotificationsScreen({ navigation }: RootScreenProps<'Notifications'>): React.JSX.Element {
   const { t } = useTranslation('notifications');
   const { exitingIds, dismissOne, dismissAll, markOneRead, markAllRead } = useNotificationActions();
-  const { query, savedAt, ...paging } = useNotificationList(exitingIds);
+  const query = useNotificationList(exitingIds);
   const openNotification = useOpenNotification();
   const unreadCount = useUnreadCount();
   const [selectedNotification, setSelectedNotification] = useState<Notification | null>(null);
@@ -54,7 +54,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
           </>
         }
       />
-      <OfflineBanner isVisible={savedAt !== null} savedAt={savedAt} style={styles.banner} />
+      {query.data && <OfflineBanner savedAt={query.savedAt} style={styles.banner} />}
       <QueryBoundary
         query={query}
         errorTitle={t('errorTitle')}
@@ -74,8 +74,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
       >
         {() => (
           <NotificationList
-            notifications={notifications}
-            paging={paging}
+            query={query}
             onOpen={openNotification}
             onDismiss={dismissOne}
             onShowActions={setSelectedNotification}

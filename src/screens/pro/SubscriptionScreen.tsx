@@ -21,7 +21,7 @@ export function SubscriptionScreen(): React.JSX.Element {
     <Screen>
       <StackHeader title={t('subscription.title')} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
-        <OfflineBanner isVisible={query.savedAt !== null} savedAt={query.savedAt} />
+        <OfflineBanner savedAt={query.savedAt} />
         <QueryBoundary
           query={query}
           skeleton={

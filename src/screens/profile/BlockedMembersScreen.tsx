@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Author } from '../../api/generatedApi';
 import { useListBlockedMembersPagesInfiniteQuery } from '../../api/generatedPagedApi';
-import { flattenPages, loadNextPage } from '../../api/paging';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
+import { NextPageFooter } from '../../components/common/NextPageFooter';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
+import { toPagedListQuery } from '../../components/common/pagedListQuery';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -21,7 +22,9 @@ export function BlockedMembersScreen(): React.JSX.Element {
   const { t } = useTranslation('profile');
   const insets = useSafeAreaInsets();
   const unblockMember = useUnblockMember();
-  const query = useCachedQuery('blockedMembers', useListBlockedMembersPagesInfiniteQuery({}));
+  const query = toPagedListQuery(
+    useCachedQuery('blockedMembers', useListBlockedMembersPagesInfiniteQuery({})),
+  );
 
   function renderMember({ item: member }: { item: Author }): React.JSX.Element {
     return (
@@ -47,9 +50,9 @@ export function BlockedMembersScreen(): React.JSX.Element {
   return (
     <Screen>
       <StackHeader largeTitle={t('blocked.title')} />
-      <OfflineBanner isVisible={query.savedAt !== null} savedAt={query.savedAt} style={styles.inset} />
+      <OfflineBanner savedAt={query.savedAt} style={styles.inset} />
       <QueryBoundary
-        query={{ ...query, data: query.data && flattenPages(query.data) }}
+        query={query}
         empty={
           <EmptyState
             icon="people-outline"
@@ -63,7 +66,8 @@ export function BlockedMembersScreen(): React.JSX.Element {
             data={members}
             keyExtractor={member => member.id}
             renderItem={renderMember}
-            onEndReached={() => loadNextPage(query)}
+            onEndReached={query.loadNextPage}
+            ListFooterComponent={<NextPageFooter query={query} />}
             contentContainerStyle={{ paddingBottom: insets.bottom }}
           />
         )}

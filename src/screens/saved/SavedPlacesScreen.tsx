@@ -54,7 +54,7 @@ export function SavedPlacesScreen({ navigation }: RootScreenProps<'SavedPlaces'>
         onChange={setMark}
         style={styles.inset}
       />
-      <OfflineBanner isVisible={savedAt !== null} savedAt={savedAt} style={styles.inset} />
+      <OfflineBanner savedAt={savedAt} style={styles.inset} />
       <QueryBoundary
         query={query}
         errorTitle={t('errorTitle')}

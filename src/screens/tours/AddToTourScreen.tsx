@@ -19,7 +19,8 @@ export function AddToTourScreen({ navigation, route }: RootScreenProps<'AddToTou
   const { t } = useTranslation(['tours', 'common']);
   const { placeId } = route.params;
   const { data: place } = useGetPlaceQuery({ id: placeId });
-  const { query, savedAt, hasNextPage, loadNextPage } = useTourList('owner');
+  const query = useTourList('owner');
+  const { savedAt, hasNextPage, isFetchingNextPage } = query;
   const { remainingCount, requireTourCapacity } = useTourLimit();
 
   function getLimitText(): string | undefined {
@@ -57,7 +58,12 @@ export function AddToTourScreen({ navigation, route }: RootScreenProps<'AddToTou
                 />
               ))}
               {hasNextPage && (
-                <Button label={t('addToTour.showMore')} variant="text" onPress={loadNextPage} />
+                <Button
+                  label={t('addToTour.showMore')}
+                  variant="text"
+                  isLoading={isFetchingNextPage}
+                  onPress={query.fetchNextPage}
+                />
               )}
               <ListRow
                 title={t('newTour')}

@@ -26,7 +26,7 @@ export function NewTourScreen({ navigation, route }: RootScreenProps<'NewTour'>)
     if (error) {
       showFailure(error);
     } else {
-      showSnackbar({ icon: 'checkmark-circle-outline', message: t('addToTour.added', { title }) });
+      showSnackbar({ message: t('addToTour.added', { title }) });
     }
   }
 

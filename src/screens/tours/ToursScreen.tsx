@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../auth/useSession';
 import { useSignInGate } from '../../auth/useSignInGate';
 import { EmptyState } from '../../components/common/EmptyState';
-import { ConnectedTabHeader } from '../../components/layout/ConnectedTabHeader';
+import { TabHeader } from '../../components/layout/TabHeader';
 import { Screen } from '../../components/layout/Screen';
 import type { TabScreenProps } from '../../navigation/routes';
 import { TourList } from './components/TourList';
@@ -15,7 +15,7 @@ export function ToursScreen({ navigation, route }: TabScreenProps<'Tours'>): Rea
 
   return (
     <Screen>
-      <ConnectedTabHeader overline={t('overline')} title={t('title')} />
+      <TabHeader overline={t('overline')} title={t('title')} />
       {user ? (
         <TourList
           role={route.params?.role ?? 'owner'}

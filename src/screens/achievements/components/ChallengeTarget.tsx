@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Challenge } from '../../../api/generatedApi';
-import { useProGate } from '../../../auth/useProGate';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
@@ -11,6 +9,8 @@ import { Tag } from '../../../components/common/Tag';
 import { LockedCover } from '../../../components/place/LockedCover';
 import { PlaceCover } from '../../../components/place/PlaceCover';
 import { useDistanceText } from '../../../hooks/useDistanceText';
+import { useOpenPlace } from '../../../hooks/useOpenPlace';
+import { usePlaceName } from '../../../hooks/usePlaceName';
 import { useStyles, type Theme } from '../../../styles';
 
 interface ChallengeTargetProps {
@@ -22,18 +22,16 @@ export function ChallengeTarget({
   target: { place, isCompleted },
   width,
 }: ChallengeTargetProps): React.JSX.Element {
-  const { t } = useTranslation(['achievements', 'place']);
+  const { t } = useTranslation('achievements');
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
-  const { requirePro } = useProGate();
+  const openPlace = useOpenPlace();
   const distanceText = useDistanceText(place);
-  const name = place.locked ? t('place:locked.title') : place.name;
-  const openPlace = (): void => navigation.navigate('PlaceDetail', { placeId: place.id });
+  const name = usePlaceName()(place);
 
   return (
     <PressableScale
       aria-label={isCompleted ? t('challenge.completedTarget', { name }) : undefined}
-      onPress={() => (place.locked ? requirePro('lockedPlace', openPlace) : openPlace())}
+      onPress={() => openPlace(place)}
       style={[styles.tile, { width }]}
     >
       {place.locked ? (

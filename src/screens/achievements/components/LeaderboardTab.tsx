@@ -56,7 +56,7 @@ export function LeaderboardTab({ user }: { user: SessionUser }): React.JSX.Eleme
         {leaderboard => (
           <>
             <ScrollView key={period} contentContainerStyle={styles.content}>
-              <OfflineBanner savedAt={query.savedAt} isVisible={query.savedAt !== null || undefined} />
+              <OfflineBanner savedAt={query.savedAt} />
               <Podium entries={leaderboard.items} onPress={openProfile} />
               {leaderboard.items.length > PODIUM_SIZE && (
                 <Card padding="rows">

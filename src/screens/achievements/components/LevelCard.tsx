@@ -11,8 +11,7 @@ import { getLevelProgress } from '../../../utils/getLevelProgress';
 export function LevelCard({ user }: { user: SessionUser }): React.JSX.Element {
   const { t } = useTranslation('achievements');
   const styles = useStyles(createStyles);
-  const { xp, level } = user;
-  const { nextLevelXp, progress } = getLevelProgress(user);
+  const { xp, level, nextLevelXp } = user;
   const remainingText = t('level.remaining', { xp: nextLevelXp - xp, level: level + 1 });
 
   return (
@@ -27,7 +26,7 @@ export function LevelCard({ user }: { user: SessionUser }): React.JSX.Element {
       </View>
       <View style={styles.text}>
         <AppText variant="headlineMedium">{t('xp', { xp })}</AppText>
-        <ProgressBar progress={progress} label={remainingText} height={8} />
+        <ProgressBar progress={getLevelProgress(user)} label={remainingText} />
         <AppText variant="caption" color="foregroundSecondary">
           {remainingText}
         </AppText>

@@ -34,7 +34,7 @@ export function ProgressTab({
 
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
-      <OfflineBanner savedAt={savedAt} isVisible={savedAt !== null || undefined} />
+      <OfflineBanner savedAt={savedAt} />
       <LevelCard user={user} />
       <QueryBoundary
         query={query}

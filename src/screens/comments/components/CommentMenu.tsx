@@ -6,7 +6,7 @@ import { useSession } from '../../../auth/useSession';
 import { useSignInGate } from '../../../auth/useSignInGate';
 import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
 import { useConfirm } from '../../../components/common/useConfirm';
-import { useErrorMessage } from '../../../components/common/useErrorMessage';
+import { useErrorSnackbar } from '../../../components/common/useErrorSnackbar';
 import { useSnackbar } from '../../../components/common/useSnackbar';
 import { useBlockMember } from '../../../hooks/useBlockMember';
 
@@ -25,7 +25,7 @@ export function CommentMenu({ comment, onReply, onClose }: CommentMenuProps): Re
   const blockMember = useBlockMember();
   const requestConfirmation = useConfirm();
   const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorSnackbar();
   const [deleteComment] = useDeleteCommentMutation();
 
   async function confirmAndDelete(id: string): Promise<void> {
@@ -37,11 +37,11 @@ export function CommentMenu({ comment, onReply, onClose }: CommentMenuProps): Re
     });
     if (isConfirmed) {
       const { error } = await deleteComment({ id });
-      showSnackbar(
-        error
-          ? { message: getErrorMessage(error), icon: 'alert-circle-outline' }
-          : { message: t('deletion.done') },
-      );
+      if (error) {
+        showError(error);
+      } else {
+        showSnackbar({ message: t('deletion.done') });
+      }
     }
   }
 

@@ -32,7 +32,7 @@ function ThreadSeparator(): React.JSX.Element {
 
 export function ThreadList({ ref, threads, onEditEntry, ...handlers }: ThreadListProps): React.JSX.Element {
   const { t } = useTranslation('comments');
-  const { query, entries, isRequestedCommentMissing, loadNextPage } = threads;
+  const { query, entries, isRequestedCommentMissing } = threads;
   // A reply whose thread is not in the list waits at the top, so that it is never out of reach.
   const topEntries = entries
     .filter(({ write }) => !query.data?.some(({ id }) => id === write.threadId))
@@ -59,17 +59,13 @@ export function ThreadList({ ref, threads, onEditEntry, ...handlers }: ThreadLis
       data={query.data}
       keyExtractor={thread => thread.id}
       renderItem={renderThread}
-      onEndReached={loadNextPage}
+      onEndReached={query.loadNextPage}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={ThreadSeparator}
       ListHeaderComponent={
         <>
-          <OfflineBanner
-            savedAt={query.savedAt}
-            isVisible={query.savedAt === null ? undefined : true}
-            style={styles.banner}
-          />
+          <OfflineBanner savedAt={query.savedAt} style={styles.banner} />
           {isRequestedCommentMissing && (
             <Banner tone="neutral" message={t('unavailable')} style={styles.banner} />
           )}

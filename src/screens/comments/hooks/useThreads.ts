@@ -1,10 +1,8 @@
 import { baseApi } from '../../../api/baseApi';
 import type { CommentThread } from '../../../api/generatedApi';
 import { useListCommentsPagesInfiniteQuery } from '../../../api/generatedPagedApi';
-import { flattenPages, loadNextPage } from '../../../api/paging';
 import { useSession } from '../../../auth/useSession';
-import type { NextPageQuery } from '../../../components/common/NextPageFooter';
-import type { QueryState } from '../../../components/common/QueryBoundary';
+import { toPagedListQuery, type PagedListQuery } from '../../../components/common/pagedListQuery';
 import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
 import { useQueueEntries } from '../../../offline/queue/useQueue';
@@ -13,11 +11,10 @@ import { useAppDispatch } from '../../../store/hooks';
 import { isEntryListed, listThreadComments, removeBlockedComments, type CommentEntry } from '../threads';
 
 export interface Threads {
-  query: QueryState<CommentThread[]> & NextPageQuery & { savedAt: number | null };
+  query: PagedListQuery<CommentThread>;
   /** The member's unsent comments on the place, oldest first. */
   entries: CommentEntry[];
   isRequestedCommentMissing: boolean;
-  loadNextPage(): void;
 }
 
 export function useThreads(placeId: string, commentId: string | undefined): Threads {
@@ -37,11 +34,11 @@ export function useThreads(placeId: string, commentId: string | undefined): Thre
   useRealtimeEvent('comment:new', event => event.placeId === placeId && refetchComments());
   useRealtimeConnect(refetchComments);
 
-  const threads = removeBlockedComments(flattenPages(query.data), blockedUserIds);
-  const comments = listThreadComments(threads);
+  const listQuery = toPagedListQuery(query, threads => removeBlockedComments(threads, blockedUserIds));
+  const comments = listThreadComments(listQuery.data ?? []);
   const ownComments = comments.filter(comment => comment.userId === user?.id);
   return {
-    query: { ...query, data: query.data && threads },
+    query: listQuery,
     entries: useQueueEntries('comment').filter(
       entry => entry.write.placeId === placeId && !isEntryListed(entry, ownComments),
     ),
@@ -49,6 +46,5 @@ export function useThreads(placeId: string, commentId: string | undefined): Thre
       commentId !== undefined &&
       query.currentData !== undefined &&
       !comments.some(({ id }) => id === commentId),
-    loadNextPage: () => !query.isError && loadNextPage(query),
   };
 }

@@ -1,14 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import React, { useRef, useState } from 'react';
+import React, { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { FeedItem, FeedItemType } from '../../../api/generatedApi';
 import { NextPageFooter } from '../../../components/common/NextPageFooter';
 import { OfflineBanner } from '../../../components/common/OfflineBanner';
 import { QueryBoundary } from '../../../components/common/QueryBoundary';
+import { useRefreshControl } from '../../../components/common/useRefreshControl';
 import { useQueueEntries } from '../../../offline/queue/useQueue';
-import { useTheme } from '../../../styles';
 import { useFeed } from '../hooks/useFeed';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedPost } from './FeedPost';
@@ -27,18 +27,11 @@ function renderPost({ item }: { item: FeedItem }): React.JSX.Element {
 
 export function FeedList({ type, onClearFilter }: FeedListProps): React.JSX.Element {
   const { t } = useTranslation('feed');
-  const { colors } = useTheme();
-  const { query, hasNewItems, reloadFeed, loadNextPage } = useFeed(type);
+  const { query, hasNewItems, reloadFeed } = useFeed(type);
   const entries = useQueueEntries('comment').filter(({ write }) => !type || write.kind === type);
   const listRef = useRef<FlashListRef<FeedItem>>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(reloadFeed);
   useScrollToTop(listRef);
-
-  async function refreshFeed(): Promise<void> {
-    setIsRefreshing(true);
-    await reloadFeed();
-    setIsRefreshing(false);
-  }
 
   function showNewItems(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: true });
@@ -53,26 +46,14 @@ export function FeedList({ type, onClearFilter }: FeedListProps): React.JSX.Elem
         keyExtractor={item => item.id}
         getItemType={item => item.type}
         renderItem={renderPost}
-        onEndReached={loadNextPage}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshFeed}
-            tintColor={colors.foregroundSecondary}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.cardBackground}
-          />
-        }
+        onEndReached={query.loadNextPage}
+        refreshControl={refreshControl}
         // New posts are requested, so they must come into view instead of above it.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
-            <OfflineBanner
-              savedAt={query.savedAt}
-              isVisible={query.savedAt === null ? undefined : true}
-              style={styles.banner}
-            />
+            <OfflineBanner savedAt={query.savedAt} style={styles.banner} />
             {entries.reverse().map(entry => (
               <QueuedPost key={entry.id} entry={entry} />
             ))}

@@ -3,20 +3,18 @@ import { baseApi } from '../../../api/baseApi';
 import { LATEST_FEED_ITEM_TAG } from '../../../api/cacheTags/community';
 import { useListFeedQuery, type FeedItem, type FeedItemType } from '../../../api/generatedApi';
 import { useListFeedPagesInfiniteQuery } from '../../../api/generatedPagedApi';
-import { flattenPages, loadNextPage } from '../../../api/paging';
-import type { NextPageQuery } from '../../../components/common/NextPageFooter';
-import type { QueryState } from '../../../components/common/QueryBoundary';
+import { flattenPages } from '../../../api/paging';
+import { toPagedListQuery, type PagedListQuery } from '../../../components/common/pagedListQuery';
 import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
 import { useRealtimeConnect, useRealtimeEvent } from '../../../realtime/realtimeHooks';
 import { useAppDispatch } from '../../../store/hooks';
 
 interface Feed {
-  query: QueryState<FeedItem[]> & NextPageQuery & { savedAt: number | null };
+  query: PagedListQuery<FeedItem>;
   hasNewItems: boolean;
   /** Replaces the loaded pages with a new first page. */
   reloadFeed(): Promise<unknown>;
-  loadNextPage(): void;
 }
 
 /** `feed:new` names neither type nor author, so the server is asked for the newest item that the list would show. */
@@ -36,15 +34,15 @@ export function useFeed(type: FeedItemType | undefined): Feed {
   const blockedUserIds = useBlockedUserIds();
   const query = useCachedQuery(`feed/${type ?? 'all'}`, useListFeedPagesInfiniteQuery({ type }));
   const latestItem = useLatestItem(type);
-  const items = flattenPages(query.data);
   const isLatestItemMissing =
     latestItem !== undefined &&
-    !items.some(({ id, createdAt }) => id === latestItem.id || createdAt > latestItem.createdAt);
+    !flattenPages(query.data).some(
+      ({ id, createdAt }) => id === latestItem.id || createdAt > latestItem.createdAt,
+    );
 
   return {
-    query: { ...query, data: query.data && items.filter(({ author }) => !blockedUserIds.has(author.id)) },
+    query: toPagedListQuery(query, items => items.filter(({ author }) => !blockedUserIds.has(author.id))),
     hasNewItems: isLatestItemMissing && query.data !== undefined && !query.isFetching,
     reloadFeed: () => query.refetch({ refetchCachedPages: false }),
-    loadNextPage: () => !query.isError && loadNextPage(query),
   };
 }

@@ -7,7 +7,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
-import { ConnectedBellButton } from '../../../components/layout/ConnectedBellButton';
+import { BellButton } from '../../../components/layout/BellButton';
 import { useOpenDrawer } from '../../../hooks/useOpenDrawer';
 import { useStyles, type Theme } from '../../../styles';
 
@@ -41,7 +41,7 @@ export const SearchBar = memo(function MemoizedSearchBar(): React.JSX.Element {
           <Icon name="search-outline" size={22} />
         </PressableScale>
       </View>
-      <ConnectedBellButton isFloating />
+      <BellButton isFloating />
     </View>
   );
 });

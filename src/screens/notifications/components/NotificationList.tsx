@@ -1,22 +1,21 @@
 import React from 'react';
-import { FlatList, RefreshControl, type ListRenderItemInfo } from 'react-native';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Notification } from '../../../api/generatedApi';
 import { NextPageFooter } from '../../../components/common/NextPageFooter';
+import type { PagedListQuery } from '../../../components/common/pagedListQuery';
+import { useRefreshControl } from '../../../components/common/useRefreshControl';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useTheme } from '../../../styles';
 import { groupByDay, type ListItem } from '../groupByDay';
 import { useCurrentTime } from '../hooks/useCurrentTime';
-import type { ListPaging } from '../hooks/useNotificationList';
 import { DayHeading } from './DayHeading';
 import { NotificationRow, type RowHandlers } from './NotificationRow';
 
 /** Lets the last row scroll clear of the snackbar. */
-const SNACKBAR_CLEARANCE = 120;
+const SNACKBAR_CLEARANCE = 68;
 
 interface NotificationListProps extends RowHandlers {
-  notifications: Notification[];
-  paging: ListPaging;
+  query: PagedListQuery<Notification>;
   onMarkAllRead?: () => void;
 }
 
@@ -25,12 +24,11 @@ interface NotificationListProps extends RowHandlers {
  * `FlashList` positions its rows from JavaScript.
  */
 export function NotificationList({
-  notifications,
-  paging,
+  query,
   onMarkAllRead,
   ...rowHandlers
 }: NotificationListProps): React.JSX.Element {
-  const { colors } = useTheme();
+  const refreshControl = useRefreshControl(query.refetch);
   const insets = useSafeAreaInsets();
   const { formatRelativeTime } = useFormatters();
   const now = useCurrentTime();
@@ -54,20 +52,12 @@ export function NotificationList({
 
   return (
     <FlatList
-      data={groupByDay(notifications)}
+      data={groupByDay(query.data ?? [])}
       renderItem={renderItem}
       windowSize={7}
-      onEndReached={paging.loadNextPage}
-      ListFooterComponent={<NextPageFooter query={paging} />}
-      refreshControl={
-        <RefreshControl
-          refreshing={paging.isRefreshing}
-          onRefresh={paging.refreshList}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.cardBackground}
-        />
-      }
+      onEndReached={query.loadNextPage}
+      ListFooterComponent={<NextPageFooter query={query} />}
+      refreshControl={refreshControl}
       contentContainerStyle={{ paddingBottom: insets.bottom + SNACKBAR_CLEARANCE }}
     />
   );

@@ -6,8 +6,7 @@ import {
   type NotificationType,
 } from '../../../api/generatedApi';
 import type { QueryState } from '../../../components/common/QueryBoundary';
-import { useErrorMessage } from '../../../components/common/useErrorMessage';
-import { useSnackbar } from '../../../components/common/useSnackbar';
+import { useErrorSnackbar } from '../../../components/common/useErrorSnackbar';
 import { useAppDispatch } from '../../../store/hooks';
 
 interface SettingsState {
@@ -18,8 +17,7 @@ interface SettingsState {
 
 export function useNotificationSettings(): SettingsState {
   const dispatch = useAppDispatch();
-  const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorSnackbar();
   const query = useGetNotificationSettingsQuery(undefined, { refetchOnMountOrArgChange: true });
   const [saveType] = useSetNotificationTypeMutation();
 
@@ -37,7 +35,7 @@ export function useNotificationSettings(): SettingsState {
     const { error } = await saveType({ type, notificationTypeSetting: { isEnabled } });
     if (error) {
       updateCachedType(type, !isEnabled);
-      showSnackbar({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
+      showError(error);
     }
   }
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
+  Easing,
   useReducedMotion,
   useSharedValue,
   withSpring,
@@ -24,6 +25,16 @@ interface SwipeOptions {
   onDismiss(): void;
 }
 
+function slideOut(offset: SharedValue<number>, rowWidth: number): void {
+  'worklet';
+  offset.set(
+    withTiming(offset.get() > 0 ? rowWidth : -rowWidth, {
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.quad),
+    }),
+  );
+}
+
 export function useSwipeGesture({ rowWidth, isDismissed, onDismiss }: SwipeOptions): {
   gesture: PanGesture;
   offset: SharedValue<number>;
@@ -37,7 +48,7 @@ export function useSwipeGesture({ rowWidth, isDismissed, onDismiss }: SwipeOptio
       return undefined;
     }
     if (!isReducedMotion) {
-      offset.set(withTiming(offset.get() > 0 ? rowWidth : -rowWidth, { duration: SLIDE_DURATION_MS }));
+      slideOut(offset, rowWidth);
     }
     // The row returns if its dismissal is undone during the exit, or cannot be stored.
     return () => offset.set(0);
@@ -60,6 +71,10 @@ export function useSwipeGesture({ rowWidth, isDismissed, onDismiss }: SwipeOptio
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       if (isCompleted && shouldDismiss(translationX, velocityX, rowWidth)) {
+        // The row keeps moving, instead of waiting for the render that sets `isDismissed`.
+        if (!isReducedMotion) {
+          slideOut(offset, rowWidth);
+        }
         scheduleOnRN(onDismiss);
       } else {
         offset.set(withSpring(0, { ...motion.spring, velocity: velocityX }));

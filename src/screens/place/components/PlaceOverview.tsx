@@ -52,7 +52,7 @@ export function PlaceOverview({ place, savedAt }: PlaceOverviewProps): React.JSX
       <StatusBanner place={place} />
       <PlaceFacts place={place} />
       <SafetyBanner />
-      <OfflineBanner savedAt={savedAt} isVisible={savedAt === null ? undefined : true} />
+      <OfflineBanner savedAt={savedAt} />
     </View>
   );
 }

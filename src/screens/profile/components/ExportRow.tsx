@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../../components/common/ListRow';
-import { useErrorMessage } from '../../../components/common/useErrorMessage';
+import { useErrorSnackbar } from '../../../components/common/useErrorSnackbar';
 import { useSnackbar } from '../../../components/common/useSnackbar';
 import { useAppDispatch } from '../../../store/hooks';
 import { useTheme } from '../../../styles';
@@ -13,7 +13,7 @@ export function ExportRow(): React.JSX.Element {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorSnackbar();
   const [isExporting, setIsExporting] = useState(false);
 
   async function exportData(): Promise<void> {
@@ -24,7 +24,7 @@ export function ExportRow(): React.JSX.Element {
         showSnackbar({ message: t('export.truncated'), icon: 'information-circle-outline' });
       }
     } catch (error) {
-      showSnackbar({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
+      showError(error);
     }
     setIsExporting(false);
   }

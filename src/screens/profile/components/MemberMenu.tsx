@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Author } from '../../../api/generatedApi';
 import { useSignInGate } from '../../../auth/useSignInGate';
-import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
-import { IconButton, type IconButtonVariant } from '../../../components/common/IconButton';
+import type { SheetAction } from '../../../components/common/ActionSheet';
+import type { IconButtonVariant } from '../../../components/common/IconButton';
+import { MenuButton } from '../../../components/common/MenuButton';
 import { useBlockMember } from '../../../hooks/useBlockMember';
 
 interface MemberMenuProps {
@@ -14,11 +14,10 @@ interface MemberMenuProps {
 }
 
 export function MemberMenu({ member, canBlock, buttonVariant }: MemberMenuProps): React.JSX.Element {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const { requireSignIn } = useSignInGate();
   const blockMember = useBlockMember();
-  const [isOpen, setIsOpen] = useState(false);
 
   const reportAction: SheetAction = {
     label: t('member.report'),
@@ -36,19 +35,10 @@ export function MemberMenu({ member, canBlock, buttonVariant }: MemberMenuProps)
   };
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common:actions.more')}
-        variant={buttonVariant}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        title={member.displayName}
-        actions={canBlock ? [reportAction, blockAction] : [reportAction]}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      variant={buttonVariant}
+      title={member.displayName}
+      actions={canBlock ? [reportAction, blockAction] : [reportAction]}
+    />
   );
 }

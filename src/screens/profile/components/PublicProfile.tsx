@@ -14,9 +14,9 @@ import { useBlockedUserIds } from '../../../hooks/useBlockedUserIds';
 import { useContributions, type ContributionType } from '../hooks/useContributions';
 import { useCoverScroll } from '../hooks/useCoverScroll';
 import { useUnblockMember } from '../hooks/useUnblockMember';
-import { BadgeCard } from './BadgeCard';
 import { ContributionItem, ITEM_MARGIN } from './ContributionItem';
 import { ContributionStatus } from './ContributionStatus';
+import { EarnedBadges } from './EarnedBadges';
 import { MemberMenu } from './MemberMenu';
 import { ProfileCard } from './ProfileCard';
 import { ProfileCounts } from './ProfileCounts';
@@ -48,7 +48,7 @@ export function PublicProfile({ profile, savedAt }: PublicProfileProps): React.J
         <ProfileCard member={profile}>
           <ProfileCounts profile={profile} />
         </ProfileCard>
-        <OfflineBanner isVisible={savedAt !== null} savedAt={savedAt} />
+        <OfflineBanner savedAt={savedAt} />
         {isBlocked ? (
           <Banner
             tone="neutral"
@@ -59,7 +59,7 @@ export function PublicProfile({ profile, savedAt }: PublicProfileProps): React.J
           />
         ) : (
           <>
-            {profile.badgeIds.length > 0 && <BadgeCard badgeIds={profile.badgeIds} />}
+            {profile.badgeIds.length > 0 && <EarnedBadges badgeIds={profile.badgeIds} />}
             <SegmentedControl
               label={t('member.contributions')}
               options={CONTRIBUTION_TYPES.map(value => ({ value, label: t(`member.tabs.${value}`) }))}

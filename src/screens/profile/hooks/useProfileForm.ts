@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { limits } from '../../../api/generatedLimits';
-import { useDiscardGuard } from '../../../components/common/useDiscardGuard';
+import { useGuardedClose } from '../../../components/common/useGuardedClose';
 import { useSnackbar } from '../../../components/common/useSnackbar';
 import { createTextRule } from '../../../components/form/formRules';
 import { useAppDispatch } from '../../../store/hooks';
@@ -20,11 +19,9 @@ interface ProfileFormState {
 export function useProfileForm(displayName: string): ProfileFormState {
   const { t } = useTranslation('profile');
   const { t: translateRule } = useTranslation(['submit', 'common']);
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const [saveError, setSaveError] = useState<unknown>();
-  const [isSaved, setIsSaved] = useState(false);
   const form = useForm<ProfileValues>({
     mode: 'onChange',
     defaultValues: { displayName, avatar: 'unchanged' },
@@ -35,21 +32,14 @@ export function useProfileForm(displayName: string): ProfileFormState {
       }),
     ),
   });
-  useDiscardGuard(form.formState.isDirty && !isSaved);
-
-  // The screen leaves in an effect, because the discard guard is released by the render before it.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  const closeScreen = useGuardedClose(form.formState.isDirty);
 
   const submitForm = form.handleSubmit(async values => {
     setSaveError(undefined);
     try {
       await dispatch(saveProfile(values));
       showSnackbar({ message: t('edit.saved') });
-      setIsSaved(true);
+      closeScreen();
     } catch (error) {
       setSaveError(error);
     }

@@ -1,8 +1,9 @@
-import React, { useState, type ReactNode } from 'react';
+import React, { type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { flattenPages, type Page, loadNextPage } from '../../../api/paging';
 import { QueryBoundary } from '../../../components/common/QueryBoundary';
+import { useRefreshControl } from '../../../components/common/useRefreshControl';
 import { ConnectionBanner } from './ConnectionBanner';
 
 interface PagedListProps<Item> {
@@ -26,13 +27,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
 }: PagedListProps<Item>): React.JSX.Element {
   const insets = useSafeAreaInsets();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(query.refetch);
 
   return (
     <QueryBoundary
@@ -47,8 +42,7 @@ export function PagedList<Item extends { id: string }>({
           renderItem={({ item }) => renderItem(item)}
           ListHeaderComponent={<ConnectionBanner error={query.error} onRetry={query.refetch} />}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
+          refreshControl={refreshControl}
           onEndReached={() => loadNextPage(query)}
         />
       )}

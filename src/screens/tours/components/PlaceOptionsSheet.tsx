@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import type { ListedPlace, Tour } from '../../../api/generatedApi';
 import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
-import { usePlaceName } from '../hooks/usePlaceName';
+import { usePlaceName } from '../../../hooks/usePlaceName';
 import { moveItem } from '../moveItem';
 
 interface PlaceOptionsSheetProps {

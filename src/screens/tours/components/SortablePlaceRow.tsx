@@ -6,8 +6,8 @@ import Sortable, { useItemContext } from 'react-native-sortables';
 import type { ListedPlace } from '../../../api/generatedApi';
 import { IconButton } from '../../../components/common/IconButton';
 import { useDistanceText } from '../../../hooks/useDistanceText';
+import { usePlaceName } from '../../../hooks/usePlaceName';
 import { useStyles, type Theme } from '../../../styles';
-import { usePlaceName } from '../hooks/usePlaceName';
 import { TourPlaceRow } from './TourPlaceRow';
 
 interface SortablePlaceRowProps {

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import React, { useEffect, useState } from 'react';
+import React, { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { baseApi } from '../../../api/baseApi';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ListSkeleton } from '../../../components/common/ListSkeleton';
+import { NextPageFooter } from '../../../components/common/NextPageFooter';
 import { QueryBoundary } from '../../../components/common/QueryBoundary';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { useRefreshControl } from '../../../components/common/useRefreshControl';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { TourRole } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
@@ -30,10 +32,13 @@ export function TourList({ role, onRoleChange }: TourListProps): React.JSX.Eleme
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { formatNumber } = useFormatters();
-  const { query, savedAt, loadNextPage } = useTourList(role);
+  const query = useTourList(role);
   const { counts, remainingCount } = useTourLimit();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const header = <TourListHeader savedAt={savedAt} />;
+  const refreshControl = useRefreshControl(() => {
+    dispatch(baseApi.util.invalidateTags(['TourLists']));
+    return Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
+  });
+  const header = <TourListHeader savedAt={query.savedAt} />;
 
   // Other members delete, rename and join tours while the tab stays mounted.
   useEffect(
@@ -45,13 +50,6 @@ export function TourList({ role, onRoleChange }: TourListProps): React.JSX.Eleme
     const name = t(`list.${tabRole}.tab`);
     const tourCount = tabRole === 'owner' ? counts?.ownCount : counts?.joinedCount;
     return tourCount ? `${name} · ${formatNumber(tourCount)}` : name;
-  }
-
-  async function refreshTours(): Promise<void> {
-    setIsRefreshing(true);
-    dispatch(baseApi.util.invalidateTags(['TourLists']));
-    await Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
-    setIsRefreshing(false);
   }
 
   return (
@@ -89,12 +87,13 @@ export function TourList({ role, onRoleChange }: TourListProps): React.JSX.Eleme
                   usedCount={counts.freeTourLimit - remainingCount}
                   limit={counts.freeTourLimit}
                 />
-              ) : null
+              ) : (
+                <NextPageFooter query={query} />
+              )
             }
             maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={loadNextPage}
-            onRefresh={refreshTours}
-            refreshing={isRefreshing}
+            onEndReached={query.loadNextPage}
+            refreshControl={refreshControl}
             contentContainerStyle={styles.list}
           />
         )}

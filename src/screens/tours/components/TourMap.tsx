@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ListedPlace } from '../../../api/generatedApi';
 import { BaseMap } from '../../../components/map/BaseMap';
 import { LockedMarker } from '../../../components/map/LockedMarker';
+import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useServices } from '../../../services/ServicesContext';
 import { useTheme } from '../../../styles';
 import { getEnclosingBbox } from '../../../utils/geo/bbox';
 import { fitCamera, type Size } from '../../../utils/geo/camera';
-import { useOpenPlace } from '../hooks/useOpenPlace';
 import type { TourLeg } from '../tourLegs';
 import { NumberedMarker } from './NumberedMarker';
 

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import React, { useState } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tour } from '../../../api/generatedApi';
-import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
-import { IconButton, type IconButtonVariant } from '../../../components/common/IconButton';
+import type { SheetAction } from '../../../components/common/ActionSheet';
+import type { IconButtonVariant } from '../../../components/common/IconButton';
+import { MenuButton } from '../../../components/common/MenuButton';
 import { useRemoveTour } from '../hooks/useRemoveTour';
 import { useTourExport } from '../hooks/useTourExport';
 
@@ -14,9 +15,8 @@ interface TourMenuProps {
 }
 
 export function TourMenu({ tour, userId, buttonVariant }: TourMenuProps): React.JSX.Element {
-  const { t } = useTranslation(['tours', 'common']);
+  const { t } = useTranslation('tours');
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const { shareGpx, downloadRegion } = useTourExport(tour, userId);
   const removeTour = useRemoveTour(tour);
   const { id: tourId, title, theme } = tour;
@@ -53,22 +53,14 @@ export function TourMenu({ tour, userId, buttonVariant }: TourMenuProps): React.
   ];
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common:actions.more')}
-        variant={buttonVariant}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        title={title}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          ...(tour.places.length > 0 ? exportActions : []),
-          ...(tour.ownerId === userId ? ownerActions : memberActions),
-        ]}
-      />
-    </>
+    <MenuButton
+      variant={buttonVariant}
+      title={title}
+
+      actions={[
+        ...(tour.places.length > 0 ? exportActions : []),
+        ...(tour.ownerId === userId ? ownerActions : memberActions),
+      ]}
+    />
   );
 }

@@ -7,9 +7,9 @@ import { ListRow } from '../../../components/common/ListRow';
 import { ProTag } from '../../../components/common/ProTag';
 import { CategoryLabel } from '../../../components/place/CategoryLabel';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useOpenPlace } from '../../../hooks/useOpenPlace';
+import { usePlaceName } from '../../../hooks/usePlaceName';
 import { useIsLargeText } from '../../../styles';
-import { useOpenPlace } from '../hooks/useOpenPlace';
-import { usePlaceName } from '../hooks/usePlaceName';
 import { TourCover } from './TourCover';
 
 interface TourPlaceRowProps {

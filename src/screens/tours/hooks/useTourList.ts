@@ -1,27 +1,13 @@
 import type { TourSummary } from '../../../api/generatedApi';
 import { useListToursPagesInfiniteQuery } from '../../../api/generatedPagedApi';
-import { flattenPages, loadNextPage } from '../../../api/paging';
-import type { QueryState } from '../../../components/common/QueryBoundary';
+import { toPagedListQuery, type PagedListQuery } from '../../../components/common/pagedListQuery';
 import type { TourRole } from '../../../navigation/routes';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
 
-interface TourList {
-  query: QueryState<TourSummary[]>;
-  savedAt: number | null;
-  hasNextPage: boolean;
-  loadNextPage(): void;
-}
-
-export function useTourList(role: TourRole): TourList {
+export function useTourList(role: TourRole): PagedListQuery<TourSummary> {
   const query = useCachedQuery(
     `tours/${role}`,
     useListToursPagesInfiniteQuery({ role }, { refetchOnMountOrArgChange: true }),
   );
-  const { data, error, isFetching, refetch, savedAt, hasNextPage } = query;
-  return {
-    query: { data: data && flattenPages(data), error, isFetching, refetch },
-    savedAt,
-    hasNextPage,
-    loadNextPage: () => loadNextPage(query),
-  };
+  return toPagedListQuery(query);
 }

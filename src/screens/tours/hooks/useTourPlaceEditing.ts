@@ -8,9 +8,9 @@ import {
   type Tour,
 } from '../../../api/generatedApi';
 import { useSnackbar } from '../../../components/common/useSnackbar';
+import { usePlaceName } from '../../../hooks/usePlaceName';
 import { useAppDispatch } from '../../../store/hooks';
 import { useFailureSnackbar } from './useFailureSnackbar';
-import { usePlaceName } from './usePlaceName';
 
 interface TourPlaceEditing {
   reorderPlaces(places: ListedPlace[]): void;

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { SectionHeader } from '../../../components/common/SectionHeader';
 
-export function BadgeCard({ badgeIds }: { badgeIds: BadgeId[] }): React.JSX.Element {
+export function EarnedBadges({ badgeIds }: { badgeIds: BadgeId[] }): React.JSX.Element {
   const { t } = useTranslation(['profile', 'achievements']);
   return (
     <Card padding="none" style={styles.card}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ListedPlace } from '../../../api/generatedApi';
+import type { ListedPlace } from '../api/generatedApi';
 
 export function usePlaceName(): (place: ListedPlace) => string {
   const { t } = useTranslation('place');

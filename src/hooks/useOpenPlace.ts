@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ListedPlace } from '../../../api/generatedApi';
-import { useProGate } from '../../../auth/useProGate';
+import type { ListedPlace } from '../api/generatedApi';
+import { useProGate } from '../auth/useProGate';
 
 /** Returns a function that opens a place. A locked place opens after a purchase. */
 export function useOpenPlace(): (place: ListedPlace) => void {
