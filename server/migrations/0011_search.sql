@@ -31,10 +31,11 @@ CREATE FUNCTION list_word_variants(word text) RETURNS text[]
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN ARRAY(SELECT overlay(word PLACING '' FROM index FOR 1) FROM generate_series(1, length(word) + 1) AS index);
 
--- The words of approved names, for typo correction. They only widen a search and are never returned, so
--- a stale or Pro-only word changes no result. Duplicates are allowed, so that writers never wait for each other.
+-- The vocabulary: the words of approved names, except numbers. A search expands its terms to these words and
+-- never returns them, so a stale or Pro-only word changes no result. Duplicates spare writers any waiting.
 CREATE TABLE search_word (word text NOT NULL);
 CREATE INDEX ON search_word (word);
+CREATE INDEX ON search_word USING gin (word gin_trgm_ops);
 CREATE INDEX ON search_word USING gin (list_word_variants(word));
 
 -- A plan cached while the table is small would otherwise scan all of it for each place of an import.
@@ -42,7 +43,8 @@ CREATE FUNCTION record_search_words() RETURNS trigger LANGUAGE plpgsql SET enabl
 BEGIN
   INSERT INTO search_word
   SELECT new_word FROM string_to_table(NEW.search_name, ' ') AS new_word
-  WHERE new_word ~ '^[[:alpha:]]{3,}$' AND NOT EXISTS (SELECT FROM search_word WHERE word = new_word OFFSET 0);
+  WHERE length(new_word) >= 3 AND new_word !~ '^[0-9]+$'
+    AND NOT EXISTS (SELECT FROM search_word WHERE word = new_word OFFSET 0);
   RETURN NULL;
 END $$;
 

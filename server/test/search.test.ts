@@ -28,6 +28,8 @@ describe('GET /places/search', () => {
     ['plain letters for ß and ł', 'Große Łaźnia', 'grosse laznia'],
     ['the first two letters', 'Norrick Halt', 'ha'],
     ['words in another order', 'Halvorn Power Plant', 'plant halvorn'],
+    ['a number', 'Bunker 1943', '943'],
+    ['letters and digits', 'Silo B52X', 'b52'],
     ['the end of a compound', 'Papierfabrik Wolfswinkel', 'fabrik'],
     ['a space for a hyphen', 'Beelitz-Heilstätten', 'beelitz heil'],
     ['no apostrophe', 'St Peter’s Seminary', 'peters seminary'],
@@ -53,6 +55,13 @@ describe('GET /places/search', () => {
     await createNamedPlaces(name, 'Brackwater Colliery');
 
     expect(await searchNames(query)).toEqual([name]);
+  });
+
+  it('finds a term that many different words contain', async () => {
+    const names = Array.from({ length: 40 }, (_, index) => `Hall${index} Wing ${index + 100}`);
+    await createNamedPlaces(...names);
+
+    expect(await searchNames('hall wing 139')).toEqual(['Hall39 Wing 139']);
   });
 
   it('requires every word', async () => {

@@ -4,11 +4,11 @@ import type { Viewer } from '../auth/viewer.js';
 import { isPlaceUnlocked } from '../visibility/visibility.repository.js';
 
 /** Ranking every match of a common word would slow down as places are added. */
-const MAX_CANDIDATE_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 100;
 
 /** Matches a name that has one of the substrings or whole words. In a substring, `_` matches any character. */
 export interface MatchGroup {
-  substrings: string[];
+  substrings?: string[];
   words?: string[];
 }
 
@@ -19,12 +19,12 @@ export interface NameQuery {
   matchGroups: MatchGroup[];
 }
 
-function matchesGroup({ substrings, words = [] }: MatchGroup): Sql {
+function matchesGroup({ substrings = [], words = [] }: MatchGroup): Sql {
   const predicates = substrings.map(substring => sql`search_name LIKE ${`%${substring}%`}`);
   if (words.length > 0) {
     predicates.push(sql`string_to_array(trim(search_name), ' ') && ${words}`);
   }
-  return join(predicates, ' OR ', '(', ')');
+  return predicates.length > 0 ? join(predicates, ' OR ', '(', ')') : sql`false`;
 }
 
 export async function normalizeSearchText(database: Database, input: string): Promise<string> {
@@ -33,6 +33,18 @@ export async function normalizeSearchText(database: Database, input: string): Pr
     sql`SELECT normalize_search_text(${input}) AS text`,
   );
   return row.text;
+}
+
+export async function findContainingWords(
+  database: Database,
+  term: string,
+  rowCount: number,
+): Promise<string[]> {
+  // Materialized, because the limit would otherwise make the planner prefer a scan of the whole table.
+  const rows = await database.queryRows<{ word: string }>(sql`
+    WITH match AS MATERIALIZED (SELECT word FROM search_word WHERE word LIKE ${`%${term}%`})
+    SELECT word FROM match LIMIT ${rowCount}`);
+  return rows.map(row => row.word);
 }
 
 /**
