@@ -70,9 +70,9 @@ test("Manage subscription opens the store's page", async ({ api, app, page }) =>
 
   await tapButton(page, 'Manage subscription');
 
-  expect(await app.getSystemActions()).toEqual([
-    { type: 'openUrl', text: 'https://apps.apple.com/account/subscriptions' },
-  ]);
+  await expect
+    .poll(() => app.getSystemActions())
+    .toEqual([{ type: 'openUrl', text: 'https://apps.apple.com/account/subscriptions' }]);
 });
 
 test('a monthly subscriber switches to the yearly plan', async ({ api, app, page }) => {

@@ -3,6 +3,7 @@ import type { Session } from '../dev/presetApp';
 import type { Coordinates } from '../src/services/geo';
 import type { ApiClient } from './support/ApiClient';
 import type { AppDriver } from './support/AppDriver';
+import { findUnusedPosition } from './support/findUnusedPosition';
 import { expect, test } from './support/fixtures';
 import { downloadRegion } from './support/regions';
 
@@ -35,12 +36,13 @@ async function downloadArea(app: AppDriver, session: Session, { lat, lng }: Coor
   });
 }
 
-/** Creates a Pro-only place at `position` and downloads the area around it. */
+/** Creates a Pro-only place near `start` and downloads the area around it. */
 async function downloadPlace(
   app: AppDriver,
   api: ApiClient,
-  position: Coordinates,
+  start: Coordinates,
 ): Promise<{ name: string; session: Session }> {
+  const position = await findUnusedPosition(api, start);
   const { name } = await api.createApprovedPlace({ ...position, proOnly: true });
   const session = await api.createAccount('pro');
   await downloadArea(app, session, position);
@@ -77,7 +79,7 @@ test('after a cold start in airplane mode, a region gives its tiles, places and 
 });
 
 test('the list, the filter count and search use a region in airplane mode', async ({ app, api, page }) => {
-  const { name } = await downloadPlace(app, api, { lat: -24.21, lng: 131.5 });
+  const { name } = await downloadPlace(app, api, { lat: -24.51, lng: 131.2 });
 
   await openRegionOffline(app);
 
@@ -92,7 +94,7 @@ test('the list, the filter count and search use a region in airplane mode', asyn
 });
 
 test("a region's place shows the member's rating and mark in airplane mode", async ({ app, api, page }) => {
-  const position = { lat: -24.21, lng: 132.1 };
+  const position = await findUnusedPosition(api, { lat: -24.81, lng: 131.2 });
   const { id } = await api.createApprovedPlace(position);
   const session = await api.createAccount('pro');
   await api.send('POST', `/places/${id}/ratings`, session, { stars: 4 });
@@ -107,7 +109,7 @@ test("a region's place shows the member's rating and mark in airplane mode", asy
 });
 
 test('regions are removed when Pro ends', async ({ app, api, page }) => {
-  const { session } = await downloadPlace(app, api, { lat: -24.21, lng: 131.8 });
+  const { session } = await downloadPlace(app, api, { lat: -25.11, lng: 131.2 });
 
   await api.queryDatabase(
     "UPDATE subscription SET expires_at = now() - interval '1 day' WHERE user_id = $1",

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Place, Session } from '../src/api/generatedApi';
 import { createEmail, type ApiClient } from './support/ApiClient';
 import type { AppDriver } from './support/AppDriver';
+import { findUnusedPosition } from './support/findUnusedPosition';
 import { expect, test } from './support/fixtures';
 import {
   addPhotos,
@@ -43,7 +44,7 @@ test('a new member submits a place, a reviewer approves it and a visitor opens i
   test.slow();
   const email = createEmail();
   const name = `Kiln ${email.slice(0, 6)}`;
-  const position = { lat: 46.2187, lng: 21.4402 };
+  const position = await findUnusedPosition(api, { lat: 46.2187, lng: 21.4402 });
 
   await test.step('the member signs up and submits', async () => {
     await app.open();
@@ -125,6 +126,15 @@ test('tells the reviewer that another reviewer decided first', async ({ api, app
   await approveOpenItem(page);
 
   await expect(page.getByText('No longer waiting')).toBeVisible();
+});
+
+test('asks for a rejection reason when every photo of a place is rejected', async ({ api, app, page }) => {
+  await openPendingPlace(api, app);
+
+  await getButton(page, 'Reject photo 1').tap();
+  await approveOpenItem(page);
+
+  await expect(getButton(page, 'Reject submission')).toBeVisible();
 });
 
 test('approves a photo set without the rejected photo', async ({ api, app, page }) => {

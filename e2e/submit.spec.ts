@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Place, Session, Submission } from '../src/api/generatedApi';
 import type { ApiClient } from './support/ApiClient';
+import { findUnusedPosition } from './support/findUnusedPosition';
 import { expect, test } from './support/fixtures';
 import {
   addPhotos,
@@ -156,10 +157,11 @@ test('withdraws a pending place', async ({ api, app, page }) => {
 
 test('moves the photos of a duplicate to the existing place', async ({ api, app, page }) => {
   const session = await api.createAccount();
-  const place = await api.createApprovedPlace({ lat: 47.5, lng: 10.5 });
+  const { lat, lng } = await findUnusedPosition(api, { lat: 47.5, lng: 10.5 });
+  const place = await api.createApprovedPlace({ lat, lng });
   await app.open({ session });
   await app.navigate('SubmitPlace');
-  await confirmCoordinates(page, '47.5005, 10.5');
+  await confirmCoordinates(page, `${(lat + 0.0005).toFixed(4)}, ${lng.toFixed(4)}`);
   await addPhotos(app, getPhotoPaths(2));
 
   await getButton(page, 'Add my photos there').tap();

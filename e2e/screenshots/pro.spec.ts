@@ -75,6 +75,12 @@ test('subscription', async ({ api, app, page }) => {
   await app.captureScreenshots('subscription-offline');
 });
 
+test('subscription of a free member', async ({ api, app }) => {
+  await app.open({ session: await api.createAccount() });
+  await app.navigate('Subscription');
+  await app.captureScreenshots('subscription-empty');
+});
+
 test('subscription loading', async ({ api, app, page }) => {
   await page.route('**/me/subscription', () => undefined);
   await app.open({ session: await api.getSeededAccount('pro') });

@@ -6,7 +6,7 @@ import { DOWNLOAD_TIMEOUT_MS, downloadRegion, startRegionDownload } from '../sup
 const HOME = { west: 12.8, south: 52.2, east: 13.4, north: 52.6 };
 const COAST = { west: 13.55, south: 54.35, east: 13.7, north: 54.45 };
 
-/** The simulated device has 8 GB free. */
+/** Exceeds the free space of the simulated device. */
 function replyWithOversizedEstimate(route: Route): Promise<void> {
   const json: RegionEstimate = {
     sideKilometers: 40,

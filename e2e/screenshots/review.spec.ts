@@ -85,6 +85,25 @@ test('review queue states', async ({ api, app, page }) => {
   await app.captureScreenshots('review-queue-offline');
 });
 
+test('review detail states', async ({ api, app, page }) => {
+  const itemId = await api.findPlaceId('Halvorn Pump House');
+  const isDetailUrl = (url: URL): boolean => url.pathname.endsWith(itemId);
+  await page.route(isDetailUrl, () => undefined);
+  await app.navigate('ReviewDetail', { itemType: 'place', itemId });
+  await app.captureScreenshots('review-detail-loading');
+
+  await page.route(isDetailUrl, route => route.fulfill({ status: 503 }));
+  await app.restart();
+  await app.navigate('ReviewDetail', { itemType: 'place', itemId });
+  await app.captureScreenshots('review-detail-error');
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').tap();
+  await getButton(page, 'Approve').tap();
+  await app.setOnline(false);
+  await app.captureScreenshots('review-detail-offline');
+});
+
 test('report sheet and revision', async ({ api, app, page }) => {
   const placeId = await api.findPlaceId('Halvorn Power Plant');
   await app.navigate('PlaceDetail', { placeId });

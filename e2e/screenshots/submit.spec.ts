@@ -5,6 +5,7 @@ import {
   fillPlaceDetails,
   getButton,
   getPhotoPaths,
+  pickLibraryPhotos,
 } from '../support/submitForm';
 
 test('submit place', async ({ api, app, page }) => {
@@ -12,11 +13,13 @@ test('submit place', async ({ api, app, page }) => {
     'SELECT ST_Y(location::geometry) AS lat, ST_X(location::geometry) AS lng FROM place WHERE name = $1',
     ['Halvorn Power Plant'],
   );
-  await app.open({
-    session: await api.createAccount(),
-    camera: { lat: lat + 0.0004, lng: lng - 0.0009, zoom: 16 },
-  });
+  await app.open({ session: await api.createAccount() });
   await app.navigate('SubmitPlace');
+  await page.getByLabel('Coordinates').fill('91, 10');
+  await page.getByLabel('Coordinates').blur();
+  await app.captureScreenshots('submit-location-error');
+  await page.getByLabel('Coordinates').fill(`${(lat + 0.0003).toFixed(5)}, ${(lng - 0.0011).toFixed(5)}`);
+  await page.getByLabel('Coordinates').blur();
   await app.captureScreenshots('submit-location');
 
   await getButton(page, 'Confirm location').tap();
@@ -35,6 +38,29 @@ test('submit place', async ({ api, app, page }) => {
   await getButton(page, 'Submit for review').tap();
   await expect(getButton(page, 'Send anyway')).toBeVisible();
   await app.captureScreenshots('submit-entry-instructions');
+
+  await app.setOnline(false);
+  await app.restart();
+  await app.navigate('SubmitPlace');
+  await expect(page.getByText('This is your unsent draft.')).toBeVisible();
+  await app.captureScreenshots('submit-draft-offline');
+});
+
+test('edit a rejected submission', async ({ api, app, page }) => {
+  const placeId = await api.findPlaceId('Rosenhag Manor');
+  await app.open({ session: await api.getSeededAccount('member') });
+  await page.route(`${api.url}/places/${placeId}`, () => {});
+  await app.navigate('SubmitPlace', { placeId });
+  await app.captureScreenshots('submit-edit-loading');
+
+  await page.route(`${api.url}/places/${placeId}`, route => route.fulfill({ status: 503 }));
+  await app.restart();
+  await app.navigate('SubmitPlace', { placeId });
+  await app.captureScreenshots('submit-edit-error');
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').tap();
+  await app.captureScreenshots('submit-edit');
 });
 
 test('my submissions', async ({ api, app, page }) => {
@@ -91,9 +117,11 @@ test('add photos and suggest an update', async ({ api, app, page }) => {
   await app.captureScreenshots('add-photos-empty');
   await addPhotos(app, getPhotoPaths(2));
   await app.captureScreenshots('add-photos');
+  await pickLibraryPhotos(app, getPhotoPaths(4).slice(2));
+  await getButton(page, 'Send 4 photos').tap();
+  await app.captureScreenshots('add-photos-undated');
 
-  await getButton(page, 'Send 2 photos').tap();
-  await expect(page.getByText(/on its way/).last()).toBeVisible();
+  await app.restart();
   await app.navigate('SuggestUpdate', { placeId });
   await page.getByRole('radio', { name: 'Demolished' }).tap();
   await app.captureScreenshots('suggest-update');

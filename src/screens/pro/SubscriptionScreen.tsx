@@ -26,8 +26,8 @@ export function SubscriptionScreen(): React.JSX.Element {
           query={query}
           skeleton={
             <>
-              <Skeleton height={280} radius={24} />
-              <Skeleton height={152} radius={24} style={styles.rowSkeleton} />
+              <Skeleton height={268} radius={24} />
+              <Skeleton height={109} radius={24} style={styles.rowSkeleton} />
             </>
           }
         >
@@ -53,6 +53,6 @@ export function SubscriptionScreen(): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 8, paddingHorizontal: 16 },
+  content: { flexGrow: 1, gap: 8, paddingHorizontal: 16, paddingTop: 4 },
   rowSkeleton: { marginTop: 8 },
 });

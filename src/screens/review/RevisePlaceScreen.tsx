@@ -5,6 +5,7 @@ import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import type { RootScreenProps } from '../../navigation/routes';
+import { DetailSkeleton } from './components/DetailSkeleton';
 import { RevisionForm } from './components/RevisionForm';
 import { REFETCH_ON_MOUNT } from './queryOptions';
 
@@ -14,7 +15,9 @@ export function RevisePlaceScreen({ route }: RootScreenProps<'RevisePlace'>): Re
   return (
     <Screen>
       <StackHeader title={t('revision.title')} subtitle={query.data?.name} />
-      <QueryBoundary query={query}>{place => <RevisionForm place={place} />}</QueryBoundary>
+      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+        {place => <RevisionForm place={place} />}
+      </QueryBoundary>
     </Screen>
   );
 }

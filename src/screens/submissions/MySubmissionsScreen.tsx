@@ -12,6 +12,7 @@ import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { PlaceCardsSkeleton } from '../../components/place/PlaceCardsSkeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useCachedQuery } from '../../offline/cache/useCachedQuery';
@@ -72,6 +73,7 @@ export function MySubmissionsScreen({
       />
       <QueryBoundary
         query={{ ...query, data: items.length > 0 || isSettled ? items : undefined }}
+        skeleton={<PlaceCardsSkeleton />}
         errorTitle={t('errorTitle')}
         empty={
           <EmptyState

@@ -1,7 +1,7 @@
 import React from 'react';
 import type { RootScreenProps } from '../../navigation/routes';
-import { usePlaceQuery } from '../../offline/regions/usePlaceQuery';
 import type { Draft } from '../../offline/createDraftStore';
+import { usePlaceQuery } from '../../offline/regions/usePlaceQuery';
 import { AddPhotosForm } from './components/AddPhotosForm';
 import { getPhotosDraftKey } from './draftKeys';
 import { useHeldEntry } from './hooks/useHeldEntry';

@@ -142,7 +142,7 @@ describe('details', () => {
 
     await pressButton('Submit for review');
 
-    expect(await screen.findByText('Choose the year in which each photo was taken.')).toBeVisible();
+    expect(await screen.findByText('Choose a year for each photo.')).toBeVisible();
     expect(getQueuedWrites()).toEqual([]);
   });
 

@@ -1,5 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import type { UpdateFormValues } from '../../components/form/updateForm';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlaceLoadingScreen } from './components/PlaceLoadingScreen';
 import { UpdateForm } from './components/UpdateForm';
@@ -7,7 +8,6 @@ import { getUpdateDraftKey } from './draftKeys';
 import { useHeldEntry } from './hooks/useHeldEntry';
 import { useSettledPlace } from './hooks/useSettledPlace';
 import { useStoredDraft } from './hooks/useStoredDraft';
-import type { UpdateFormValues } from '../../components/form/updateForm';
 
 export function SuggestUpdateScreen({ route }: RootScreenProps<'SuggestUpdate'>): React.JSX.Element {
   const { t } = useTranslation('submit');

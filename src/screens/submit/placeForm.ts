@@ -1,10 +1,6 @@
 import { z } from 'zod';
 import type { CategoryId, Condition, Place } from '../../api/generatedApi';
 import { limits } from '../../api/generatedLimits';
-import type { FormPhoto } from '../../offline/photos/photo';
-import type { PlaceFields, SubmissionWrite } from '../../offline/queue/writes/submission';
-import type { SubmissionEditWrite } from '../../offline/queue/writes/submissionEdit';
-import type { Coordinates } from '../../services/geo';
 import {
   createChoiceRule,
   createPhotosRule,
@@ -12,6 +8,10 @@ import {
   createYearAbandonedRule,
   type Translate,
 } from '../../components/form/formRules';
+import type { FormPhoto } from '../../offline/photos/photo';
+import type { PlaceFields, SubmissionWrite } from '../../offline/queue/writes/submission';
+import type { SubmissionEditWrite } from '../../offline/queue/writes/submissionEdit';
+import type { Coordinates } from '../../services/geo';
 
 /** The submission that a form edits, in the version that the member saw. */
 export type EditTarget = Pick<SubmissionEditWrite, 'placeId' | 'version'>;

@@ -20,13 +20,14 @@ import { PhotoCountTag, PreviewFacts } from './PreviewFacts';
 
 const PHOTO_HEIGHT = 168;
 const SHORT_PHOTO_HEIGHT = 88;
+const THUMBNAIL_SIZE = 96;
 
 interface PreviewCardProps extends PreviewPlace {
   pin: SelectedPin;
   onClose: () => void;
 }
 
-/** Shows what the pin already knows until the place has loaded. */
+/** Shows what the pin already knows until the place has loaded. A region stores only thumbnails, so its card is compact. */
 export function PreviewCard({
   pin,
   place,
@@ -47,28 +48,32 @@ export function PreviewCard({
       <PressableScale
         aria-label={name ? t('preview.open', { name }) : t('preview.openUnnamed')}
         onPress={() => navigation.navigate('PlaceDetail', { placeId: pin.id })}
-        style={styles.content}
+        style={[styles.content, isFromRegion && styles.compactContent]}
       >
         {place || hasFailed ? (
           <PlaceCover
             categoryId={categoryId ?? 'other'}
             uri={place?.cover?.url}
             blurhash={place?.cover?.blurhash}
-            style={{ height }}
+            style={isFromRegion ? styles.thumbnail : { height }}
           >
-            {place && <PhotoCountTag place={place} />}
+            {place && !isFromRegion && <PhotoCountTag place={place} />}
           </PlaceCover>
         ) : (
           <View style={{ height }}>
             <Skeleton height={height} radius={0} />
           </View>
         )}
-        <View style={styles.body}>
+        <View style={isFromRegion ? styles.compactBody : styles.body}>
           <View style={styles.text}>
             {categoryId && (
               <CategoryLabel
                 categoryId={categoryId}
-                detail={place?.yearAbandoned ? t('preview.abandoned', { year: place.yearAbandoned }) : null}
+                detail={
+                  place?.yearAbandoned && !isFromRegion
+                    ? t('preview.abandoned', { year: place.yearAbandoned })
+                    : null
+                }
               />
             )}
             {name !== undefined && (
@@ -83,15 +88,17 @@ export function PreviewCard({
             {hasFailed && <AppText color="foregroundSecondary">{t('preview.unavailable')}</AppText>}
             {!place && !hasFailed && <Skeleton width="70%" height={20} />}
           </View>
-          <View style={styles.arrow}>
-            <Icon name="arrow-forward" size={20} color="onAccent" />
-          </View>
+          {!isFromRegion && (
+            <View style={styles.arrow}>
+              <Icon name="arrow-forward" size={20} color="onAccent" />
+            </View>
+          )}
         </View>
       </PressableScale>
       <IconButton
         icon="close"
         label={t('preview.close')}
-        variant="overlay"
+        variant={isFromRegion ? 'tonal' : 'overlay'}
         size={32}
         onPress={onClose}
         style={styles.close}
@@ -111,6 +118,14 @@ const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
       padding: spacing.space16,
       paddingTop: spacing.space12,
     },
+    compactContent: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.space12,
+      padding: spacing.space12,
+    },
+    compactBody: { flex: 1, flexDirection: 'row', marginRight: 32 },
+    thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.radius20 },
     text: { flex: 1, gap: spacing.space4 },
     arrow: {
       width: MIN_TOUCH_SIZE,

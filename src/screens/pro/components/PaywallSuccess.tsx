@@ -67,6 +67,7 @@ export function PaywallSuccess({ trigger, lockedCount }: RootStackParamList['Pay
           <ListRow
             key={shortcut}
             title={t(`success.shortcuts.${shortcut}`)}
+            titleVariant="titleMedium"
             color="onPro"
             leading={<Icon name={BENEFIT_ICONS[shortcut]} size={22} color="proAccent" />}
             onPress={() => openShortcut(shortcut)}

@@ -5,8 +5,7 @@ import { useProGate } from '../../../auth/useProGate';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { useConfirm } from '../../../components/common/useConfirm';
-import { useErrorMessage } from '../../../components/common/useErrorMessage';
-import { useSnackbar } from '../../../components/common/useSnackbar';
+import { useErrorSnackbar } from '../../../components/common/useErrorSnackbar';
 import type { BillingPlan } from '../../../services/billing';
 import { useServices } from '../../../services/ServicesContext';
 import { useBillingStatus } from '../hooks/useBillingStatus';
@@ -20,8 +19,7 @@ export function SubscriptionActions({ subscription }: { subscription: Subscripti
   const { links } = useServices();
   const { requirePro } = useProGate();
   const requestConfirmation = useConfirm();
-  const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorSnackbar();
   const flow = usePurchaseFlow();
   const billingStatus = useBillingStatus();
   const { store, status, planId } = subscription;
@@ -29,6 +27,7 @@ export function SubscriptionActions({ subscription }: { subscription: Subscripti
   const isBilled = store !== 'manual' && status !== 'ended';
   // A purchase in the other store would be billed as a second subscription.
   const isManagedHere = isBilled && billingStatus?.store === store;
+  const isCancelledHere = isManagedHere && status === 'ending';
 
   async function switchPlan({ id, period, displayPrice }: BillingPlan): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -41,14 +40,10 @@ export function SubscriptionActions({ subscription }: { subscription: Subscripti
     }
   }
 
-  function openManagement(url: string): void {
-    links.openUrl(url).catch(error => showSnackbar({ message: getErrorMessage(error) }));
-  }
-
   return (
     <View style={styles.actions}>
       <OutcomeBanner outcome={flow.outcome} />
-      {isBilled && billingStatus !== undefined && (
+      {isBilled && billingStatus !== undefined && !isCancelledHere && (
         <AppText variant="caption" color="foregroundSecondary" isCentered>
           {t(isManagedHere ? 'subscription.manageHint' : 'subscription.otherStoreHint', {
             store: t(`stores.${store}`),
@@ -60,7 +55,7 @@ export function SubscriptionActions({ subscription }: { subscription: Subscripti
         <Button
           label={t('manage')}
           icon="open-outline"
-          onPress={() => openManagement(billingStatus.managementUrl)}
+          onPress={() => links.openUrl(billingStatus.managementUrl).catch(showError)}
         />
       )}
       {isManagedHere && status === 'renewing' && otherPlan && (

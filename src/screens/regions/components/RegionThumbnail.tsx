@@ -1,5 +1,6 @@
 import React from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/common/Icon';
 import { BUNDLED_NATIVE_ZOOM } from '../../../components/map/tileLayers';
 import { useBundledTiles } from '../../../components/map/useBundledTiles';
 import { createRegionLayer } from '../../../components/map/useRegionLayers';
@@ -58,6 +59,7 @@ export function RegionThumbnail({ region }: { region: Region }): React.JSX.Eleme
   const corner = getScreenOffset(camera, { lat: region.bbox.south, lng: region.bbox.east }, camera.zoom);
   return (
     <View aria-hidden style={styles.frame}>
+      <Icon name="map-outline" size={24} color="outline" style={styles.placeholder} />
       {listTiles(getTileRange(getCameraBbox(camera, SIZE), tileZoom)).map(tile => (
         <Image
           key={formatTileKey(tile)}
@@ -81,6 +83,8 @@ const createStyles = ({ colors, radii }: Theme) =>
       borderRadius: radii.radius16,
       backgroundColor: colors.controlBackground,
     },
+    // The tiles cover it once they have loaded.
+    placeholder: { position: 'absolute' },
     tile: { position: 'absolute' },
     outline: { borderWidth: 1.5, borderRadius: radii.radius8, borderColor: colors.accent },
   });

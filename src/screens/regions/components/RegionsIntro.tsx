@@ -13,6 +13,8 @@ const CAMERA = { lat: 47.3, lng: 12, zoom: 5 };
 const MAP_HEIGHT = 360;
 const FRAME_INSET = { x: 54, top: 64, bottom: 76 };
 const BADGE_SIZE = 46;
+/** Clears the rounded corner. */
+const ATTRIBUTION_INSET = 20;
 const PINS = [
   { categoryId: 'transport', left: '50%', top: '28%' },
   { categoryId: 'religious', left: '31%', top: '43%' },
@@ -37,7 +39,7 @@ export function RegionsIntro({ isLocked }: { isLocked: boolean }): React.JSX.Ele
         style={styles.illustration}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
-        <BaseMap initialCamera={CAMERA} isInteractive={false} />
+        <BaseMap initialCamera={CAMERA} isInteractive={false} attributionInset={ATTRIBUTION_INSET} />
         {width > 0 && <FrameMask frame={frame} />}
         {PINS.map(({ categoryId, ...position }) => (
           <View key={categoryId} style={[styles.pin, position]}>

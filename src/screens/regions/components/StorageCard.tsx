@@ -13,7 +13,7 @@ export function StorageCard({ versions }: { versions: RegionVersion[] }): React.
   const styles = useStyles(createStyles);
   const formatBytes = useFormatBytes();
   const freeBytes = useFreeBytes();
-  const getTotal = (field: 'tileBytes' | 'placeBytes' | 'placeCount'): number =>
+  const getTotal = (field: 'tileBytes' | 'placeBytes'): number =>
     versions.reduce((sum, version) => sum + version[field], 0);
   const parts = [
     { name: 'map', byteCount: getTotal('tileBytes'), backgroundColor: colors.proAccent },
@@ -29,9 +29,11 @@ export function StorageCard({ versions }: { versions: RegionVersion[] }): React.
         <AppText color="onProSecondary" style={styles.location}>
           {t('storage.onPhone')}
         </AppText>
-        <AppText variant="caption" color="onProSecondary">
-          {t('placeCount', { count: getTotal('placeCount') })}
-        </AppText>
+        {freeBytes !== undefined && (
+          <AppText variant="caption" color="onProSecondary">
+            {t('storage.free', { size: formatBytes(freeBytes) })}
+          </AppText>
+        )}
       </View>
       <View style={styles.bar}>
         {parts.map(({ name, byteCount, backgroundColor }) => (
@@ -47,11 +49,6 @@ export function StorageCard({ versions }: { versions: RegionVersion[] }): React.
             </AppText>
           </View>
         ))}
-        {freeBytes !== undefined && (
-          <AppText variant="caption" color="onProSecondary">
-            {t('storage.free', { size: formatBytes(freeBytes) })}
-          </AppText>
-        )}
       </View>
     </View>
   );

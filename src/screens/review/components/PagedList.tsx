@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { flattenPages, type Page, loadNextPage } from '../../../api/paging';
 import { QueryBoundary } from '../../../components/common/QueryBoundary';
 import { useRefreshControl } from '../../../components/common/useRefreshControl';
+import { PlaceCardsSkeleton } from '../../../components/place/PlaceCardsSkeleton';
 import { ConnectionBanner } from './ConnectionBanner';
 
 interface PagedListProps<Item> {
@@ -32,6 +33,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <QueryBoundary
       query={{ ...query, data: query.currentData && flattenPages(query.currentData) }}
+      skeleton={<PlaceCardsSkeleton />}
       errorTitle={errorTitle}
       empty={empty}
     >
@@ -50,4 +52,4 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 8, paddingHorizontal: 16 } });
+const styles = StyleSheet.create({ content: { gap: 8, paddingHorizontal: 16, paddingTop: 4 } });

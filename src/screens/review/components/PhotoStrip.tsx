@@ -10,6 +10,7 @@ import { Tag } from '../../../components/common/Tag';
 import { ZoomablePager } from '../../../components/viewer/ZoomablePager';
 import { useStyles, type Theme } from '../../../styles';
 
+export const PHOTO_HEIGHT = 190;
 const MARGIN = 16;
 const TILE_WIDTH_SHARE = 0.72;
 
@@ -113,7 +114,7 @@ const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     strip: { flexGrow: 0, marginHorizontal: -MARGIN },
     tiles: { gap: spacing.space8, paddingHorizontal: MARGIN },
-    photo: { height: 190, borderRadius: radii.radius20 },
+    photo: { height: PHOTO_HEIGHT, borderRadius: radii.radius20 },
     rejected: { opacity: 0.35 },
     tags: {
       position: 'absolute',

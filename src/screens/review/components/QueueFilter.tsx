@@ -2,8 +2,8 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGetReviewCountsQuery, type ReviewItemType } from '../../../api/generatedApi';
-import { Chip } from '../../../components/common/Chip';
 import { getReviewItemCount } from '../../../api/getReviewItemCount';
+import { Chip } from '../../../components/common/Chip';
 import { REFETCH_ON_MOUNT } from '../queryOptions';
 
 const TYPES = [undefined, 'place', 'photos', 'update', 'report'] as const;
@@ -30,6 +30,7 @@ export function QueueFilter({ selectedType, onSelect }: QueueFilterProps): React
             }
             isSelected={type === selectedType}
             onPress={() => onSelect(type)}
+            style={styles.chip}
           />
         );
       })}
@@ -39,4 +40,5 @@ export function QueueFilter({ selectedType, onSelect }: QueueFilterProps): React
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16, paddingVertical: 4 },
+  chip: { flexGrow: 1, justifyContent: 'center' },
 });

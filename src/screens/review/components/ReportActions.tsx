@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useDecideReportMutation, type ReportCase, type ReportDecision } from '../../../api/generatedApi';
 import type { ButtonProps } from '../../../components/common/Button';
 import { ErrorBanner } from '../../../components/common/ErrorBanner';
+import { ButtonRow } from '../../../components/form/ButtonRow';
 import { isAlreadyDecided } from '../decisionErrors';
 import { useDecisionRequest } from '../hooks/useDecisionRequest';
-import { ButtonRow } from './ButtonRow';
 import { DecidedNotice } from './DecidedNotice';
 import { ModerationSheet } from './ModerationSheet';
 
@@ -44,7 +44,6 @@ export function ReportActions({ report, size, onDecided }: ReportActionsProps): 
   const buttons: ButtonProps[] = [
     {
       label: t(isHidden ? 'report.restore' : 'report.dismiss'),
-      variant: 'tonal',
       onPress: () => sendDecision({ action: isHidden ? 'restore' : 'dismiss' }),
     },
   ];
@@ -66,7 +65,7 @@ export function ReportActions({ report, size, onDecided }: ReportActionsProps): 
   return (
     <>
       <ErrorBanner error={error} />
-      <ButtonRow buttons={buttons.map(button => ({ ...button, size, isDisabled: isSending }))} />
+      <ButtonRow buttons={buttons} size={size} isDisabled={isSending} />
       {targetType !== 'comment' && (
         <ModerationSheet
           isOpen={isSheetOpen}

@@ -5,6 +5,7 @@ import { QueryBoundary } from '../../../components/common/QueryBoundary';
 import type { ReviewSequence } from '../hooks/useReviewSequence';
 import { REFETCH_ON_MOUNT } from '../queryOptions';
 import { DetailHeader } from './DetailHeader';
+import { DetailSkeleton } from './DetailSkeleton';
 import { ReportContent } from './ReportContent';
 
 export function ReportDetail({ id, sequence }: { id: string; sequence: ReviewSequence }): React.JSX.Element {
@@ -13,7 +14,7 @@ export function ReportDetail({ id, sequence }: { id: string; sequence: ReviewSeq
   return (
     <>
       <DetailHeader itemType="report" sequence={sequence} />
-      <QueryBoundary query={query} errorTitle={t('detail.errorTitle')}>
+      <QueryBoundary query={query} skeleton={<DetailSkeleton />} errorTitle={t('detail.errorTitle')}>
         {review => <ReportContent review={review} onDecided={sequence.openNextItem} />}
       </QueryBoundary>
     </>

@@ -2,9 +2,9 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemovePlaceMutation, useRevisePlaceMutation, type Place } from '../../../api/generatedApi';
 import { useGuardedClose } from '../../../components/common/useGuardedClose';
+import { ButtonRow } from '../../../components/form/ButtonRow';
 import { useDecisionRequest } from '../hooks/useDecisionRequest';
 import { usePlaceEdits } from '../hooks/usePlaceEdits';
-import { ButtonRow } from './ButtonRow';
 import { DecisionBanners } from './DecisionBanners';
 import { DetailLayout } from './DetailLayout';
 import { ModerationSheet } from './ModerationSheet';
@@ -33,14 +33,19 @@ export function RevisionForm({ place }: { place: Place }): React.JSX.Element {
         <>
           <DecisionBanners error={error} hasNewVersion={edits.hasNewVersion} />
           <ButtonRow
+            isDisabled={isSending}
             buttons={[
               {
                 label: t('report.uphold.place'),
                 variant: 'destructive',
-                isDisabled: isSending,
                 onPress: () => setIsSheetOpen(true),
               },
-              { label: t('revision.save'), isDisabled: isSending || !edits.hasEdits, onPress: saveRevision },
+              {
+                label: t('revision.save'),
+                variant: 'primary',
+                isDisabled: !edits.hasEdits,
+                onPress: saveRevision,
+              },
             ]}
           />
         </>

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { Rejection, SubmissionReview } from '../../../api/generatedApi';
 import { Checkbox } from '../../../components/common/Checkbox';
 import { FieldError } from '../../../components/common/FieldError';
+import { ButtonRow } from '../../../components/form/ButtonRow';
 import { isAlreadyDecided } from '../decisionErrors';
 import { useSubmissionDecision, type Approval } from '../hooks/useSubmissionDecision';
-import { ButtonRow } from './ButtonRow';
 import { DecidedNotice } from './DecidedNotice';
 import { DecisionBanners } from './DecisionBanners';
 import { RejectSheet } from './RejectSheet';
@@ -33,7 +33,8 @@ export function SubmissionActions({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isPartial, setIsPartial] = useState(false);
   const isChecked = checkedVersion === place.version;
-  const rejectedPhotoCount = submission.type === 'photos' ? approval.rejectedPhotoIds.length : 0;
+  const rejectedPhotoCount = approval.rejectedPhotoIds.length;
+  const photoCount = (submission.type === 'place' ? place : submission).photos.length;
 
   function openSheet(rejectsSomePhotos: boolean): void {
     setIsPartial(rejectsSomePhotos);
@@ -42,9 +43,15 @@ export function SubmissionActions({
 
   function handleApprove(): void {
     setHasTriedApproval(!isChecked);
-    if (isChecked && rejectedPhotoCount > 0) {
-      openSheet(rejectedPhotoCount < submission.photos.length);
-    } else if (isChecked) {
+    if (!isChecked) {
+      return;
+    }
+    // A submission needs a photo, so rejecting all of them rejects it.
+    if (rejectedPhotoCount > 0 && rejectedPhotoCount === photoCount) {
+      openSheet(false);
+    } else if (rejectedPhotoCount > 0 && submission.type === 'photos') {
+      openSheet(true);
+    } else {
       approveSubmission(approval);
     }
   }
@@ -69,19 +76,18 @@ export function SubmissionActions({
       />
       <FieldError message={hasTriedApproval && !isChecked ? t('detail.safetyCheckRequired') : undefined} />
       <ButtonRow
+        isDisabled={isSending}
         buttons={[
           {
             label: t('detail.reject'),
             icon: 'close',
             variant: 'destructive',
-            isDisabled: isSending,
             onPress: () => openSheet(false),
           },
           {
             label: t('detail.approve'),
             icon: 'checkmark',
             variant: 'success',
-            isDisabled: isSending,
             onPress: handleApprove,
           },
         ]}

@@ -6,6 +6,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import type { ReviewSequence } from '../hooks/useReviewSequence';
 import { REFETCH_ON_MOUNT } from '../queryOptions';
 import { DetailHeader } from './DetailHeader';
+import { DetailSkeleton } from './DetailSkeleton';
 import { SubmissionContent } from './SubmissionContent';
 
 interface SubmissionDetailProps {
@@ -27,7 +28,7 @@ export function SubmissionDetail({ id, type, sequence }: SubmissionDetailProps):
   return (
     <>
       <DetailHeader itemType={type} subtitle={subtitle} sequence={sequence} />
-      <QueryBoundary query={query} errorTitle={t('detail.errorTitle')}>
+      <QueryBoundary query={query} skeleton={<DetailSkeleton />} errorTitle={t('detail.errorTitle')}>
         {review => <SubmissionContent review={review} onDecided={sequence.openNextItem} />}
       </QueryBoundary>
     </>

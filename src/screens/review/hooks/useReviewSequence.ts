@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useGetReviewCountsQuery } from '../../../api/generatedApi';
 import { useListReviewItemsPagesInfiniteQuery } from '../../../api/generatedPagedApi';
+import { getReviewItemCount } from '../../../api/getReviewItemCount';
 import { flattenPages } from '../../../api/paging';
 import type { RootScreenProps } from '../../../navigation/routes';
-import { getReviewItemCount } from '../../../api/getReviewItemCount';
 
 export interface ReviewSequence {
   /** Starts at 1. It is 0 for an item that has left the queue. */

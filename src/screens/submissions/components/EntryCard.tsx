@@ -5,6 +5,7 @@ import type { Submission } from '../../../api/generatedApi';
 import { Banner } from '../../../components/common/Banner';
 import { Card } from '../../../components/common/Card';
 import { useConfirm } from '../../../components/common/useConfirm';
+import { ButtonRow } from '../../../components/form/ButtonRow';
 import { StatusTag } from '../../../components/place/StatusTag';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -16,7 +17,6 @@ import { useQueue } from '../../../offline/queue/useQueue';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppSelector } from '../../../store/hooks';
 import { useEntrySummary } from '../hooks/useEntrySummary';
-import { CardActions } from './CardActions';
 import { CardSummary } from './CardSummary';
 import { UploadStrip } from './UploadStrip';
 
@@ -66,8 +66,9 @@ export function EntryCard({ entry, submission }: EntryCardProps): React.JSX.Elem
       </CardSummary>
       <UploadStrip entry={entry} isSending={isSending} />
       {failureMessage !== undefined && <Banner tone="error" message={failureMessage} />}
-      <CardActions
-        actions={[
+      <ButtonRow
+        size="small"
+        buttons={[
           isOnline &&
             (entry.error !== null || !isQueueRunning) && {
               label: t('actions.retry'),

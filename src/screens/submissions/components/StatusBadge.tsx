@@ -18,5 +18,13 @@ export function StatusBadge({ isSuccess }: { isSuccess: boolean }): React.JSX.El
 
 const createStyles = ({ colors, radii }: Theme) =>
   StyleSheet.create({
-    badge: { alignSelf: 'flex-end', borderRadius: radii.radiusFull, backgroundColor: colors.cardBackground },
+    badge: {
+      width: 20,
+      height: 20,
+      alignSelf: 'flex-end',
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.radiusFull,
+      backgroundColor: colors.cardBackground,
+    },
   });

@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import type { Submission } from '../../../api/generatedApi';
 import { Banner } from '../../../components/common/Banner';
 import { Card } from '../../../components/common/Card';
+import { ButtonRow } from '../../../components/form/ButtonRow';
 import { StatusTag } from '../../../components/place/StatusTag';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { selectHasHiddenDuplicate } from '../../../store/hiddenDuplicatesSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { useStyles, type Theme } from '../../../styles';
 import { useSubmissionActions } from '../hooks/useSubmissionActions';
-import { CardActions } from './CardActions';
 import { CardSummary } from './CardSummary';
 import { RejectionNote } from './RejectionNote';
 import { StatusBadge } from './StatusBadge';
@@ -83,7 +83,7 @@ export function SubmissionCard({ submission, isHighlighted }: SubmissionCardProp
           message={t('hiddenDuplicate.message')}
         />
       )}
-      <CardActions actions={actions} />
+      <ButtonRow size="small" buttons={actions} />
     </Card>
   );
 }

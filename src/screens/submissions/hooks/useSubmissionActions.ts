@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { type Submission, useGetPlaceQuery } from '../../../api/generatedApi';
 import type { ButtonProps } from '../../../components/common/Button';
 import { useConfirm } from '../../../components/common/useConfirm';
-import { useSnackbar } from '../../../components/common/useSnackbar';
+import { useEnqueueWrite } from '../../../hooks/useEnqueueWrite';
 import { getPlaceCacheKey } from '../../../offline/cache/cacheKeys';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
-import { useQueue } from '../../../offline/queue/useQueue';
 
 export function useSubmissionActions(
   { id, type, status }: Submission,
   title: string,
 ): (ButtonProps | false)[] {
-  const { t } = useTranslation(['submissions', 'submit', 'common']);
+  const { t } = useTranslation(['submissions', 'common']);
   const navigation = useNavigation();
-  const { enqueueWrite } = useQueue();
+  const enqueueWrite = useEnqueueWrite();
   const requestConfirmation = useConfirm();
-  const showSnackbar = useSnackbar();
   const isEditable = type === 'place' && (status === 'pending' || status === 'rejected');
   // Caches the full place, so that Edit also works offline.
   useCachedQuery(getPlaceCacheKey(id), useGetPlaceQuery({ id }, { skip: !isEditable }));
@@ -29,9 +27,7 @@ export function useSubmissionActions(
       isDestructive: true,
     });
     if (isConfirmed) {
-      await enqueueWrite({ type: 'withdrawal', submissionId: id, placeName: title }).catch(() =>
-        showSnackbar({ message: t('submit:saveFailed'), icon: 'alert-circle-outline' }),
-      );
+      await enqueueWrite({ type: 'withdrawal', submissionId: id, placeName: title });
     }
   }
 

@@ -5,6 +5,13 @@ import { useTranslation } from 'react-i18next';
 import type { Place, UpdateInput } from '../../../api/generatedApi';
 import { limits } from '../../../api/generatedLimits';
 import { Banner } from '../../../components/common/Banner';
+import { FormTextField } from '../../../components/form/FormTextField';
+import {
+  createUpdateFormSchema,
+  getChangedFacts,
+  toUpdateFormValues,
+  type UpdateFormValues,
+} from '../../../components/form/updateForm';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { useEntryInstructionCheck } from '../../../hooks/useEntryInstructionCheck';
@@ -13,15 +20,8 @@ import type { PlaceUpdateWrite } from '../../../offline/queue/writes/placeUpdate
 import { getUpdateDraftKey } from '../draftKeys';
 import { useCloseAfterSaving } from '../hooks/useCloseAfterSaving';
 import { useQueuedForm } from '../hooks/useQueuedForm';
-import {
-  createUpdateFormSchema,
-  getChangedFacts,
-  toUpdateFormValues,
-  type UpdateFormValues,
-} from '../../../components/form/updateForm';
 import { EntryFailure } from './EntryFailure';
 import { FactFields } from './FactFields';
-import { FormTextField } from '../../../components/form/FormTextField';
 import { SendButton } from './SendButton';
 
 interface UpdateFormProps {

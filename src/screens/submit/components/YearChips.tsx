@@ -52,7 +52,6 @@ export function YearChips({ label, year, error, onChange }: YearChipsProps): Rea
           maxLength={4}
           selectTextOnFocus
           autoFocus={isEarlierChosen}
-          placeholder={String(currentYear - RECENT_YEAR_COUNT)}
           value={String(year ?? '')}
           onChangeText={text => {
             setIsEarlierChosen(true);
