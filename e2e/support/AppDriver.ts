@@ -27,6 +27,12 @@ export interface OpenOptions {
 const MAX_SCREENSHOT_ATTEMPTS = 8;
 const SCREENSHOT_INTERVAL_MS = 250;
 const IMAGE_TIMEOUT_MS = 20_000;
+const IGNORED_MESSAGE_PREFIXES = [
+  // Chromium logs each refused or failed request, which the app handles.
+  'Failed to load resource',
+  // From findNodeHandle.web.ts of @gorhom/bottom-sheet, which the phone bundles do not contain.
+  'could not find scrollable ref!',
+];
 
 /** Operates the app on one simulated device. */
 export class AppDriver {
