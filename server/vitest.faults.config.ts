@@ -15,6 +15,7 @@ const SINGLE_PROCESS_TESTS = {
 export default defineConfig({
   test: {
     maxWorkers: baseConfig.test?.maxWorkers,
+    globalSetup: 'test/faults/buildServer.ts',
     projects: [
       { test: { ...baseConfig.test, name: 'faults', include: ['test/**/*.faults.ts'] } },
       {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { TimeRange } from '../database/keyset.js';
 import { createFieldError } from './apiError.js';
 import { createNumberParameter, idSchema, timestampInputSchema } from './schemas.js';
 
@@ -25,7 +26,6 @@ export function createPageSchema<Item extends z.ZodType>(itemSchema: Item): Page
 
 /** The sort key of a list ordered by a timestamp and an id. */
 export const timeCursorSchema = z.tuple([timestampInputSchema, idSchema]);
-export type TimeCursor = z.infer<typeof timeCursorSchema>;
 
 export function encodeCursor(sortKey: unknown): string {
   return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
@@ -47,4 +47,17 @@ export function createPage<Row>(rows: Row[], limit: number, getSortKey: (row: Ro
   const items = rows.slice(0, limit);
   const lastItem = items.at(-1);
   return { items, nextCursor: rows.length > limit && lastItem ? encodeCursor(getSortKey(lastItem)) : null };
+}
+
+export async function loadTimePage<Row>(
+  { cursor, limit }: PageQuery,
+  findRows: (range: TimeRange) => Promise<Row[]>,
+  getSortKey: (row: Row) => TimeRange['cursor'],
+): Promise<Page<Row>> {
+  const rows = await findRows({ cursor: decodeCursor(timeCursorSchema, cursor), rowCount: limit + 1 });
+  return createPage(rows, limit, getSortKey);
+}
+
+export function getCreationKey({ createdAt, id }: { createdAt: string; id: string }): TimeRange['cursor'] {
+  return [createdAt, id];
 }

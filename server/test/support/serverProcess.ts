@@ -23,12 +23,12 @@ export function waitUntilAnswering(url: string) {
   );
 }
 
-/** Runs the production entry as a process of its own, on a port that the system chooses. */
+/** Runs the built production entry on a port that the system chooses. Only `test:faults` builds it. */
 export async function startServerProcess(
   environment: Record<string, string>,
   onLogLine = (_line: string) => {},
 ) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, ['dist/main.js'], {
     env: { ...REQUIRED_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

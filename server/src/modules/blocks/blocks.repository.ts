@@ -1,6 +1,6 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import { selectNewestFirst, type TimeRange } from '../../database/keyset.js';
 import type { AuthorRow } from '../users/author.js';
 
 export async function insertBlock(database: Database, userId: string, blockedUserId: string): Promise<void> {
@@ -16,14 +16,11 @@ export async function deleteBlock(database: Database, userId: string, blockedUse
 export function findBlockedMembers(
   database: Database,
   userId: string,
-  rowCount: number,
-  cursor?: TimeCursor,
+  range: TimeRange,
 ): Promise<(AuthorRow & { blockedAt: string })[]> {
   return database.queryRows(sql`
     SELECT id, display_name, avatar_media_id, user_block.created_at AS blocked_at
     FROM user_block JOIN app_user ON id = blocked_user_id
     WHERE user_id = ${userId}
-      ${cursor ? sql`AND (user_block.created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY user_block.created_at DESC, id DESC
-    LIMIT ${rowCount}`);
+      ${selectNewestFirst(range, sql`user_block.created_at`)}`);
 }

@@ -1,12 +1,6 @@
 import { runTransaction, type Context } from '../../context.js';
 import { ApiError, createFieldError } from '../../http/apiError.js';
-import {
-  createPage,
-  decodeCursor,
-  timeCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../../http/pagination.js';
+import { loadTimePage, type Page, type PageQuery } from '../../http/pagination.js';
 import { toAuthor } from '../users/author.js';
 import type { Author, User } from '../users/users.schemas.js';
 import { getUser, requireUser } from '../users/users.service.js';
@@ -38,9 +32,12 @@ export async function unblockMember(context: Context, userId: string, blockedUse
 export async function listBlockedMembers(
   { database, config }: Context,
   userId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<Author>> {
-  const rows = await findBlockedMembers(database, userId, limit + 1, decodeCursor(timeCursorSchema, cursor));
-  const { items, nextCursor } = createPage(rows, limit, row => [row.blockedAt, row.id]);
+  const { items, nextCursor } = await loadTimePage(
+    query,
+    range => findBlockedMembers(database, userId, range),
+    row => [row.blockedAt, row.id],
+  );
   return { items: items.map(row => toAuthor(config, row)), nextCursor };
 }

@@ -1,6 +1,6 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { queryOneRow, type Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import { selectNewestFirst, type TimeRange } from '../../database/keyset.js';
 import type { Viewer } from '../auth/viewer.js';
 import type { AuthorRow } from '../users/author.js';
 import { selectAuthorJson } from '../users/users.repository.js';
@@ -33,11 +33,6 @@ function selectColumns(viewer: Viewer): Sql {
     ${selectAuthorJson(sql`comment.user_id`)} AS author`;
 }
 
-function selectPage(cursor: TimeCursor | undefined, limit: number): Sql {
-  return sql`${cursor ? sql`AND (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`;
-}
-
 /** A parent that `viewer` may not read is selected only as the placeholder above readable replies. */
 function selectThreads(viewer: Viewer, placeId: string): Sql {
   const replies = sql`FROM comment reply WHERE reply.parent_id = comment.id AND ${isCommentReadable(viewer, 'reply')}`;
@@ -67,11 +62,12 @@ export function findThreads(
   database: Database,
   viewer: Viewer,
   placeId: string,
-  { cursor, limit, excludedCommentId }: { cursor?: TimeCursor; limit: number; excludedCommentId?: string },
+  range: TimeRange,
+  excludedCommentId?: string,
 ): Promise<ThreadRow[]> {
   return database.queryRows(sql`
     ${selectThreads(viewer, placeId)} AND id IS DISTINCT FROM ${selectThreadId(excludedCommentId)}
-    ${selectPage(cursor, limit)}`);
+    ${selectNewestFirst(range)}`);
 }
 
 /** Newest first. */
@@ -79,11 +75,11 @@ export function findReplies(
   database: Database,
   viewer: Viewer,
   parentId: string,
-  { cursor, limit }: { cursor?: TimeCursor; limit: number },
+  range: TimeRange,
 ): Promise<CommentRow[]> {
   return database.queryRows(sql`
     SELECT ${selectColumns(viewer)} FROM comment
-    WHERE parent_id = ${parentId} AND ${isCommentReadable(viewer)} ${selectPage(cursor, limit)}`);
+    WHERE parent_id = ${parentId} AND ${isCommentReadable(viewer)} ${selectNewestFirst(range)}`);
 }
 
 /** Oldest first, readable or not. */

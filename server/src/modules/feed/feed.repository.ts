@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { queryFirstRow, type Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import { selectNewestFirst, type TimeRange } from '../../database/keyset.js';
 import type { Viewer } from '../auth/viewer.js';
 import type { AuthorRow } from '../users/author.js';
 import { selectAuthorJson } from '../users/users.repository.js';
@@ -21,7 +21,8 @@ export interface InsertedItem {
 export function findFeedItems(
   database: Database,
   viewer: Viewer,
-  { type, cursor, limit }: { type?: FeedItemType; cursor?: TimeCursor; limit: number },
+  type: FeedItemType | undefined,
+  range: TimeRange,
 ): Promise<FeedItemRow[]> {
   return database.queryRows(sql`
     SELECT id, type, place_id, photo_ids, created_at, ${selectAuthorJson(sql`feed_item.user_id`)} AS author
@@ -29,8 +30,7 @@ export function findFeedItems(
     WHERE ${isAuthorUnblocked(viewer, sql`feed_item.user_id`)}
       ${viewer.hasFullAccess ? empty : sql`AND NOT pro_only`}
       ${type ? sql`AND type = ${type}` : empty}
-      ${cursor ? sql`AND (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`);
+      ${selectNewestFirst(range)}`);
 }
 
 export function insertApprovalItem(

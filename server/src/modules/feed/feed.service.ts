@@ -1,5 +1,5 @@
 import type { Context } from '../../context.js';
-import { createPage, decodeCursor, timeCursorSchema, type Page } from '../../http/pagination.js';
+import { getCreationKey, loadTimePage, type Page } from '../../http/pagination.js';
 import type { Viewer } from '../auth/viewer.js';
 import { toComment } from '../comments/comment.js';
 import { findComments } from '../comments/comments.repository.js';
@@ -38,16 +38,11 @@ async function loadItems(context: Context, viewer: Viewer, rows: FeedItemRow[]):
   });
 }
 
-export async function listFeed(
-  context: Context,
-  viewer: Viewer,
-  { type, cursor, limit }: FeedQuery,
-): Promise<Page<FeedItem>> {
-  const rows = await findFeedItems(context.database, viewer, {
-    type,
-    cursor: decodeCursor(timeCursorSchema, cursor),
-    limit,
-  });
-  const { items, nextCursor } = createPage(rows, limit, row => [row.createdAt, row.id]);
+export async function listFeed(context: Context, viewer: Viewer, query: FeedQuery): Promise<Page<FeedItem>> {
+  const { items, nextCursor } = await loadTimePage(
+    query,
+    range => findFeedItems(context.database, viewer, query.type, range),
+    getCreationKey,
+  );
   return { items: await loadItems(context, viewer, items), nextCursor };
 }

@@ -1,6 +1,6 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { queryOneRow, type Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import { selectNewestFirst, type TimeRange } from '../../database/keyset.js';
 import type { MarkType } from './marks.schemas.js';
 
 interface Mark {
@@ -31,13 +31,10 @@ export function findMarks(
   database: Database,
   userId: string,
   type: MarkType,
-  rowCount: number,
-  cursor?: TimeCursor,
+  range: TimeRange,
 ): Promise<{ placeId: string; createdAt: string }[]> {
   return database.queryRows(sql`
     SELECT place_id, created_at FROM place_mark
     WHERE user_id = ${userId} AND type = ${type}
-      ${cursor ? sql`AND (created_at, place_id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY created_at DESC, place_id DESC
-    LIMIT ${rowCount}`);
+      ${selectNewestFirst(range, sql`created_at`, sql`place_id`)}`);
 }

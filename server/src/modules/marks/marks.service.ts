@@ -1,12 +1,6 @@
 import type { Context } from '../../context.js';
 import { ApiError } from '../../http/apiError.js';
-import {
-  createPage,
-  decodeCursor,
-  timeCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../../http/pagination.js';
+import { loadTimePage, type Page, type PageQuery } from '../../http/pagination.js';
 import type { Member } from '../auth/viewer.js';
 import type { ListedPlace } from '../places/places.schemas.js';
 import { findLatestRatings } from '../ratings/ratings.repository.js';
@@ -39,16 +33,13 @@ export async function listMarkedPlaces(
   context: Context,
   member: Member,
   type: MarkType,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<ListedPlace>> {
-  const marks = await findMarks(
-    context.database,
-    member.userId,
-    type,
-    limit + 1,
-    decodeCursor(timeCursorSchema, cursor),
+  const { items, nextCursor } = await loadTimePage(
+    query,
+    range => findMarks(context.database, member.userId, type, range),
+    mark => [mark.createdAt, mark.placeId],
   );
-  const { items, nextCursor } = createPage(marks, limit, mark => [mark.createdAt, mark.placeId]);
   const placeIds = items.map(mark => mark.placeId);
   return { items: await getListedPlaces(context, member, placeIds), nextCursor };
 }
@@ -58,7 +49,7 @@ export async function listMarkedPlaceIds(
   member: Member,
   type: MarkType,
 ): Promise<string[]> {
-  const marks = await findMarks(context.database, member.userId, type, MAX_MARK_COUNT);
+  const marks = await findMarks(context.database, member.userId, type, { rowCount: MAX_MARK_COUNT });
   return marks.map(mark => mark.placeId);
 }
 

@@ -1,6 +1,6 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { queryOneRow, type Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import { selectNewestFirst, type TimeRange } from '../../database/keyset.js';
 import type { Viewer } from '../auth/viewer.js';
 import { selectMediaJson } from '../media/mediaReference.repository.js';
 import type { MediaRow } from '../media/mediaUrls.js';
@@ -28,23 +28,19 @@ export function findMemberPlaces(
   database: Database,
   viewer: Viewer,
   userId: string,
-  rowCount: number,
-  cursor?: TimeCursor,
+  range: TimeRange,
 ): Promise<{ id: string; createdAt: string }[]> {
   return database.queryRows(sql`
     SELECT id, created_at FROM place
     WHERE submitted_by = ${userId} AND status = 'approved' AND ${isAuthorUnblocked(viewer, sql`${userId}`)}
-      ${cursor ? sql`AND (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY created_at DESC, id DESC
-    LIMIT ${rowCount}`);
+      ${selectNewestFirst(range)}`);
 }
 
 export function findMemberPhotos(
   database: Database,
   viewer: Viewer,
   userId: string,
-  rowCount: number,
-  cursor?: TimeCursor,
+  range: TimeRange,
 ): Promise<MemberPhotoRow[]> {
   return database.queryRows(sql`
     SELECT photo.id, place_id, place.name AS place_name, taken_year, approved_at,
@@ -52,7 +48,5 @@ export function findMemberPhotos(
     FROM photo JOIN place ON place.id = place_id
     WHERE photo.user_id = ${userId} AND photo.status = 'approved' AND place.status = 'approved'
       AND ${isPlaceUnlocked(viewer)} AND ${isAuthorUnblocked(viewer, sql`${userId}`)}
-      ${cursor ? sql`AND (approved_at, photo.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY approved_at DESC, photo.id DESC
-    LIMIT ${rowCount}`);
+      ${selectNewestFirst(range, sql`approved_at`, sql`photo.id`)}`);
 }

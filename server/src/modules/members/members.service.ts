@@ -1,11 +1,5 @@
 import type { Context } from '../../context.js';
-import {
-  createPage,
-  decodeCursor,
-  timeCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../../http/pagination.js';
+import { getCreationKey, loadTimePage, type Page, type PageQuery } from '../../http/pagination.js';
 import type { Viewer } from '../auth/viewer.js';
 import { findEarnedBadges } from '../badges/badges.repository.js';
 import { toImage } from '../media/mediaUrls.js';
@@ -24,7 +18,7 @@ export async function getMemberProfile(
 ): Promise<MemberProfile> {
   const user = await requireUser(database, userId);
   const badges = await findEarnedBadges(database, userId);
-  const [latestPhoto] = await findMemberPhotos(database, viewer, userId, 1);
+  const [latestPhoto] = await findMemberPhotos(database, viewer, userId, { rowCount: 1 });
   return {
     ...toAuthor(config, user),
     ...(await countContributions(database, userId)),
@@ -39,11 +33,13 @@ export async function listMemberPlaces(
   context: Context,
   viewer: Viewer,
   userId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<ListedPlace>> {
-  const sortKey = decodeCursor(timeCursorSchema, cursor);
-  const rows = await findMemberPlaces(context.database, viewer, userId, limit + 1, sortKey);
-  const { items, nextCursor } = createPage(rows, limit, row => [row.createdAt, row.id]);
+  const { items, nextCursor } = await loadTimePage(
+    query,
+    range => findMemberPlaces(context.database, viewer, userId, range),
+    getCreationKey,
+  );
   const placeIds = items.map(row => row.id);
   return { items: await getListedPlaces(context, viewer, placeIds), nextCursor };
 }
@@ -52,10 +48,12 @@ export async function listMemberPhotos(
   { database, config }: Context,
   viewer: Viewer,
   userId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<MemberPhoto>> {
-  const sortKey = decodeCursor(timeCursorSchema, cursor);
-  const rows = await findMemberPhotos(database, viewer, userId, limit + 1, sortKey);
-  const { items, nextCursor } = createPage(rows, limit, row => [row.approvedAt, row.id]);
+  const { items, nextCursor } = await loadTimePage(
+    query,
+    range => findMemberPhotos(database, viewer, userId, range),
+    row => [row.approvedAt, row.id],
+  );
   return { items: items.map(row => ({ ...row, ...toImage(config, row.media) })), nextCursor };
 }

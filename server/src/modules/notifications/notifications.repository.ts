@@ -1,6 +1,6 @@
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { queryFirstRow, type Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import { selectNewestFirst, type TimeRange } from '../../database/keyset.js';
 import type { Viewer } from '../auth/viewer.js';
 import type { AuthorRow } from '../users/author.js';
 import { selectAuthorJson } from '../users/users.repository.js';
@@ -80,14 +80,11 @@ function selectNotifications(viewer: Viewer): Sql {
 export function findNotifications(
   database: Database,
   viewer: Viewer,
-  rowCount: number,
-  cursor?: TimeCursor,
+  range: TimeRange,
 ): Promise<NotificationRow[]> {
   return database.queryRows(sql`
     ${selectNotifications(viewer)} AND NOT dismissed
-      ${cursor ? sql`AND (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY created_at DESC, id DESC
-    LIMIT ${rowCount}`);
+      ${selectNewestFirst(range)}`);
 }
 
 export function findNotificationRow(

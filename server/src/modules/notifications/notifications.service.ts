@@ -1,13 +1,7 @@
 import type { Config } from '../../config.js';
 import type { Context } from '../../context.js';
 import { ApiError } from '../../http/apiError.js';
-import {
-  createPage,
-  decodeCursor,
-  timeCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../../http/pagination.js';
+import { getCreationKey, loadTimePage, type Page, type PageQuery } from '../../http/pagination.js';
 import type { Member, Viewer } from '../auth/viewer.js';
 import type { ListedPlace } from '../places/places.schemas.js';
 import { toAuthor } from '../users/author.js';
@@ -69,15 +63,13 @@ function createNotFoundError(notificationId: string): ApiError {
 export async function listNotifications(
   context: Context,
   member: Member,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<Notification>> {
-  const rows = await findNotifications(
-    context.database,
-    member,
-    limit + 1,
-    decodeCursor(timeCursorSchema, cursor),
+  const { items, nextCursor } = await loadTimePage(
+    query,
+    range => findNotifications(context.database, member, range),
+    getCreationKey,
   );
-  const { items, nextCursor } = createPage(rows, limit, row => [row.createdAt, row.id]);
   return { items: await applyVisibility(context, member, items), nextCursor };
 }
 

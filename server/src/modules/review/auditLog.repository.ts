@@ -1,6 +1,6 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import { selectNewestFirst, type TimeRange } from '../../database/keyset.js';
 import { isContentHidden } from '../reports/hiding.repository.js';
 import type { AuthorRow } from '../users/author.js';
 import { selectAuthorJson } from '../users/users.repository.js';
@@ -23,11 +23,7 @@ export async function insertAuditEntry(
     VALUES (${reviewerId}, ${action}, ${target.id}, ${target.placeId}, ${JSON.stringify(details)})`);
 }
 
-export function findAuditEntries(
-  database: Database,
-  rowCount: number,
-  cursor?: TimeCursor,
-): Promise<AuditEntryRow[]> {
+export function findAuditEntries(database: Database, range: TimeRange): Promise<AuditEntryRow[]> {
   return database.queryRows(sql`
     SELECT id, action, target_id, place_id, details, created_at,
       details ->> 'reportCaseId' AS report_case_id, ${isContentHidden(sql`target_id`)} AS is_hidden,
@@ -35,7 +31,5 @@ export function findAuditEntries(
       ${selectAuthorJson(sql`audit_entry.reviewer_id`)} AS reviewer,
       ${selectAuthorJson(sql`audit_entry.target_id`)} AS member
     FROM audit_entry
-    ${cursor ? sql`WHERE (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY created_at DESC, id DESC
-    LIMIT ${rowCount}`);
+    WHERE true ${selectNewestFirst(range)}`);
 }

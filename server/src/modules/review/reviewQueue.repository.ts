@@ -1,6 +1,6 @@
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { queryOneRow, type Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import type { TimeRange } from '../../database/keyset.js';
 import { DUPLICATE_RADIUS_METERS } from '../submissions/duplicates.repository.js';
 import type { AuthorRow } from '../users/author.js';
 import { selectAuthorJson } from '../users/users.repository.js';
@@ -25,12 +25,7 @@ const SELECT_BY_TYPE: Record<ReviewItemType, Sql> = {
   report: sql`SELECT id, place_id, user_id, created_at, NULL AS text FROM report_case WHERE status = 'open'`,
 };
 
-function selectOldestItems(
-  type: ReviewItemType,
-  reviewerId: string,
-  rowCount: number,
-  cursor?: TimeCursor,
-): Sql {
+function selectOldestItems(type: ReviewItemType, reviewerId: string, { cursor, rowCount }: TimeRange): Sql {
   return sql`(
     SELECT ${type}::text AS type, * FROM (${SELECT_BY_TYPE[type]}) item
     WHERE user_id IS DISTINCT FROM ${reviewerId}
@@ -42,10 +37,9 @@ export function findReviewItems(
   database: Database,
   reviewerId: string,
   types: ReviewItemType[],
-  rowCount: number,
-  cursor?: TimeCursor,
+  range: TimeRange,
 ): Promise<ReviewItemRow[]> {
-  const oldestOfEachType = types.map(type => selectOldestItems(type, reviewerId, rowCount, cursor));
+  const oldestOfEachType = types.map(type => selectOldestItems(type, reviewerId, range));
   return database.queryRows(sql`
     SELECT item.type, item.id, item.place_id, item.created_at, item.text AS submitted_text,
       ${selectAuthorJson(sql`item.user_id`)} AS author,
@@ -55,7 +49,7 @@ export function findReviewItems(
         WHERE ST_DWithin(other.location, place.location, ${DUPLICATE_RADIUS_METERS})
           AND other.id <> place.id AND other.status IN ('approved', 'pending')
       ) AS has_duplicate
-    FROM (SELECT * FROM (${join(oldestOfEachType, ' UNION ALL ')}) merged ORDER BY created_at, id LIMIT ${rowCount}) item
+    FROM (SELECT * FROM (${join(oldestOfEachType, ' UNION ALL ')}) merged ORDER BY created_at, id LIMIT ${range.rowCount}) item
     LEFT JOIN place ON place.id = item.id
     ORDER BY item.created_at, item.id`);
 }
@@ -66,7 +60,7 @@ export function countReviewItems(
   maxCount: number,
 ): Promise<ReviewCounts> {
   const countItems = (type: ReviewItemType): Sql =>
-    sql`(SELECT count(*) FROM ${selectOldestItems(type, reviewerId, maxCount)} counted)`;
+    sql`(SELECT count(*) FROM ${selectOldestItems(type, reviewerId, { rowCount: maxCount })} counted)`;
   return queryOneRow(
     database,
     sql`

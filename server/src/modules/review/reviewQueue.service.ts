@@ -1,5 +1,5 @@
 import type { Context } from '../../context.js';
-import { createPage, decodeCursor, timeCursorSchema, type Page } from '../../http/pagination.js';
+import { getCreationKey, loadTimePage, type Page } from '../../http/pagination.js';
 import type { Member } from '../auth/viewer.js';
 import { toImage } from '../media/mediaUrls.js';
 import { findSubmissionPhotos } from '../places/photos.repository.js';
@@ -60,9 +60,11 @@ export async function listReviewItems(
   query: ReviewQueueQuery,
 ): Promise<Page<ReviewItem>> {
   const types = query.type ? [query.type] : reviewItemSchema.shape.type.options;
-  const cursor = decodeCursor(timeCursorSchema, query.cursor);
-  const rows = await findReviewItems(context.database, reviewer.userId, types, query.limit + 1, cursor);
-  const { items, nextCursor } = createPage(rows, query.limit, row => [row.createdAt, row.id]);
+  const { items, nextCursor } = await loadTimePage(
+    query,
+    range => findReviewItems(context.database, reviewer.userId, types, range),
+    getCreationKey,
+  );
   return { items: await loadReviewItems(context, reviewer, items), nextCursor };
 }
 

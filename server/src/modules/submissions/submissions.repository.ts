@@ -1,6 +1,6 @@
-import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import { queryFirstRow, queryOneRow, type Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import { selectNewestFirst, type TimeRange } from '../../database/keyset.js';
 import type { PlaceStatus } from '../places/places.schemas.js';
 import type { AuthorRow } from '../users/author.js';
 import { selectAuthorJson } from '../users/users.repository.js';
@@ -53,15 +53,12 @@ export async function findSubmissionForUpdate(
 export function findOwnSubmissions(
   database: Database,
   userId: string,
-  rowCount: number,
-  cursor?: TimeCursor,
+  range: TimeRange,
 ): Promise<SubmissionRow[]> {
   return database.queryRows(sql`
     ${selectSubmissions}
     WHERE user_id = ${userId} AND status <> 'removed'
-      ${cursor ? sql`AND (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY created_at DESC, id DESC
-    LIMIT ${rowCount}`);
+      ${selectNewestFirst(range)}`);
 }
 
 export function countOwnSubmissions(database: Database, userId: string): Promise<SubmissionCounts> {

@@ -1,7 +1,7 @@
 import { runTransaction, type Context } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import { ApiError, createFieldError } from '../../http/apiError.js';
-import { createPage, decodeCursor, timeCursorSchema, type Page } from '../../http/pagination.js';
+import { getCreationKey, loadTimePage, type Page } from '../../http/pagination.js';
 import type { Member } from '../auth/viewer.js';
 import { toPhoto } from '../places/photo.js';
 import { findSubmissionPhotos } from '../places/photos.repository.js';
@@ -106,17 +106,15 @@ async function findRequestedRows(
 export async function listSubmissions(
   context: Context,
   member: Member,
-  { cursor, limit, submissionId }: SubmissionsQuery,
+  { submissionId, ...query }: SubmissionsQuery,
 ): Promise<Page<Submission>> {
-  const rows = await findOwnSubmissions(
-    context.database,
-    member.userId,
-    limit + 1,
-    decodeCursor(timeCursorSchema, cursor),
+  const { items, nextCursor } = await loadTimePage(
+    query,
+    range => findOwnSubmissions(context.database, member.userId, range),
+    getCreationKey,
   );
-  const { items, nextCursor } = createPage(rows, limit, row => [row.createdAt, row.id]);
   const requestedRows =
-    submissionId && !cursor ? await findRequestedRows(context.database, member, submissionId) : [];
+    submissionId && !query.cursor ? await findRequestedRows(context.database, member, submissionId) : [];
   const otherRows = items.filter(row => row.id !== submissionId);
   return { items: await loadSubmissions(context, member, [...requestedRows, ...otherRows]), nextCursor };
 }

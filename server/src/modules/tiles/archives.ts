@@ -2,6 +2,7 @@ import { open } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { PMTiles, TileType, type Header, type RangeResponse } from 'pmtiles';
 import { z } from 'zod';
+import { convertHtmlToText } from '../../utils/convertHtmlToText.js';
 import { WORLD_NATIVE_ZOOM } from './tileCoordinates.js';
 
 export const MAP_DATA_DIRECTORY = fileURLToPath(new URL('../../../assets/map', import.meta.url));
@@ -38,14 +39,6 @@ export function openArchive(path: string): PMTiles {
     getKey: () => path,
     getBytes: (offset, length) => readFileRange(path, offset, length),
   });
-}
-
-function convertHtmlToText(html: string): string {
-  return html
-    .replace(/<[^>]*>/g, '')
-    .replaceAll('&copy;', '©')
-    .replaceAll('&amp;', '&')
-    .trim();
 }
 
 async function readArchiveSummary(path: string): Promise<ArchiveSummary> {

@@ -1,7 +1,7 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { createAssignments } from '../../database/assignments.js';
 import { queryFirstRow, queryOneRow, type Database } from '../../database/database.js';
-import type { TimeCursor } from '../../http/pagination.js';
+import { selectNewestFirst, type TimeRange } from '../../database/keyset.js';
 import type { AuthorRow } from '../users/author.js';
 import { selectAuthorJson } from '../users/users.repository.js';
 import type { Tour, TourCounts, TourInput, TourListQuery } from './tours.schemas.js';
@@ -38,15 +38,12 @@ export function findToursOfUser(
   database: Database,
   userId: string,
   role: TourListQuery['role'],
-  rowCount: number,
-  cursor?: TimeCursor,
+  range: TimeRange,
 ): Promise<TourRow[]> {
   return database.queryRows(sql`
     ${selectTours}
     WHERE id = ANY(ARRAY(${selectTourIds(userId, role)}))
-      ${cursor ? sql`AND (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY created_at DESC, id DESC
-    LIMIT ${rowCount}`);
+      ${selectNewestFirst(range)}`);
 }
 
 export function countTours(database: Database, userId: string): Promise<Omit<TourCounts, 'freeTourLimit'>> {

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import { ApiError } from '../../http/apiError.js';
-import { createPage, decodeCursor, timeCursorSchema, type Page } from '../../http/pagination.js';
+import { getCreationKey, loadTimePage, type Page } from '../../http/pagination.js';
 import type { Member } from '../auth/viewer.js';
 import { toAuthor, type AuthorRow } from '../users/author.js';
 import { getListedPlaces, getListedPlacesById } from '../visibility/visibility.service.js';
@@ -37,16 +37,13 @@ export async function getTour(context: Context, member: Member, tourId: string):
 export async function listTours(
   context: Context,
   member: Member,
-  { role, cursor, limit }: TourListQuery,
+  query: TourListQuery,
 ): Promise<Page<TourSummary>> {
-  const rows = await findToursOfUser(
-    context.database,
-    member.userId,
-    role,
-    limit + 1,
-    decodeCursor(timeCursorSchema, cursor),
+  const { items: tours, nextCursor } = await loadTimePage(
+    query,
+    range => findToursOfUser(context.database, member.userId, query.role, range),
+    getCreationKey,
   );
-  const { items: tours, nextCursor } = createPage(rows, limit, tour => [tour.createdAt, tour.id]);
   const getFirstPlaceIds = (tour: TourRow): string[] => tour.placeIds.slice(0, SUMMARY_PLACE_COUNT);
   const placesById = await getListedPlacesById(context, member, tours.flatMap(getFirstPlaceIds));
   const items = tours.map(tour => {

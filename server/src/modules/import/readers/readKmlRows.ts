@@ -1,16 +1,7 @@
-import { compile } from 'html-to-text';
+import { convertHtmlToText } from '../../../utils/convertHtmlToText.js';
 import { getChildTexts, listDescendants, readXmlElements, type XmlNode } from './readXmlElements.js';
 import { setPosition } from './setPosition.js';
 import type { OpenText, SourceRow } from './sourceRow.js';
-
-const convertHtmlToText = compile({
-  wordwrap: false,
-  preserveNewlines: true,
-  selectors: [
-    { selector: 'a', options: { ignoreHref: true } },
-    { selector: 'img', format: 'skip' },
-  ],
-});
 
 export async function* readKmlRows(openText: OpenText): AsyncGenerator<SourceRow> {
   let rowNumber = 0;
