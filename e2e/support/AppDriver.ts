@@ -45,11 +45,8 @@ export class AppDriver {
     this.touch = new Touchscreen(page);
     page.on('pageerror', error => this.consoleProblems.push(error.stack ?? error.message));
     page.on('console', message => {
-      // Chromium logs each refused or failed request, which the app handles.
-      if (
-        ['error', 'warning'].includes(message.type()) &&
-        !message.text().startsWith('Failed to load resource')
-      ) {
+      const isIgnored = IGNORED_MESSAGE_PREFIXES.some(prefix => message.text().startsWith(prefix));
+      if (['error', 'warning'].includes(message.type()) && !isIgnored) {
         this.consoleProblems.push(message.text());
       }
     });
