@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { MapMarkers } from '../src/api/generatedApi';
 import { formatTileKey, getTileAt } from '../src/utils/geo/tiles';
 import { expect, test } from './support/fixtures';
+import { getUnusedPosition } from './support/getUnusedPosition';
 
 const EUROPE = { lat: 48.5, lng: 12, zoom: 4 };
 
@@ -13,8 +14,14 @@ function getMarkers(page: Page): Locator {
   return page.getByTestId('map-view').getByRole('button');
 }
 
+async function countMarkedPlaces(page: Page): Promise<number> {
+  const labels = await getMarkers(page).evaluateAll(markers => markers.map(marker => marker.ariaLabel ?? ''));
+  const counts = labels.map(label => Number(/^Group of ([\d,]+)/.exec(label)?.[1].replace(',', '') ?? 1));
+  return counts.reduce((sum, count) => sum + count, 0);
+}
+
 test('a visitor opens a place from its pin', async ({ app, api, page }) => {
-  const position = { lat: -30.1, lng: -20.1 };
+  const position = getUnusedPosition({ lat: -30.1, lng: -20.1 });
   const { name } = await api.createApprovedPlace(position);
   await app.open({ camera: { ...position, zoom: 9 } });
 
@@ -46,21 +53,18 @@ test('markers do not overlap', async ({ app, page }) => {
 });
 
 test('cluster counts and pins total the matches', async ({ app, page }) => {
-  const response = page.waitForResponse(/\/places\?/);
+  const response = page.waitForResponse(/\/places\?/, { timeout: 0 });
   await app.open({ camera: EUROPE });
   const { placeCount }: MapMarkers = await (await response).json();
-  await expect(getButton(page, /^Group of/).first()).toBeAttached();
 
-  const labels = await getMarkers(page).evaluateAll(markers => markers.map(marker => marker.ariaLabel ?? ''));
-
-  const counts = labels.map(label => Number(/^Group of ([\d,]+)/.exec(label)?.[1].replace(',', '') ?? 1));
-  expect(counts.reduce((sum, count) => sum + count)).toBe(placeCount);
+  await expect.poll(() => countMarkedPlaces(page)).toBe(placeCount);
 });
 
 test('a tap on a cluster separates its members', async ({ app, api, page }) => {
-  const west = await api.createApprovedPlace({ lat: -35, lng: -25 });
-  const east = await api.createApprovedPlace({ lat: -35, lng: -24.95 });
-  await app.open({ camera: { lat: -35, lng: -25, zoom: 9 } });
+  const position = getUnusedPosition({ lat: -35, lng: -25 });
+  const west = await api.createApprovedPlace(position);
+  const east = await api.createApprovedPlace({ ...position, lng: -24.95 });
+  await app.open({ camera: { ...position, zoom: 9 } });
 
   await getButton(page, 'Group of 2 places').tap();
 
@@ -69,7 +73,7 @@ test('a tap on a cluster separates its members', async ({ app, api, page }) => {
 });
 
 test('a tap on a cluster of two places at one coordinate lists them', async ({ app, api, page }) => {
-  const position = { lat: -40.123456789, lng: -30.123456789 };
+  const position = getUnusedPosition({ lat: -40.123456789, lng: -30.123456789 });
   const places = [await api.createApprovedPlace(position), await api.createApprovedPlace(position)];
   await app.open({ camera: { ...position, zoom: 10 } });
 
@@ -81,17 +85,18 @@ test('a tap on a cluster of two places at one coordinate lists them', async ({ a
 });
 
 test('places on both sides of the antimeridian show together', async ({ app, api, page }) => {
-  const west = await api.createApprovedPlace({ lat: 30, lng: 179.5 });
-  const east = await api.createApprovedPlace({ lat: 30, lng: -179.5 });
+  const position = getUnusedPosition({ lat: 30, lng: 180 });
+  const west = await api.createApprovedPlace({ ...position, lng: 179.5 });
+  const east = await api.createApprovedPlace({ ...position, lng: -179.5 });
 
-  await app.open({ camera: { lat: 30, lng: 180, zoom: 8 } });
+  await app.open({ camera: { ...position, zoom: 8 } });
 
   await expect(getButton(page, west.name)).toBeInViewport();
   await expect(getButton(page, east.name)).toBeInViewport();
 });
 
 test('the viewed area and its markers return after an offline restart', async ({ app, api, page }) => {
-  const position = { lat: -45, lng: -35 };
+  const position = getUnusedPosition({ lat: -45, lng: -35 });
   const { name } = await api.createApprovedPlace(position);
   await app.open({ camera: { ...position, zoom: 9 } });
   const tileKey = formatTileKey(getTileAt(position, 9));
@@ -106,13 +111,15 @@ test('the viewed area and its markers return after an offline restart', async ({
 });
 
 test('"Not visited" hides a visited place', async ({ app, api, page }) => {
-  const visited = await api.createApprovedPlace({ lat: -50, lng: -20 });
-  const other = await api.createApprovedPlace({ lat: -50, lng: -19.8 });
+  const position = getUnusedPosition({ lat: -50, lng: -20 });
+  const visited = await api.createApprovedPlace(position);
+  const other = await api.createApprovedPlace({ ...position, lng: -19.8 });
   const session = await api.createAccount('pro');
   await api.send('PUT', `/places/${visited.id}/marks/visited`, session, { isMarked: true });
-  await app.open({ session, camera: { lat: -50, lng: -20, zoom: 9 } });
+  await app.open({ session, camera: { ...position, zoom: 9 } });
 
   await getButton(page, 'Filters').tap();
+  await expect(getButton(page, 'Show 2 places')).toBeInViewport({ ratio: 1 });
   await page.getByRole('switch', { name: /Not visited/ }).tap();
   await getButton(page, 'Show 1 place').tap();
 
@@ -131,7 +138,7 @@ test('satellite opens the paywall for a free member', async ({ app, api, page })
 
 test('satellite shows imagery to a Pro member', async ({ app, api, page }) => {
   await app.open({ session: await api.createAccount('pro'), camera: EUROPE });
-  const tileResponse = page.waitForResponse(/\/tiles\/satellite\//);
+  const tileResponse = page.waitForResponse(/\/tiles\/satellite\//, { timeout: 0 });
 
   await getButton(page, 'Map layer').tap();
   await page.getByRole('radio', { name: 'Satellite' }).tap();

@@ -97,6 +97,7 @@ test('the menu opens again after it was dragged closed', async ({ app, api, page
   const place = await api.createApprovedPlace();
   await openPlace(app, place);
   await page.getByRole('button', { name: 'More options' }).tap();
+  await expect(page.getByRole('button', { name: 'Report this place' })).toBeInViewport({ ratio: 1 });
   // A trial tap waits until the sheet has stopped moving.
   await page.getByRole('button', { name: 'Close' }).tap({ trial: true });
   await app.touch.swipe(page.getByRole('dialog').getByRole('heading'), { y: 260 });

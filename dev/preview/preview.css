@@ -63,6 +63,11 @@ textarea[dir='auto'] {
   pointer-events: none;
 }
 
+/* The inverse of a sheet's grey backdrop is the same grey. */
+body:has([role='dialog'][aria-modal='true']) :is(.status-bar, .clock) {
+  mix-blend-mode: normal;
+}
+
 .status-bar {
   top: 0;
   right: 0;

@@ -102,3 +102,23 @@ test('shared links', async ({ app, api, page }) => {
   await page.goto(`${api.url}/t/AB12CD`);
   await app.captureScreenshots('landing-tour');
 });
+
+test('viewer, Then and now and a shared link without an answer', async ({ app, api, page }) => {
+  const placeId = await api.findPlaceId('Halvorn Power Plant');
+  const placeUrl = `${api.url}/places/${placeId}{,/**}`;
+  await app.open();
+  await page.route(placeUrl, route => route.abort());
+  await app.navigate('PhotoViewer', { placeId, photoId: placeId });
+  await expect(page.getByRole('button', { name: 'Try again' }).last()).toBeVisible();
+  await app.captureScreenshots('viewer-error');
+  await app.navigate('ThenAndNow', { placeId });
+  await app.captureScreenshots('then-and-now-error');
+
+  await page.route(placeUrl, () => undefined);
+  await app.restart(`/p/${placeId}`);
+  await app.captureScreenshots('shared-place-loading');
+  await app.navigate('PhotoViewer', { placeId, photoId: placeId });
+  await app.captureScreenshots('viewer-loading');
+  await app.navigate('ThenAndNow', { placeId });
+  await app.captureScreenshots('then-and-now-loading');
+});

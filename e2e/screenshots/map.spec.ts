@@ -166,3 +166,36 @@ test('saved places after an error', async ({ app, api, page }) => {
   await expect(page.getByText('Your places didn’t load')).toBeVisible();
   await app.captureScreenshots('saved-error');
 });
+
+test('map without matches', async ({ app, page }) => {
+  await app.open({ camera: POTSDAM });
+  await openFilters(page);
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Demolished' }).tap();
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Other' }).tap();
+  await expect(page.getByRole('button', { name: 'No places match' })).toBeVisible();
+  await app.captureScreenshots('map-filters-empty');
+});
+
+test('list, preview and search while loading', async ({ app, api, page }) => {
+  const placeId = await api.findPlaceId('Halvorn Power Plant');
+  await page.route(new RegExp(`/places/(list|search|${placeId})`), () => undefined);
+  await app.open({ camera: POTSDAM });
+  await tapButton(page, /^Halvorn/);
+  await app.captureScreenshots('map-preview-loading');
+
+  await tapButton(page, 'Show as a list');
+  await app.captureScreenshots('map-list-loading');
+
+  await app.navigate('Search');
+  await page.getByRole('searchbox').fill('Hal');
+  await app.captureScreenshots('search-loading');
+});
+
+test('search on a small phone, in French', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open({ camera: POTSDAM, settings: { language: 'fr' } });
+  await app.captureScreenshots('map-small-french');
+
+  await tapButton(page, 'Rechercher un lieu');
+  await app.captureScreenshots('search-small-french');
+});

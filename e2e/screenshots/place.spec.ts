@@ -17,6 +17,10 @@ test('place top to bottom', async ({ app, api, page }) => {
   await app.captureScreenshots('place-top');
   await scrollToHeading(page, 'Through the years');
   await app.captureScreenshots('place-gallery');
+  await page
+    .getByRole('radio', { name: '4 stars' })
+    .evaluate(star => star.scrollIntoView({ block: 'center' }));
+  await app.captureScreenshots('place-rating');
   await scrollToHeading(page, 'Location');
   await app.captureScreenshots('place-location');
   await page.getByRole('button', { name: 'More options' }).tap();
@@ -54,6 +58,8 @@ test('place without a photo', async ({ app, api, page }) => {
   await app.navigate('PlaceDetail', { placeId: place.id });
   await expect(page.getByRole('heading', { name: place.name })).toBeVisible();
   await app.captureScreenshots('place-no-photo');
+  await scrollToHeading(page, 'Through the years');
+  await app.captureScreenshots('place-no-ratings');
 });
 
 test('place pending', async ({ app, api, page }) => {
@@ -92,4 +98,17 @@ test('place loading and error', async ({ app, api, page }) => {
   await app.navigate('PlaceDetail', { placeId });
   await page.getByText('This place didn’t load').waitFor();
   await app.captureScreenshots('place-error');
+});
+
+test('crash screen', async ({ app, api, page }) => {
+  const placeId = await api.findPlaceId(PLACE_NAME);
+  await app.open();
+  // A response without the place's fields makes the screen throw while it renders.
+  await page.route(`${api.url}/places/${placeId}`, route =>
+    route.fulfill({ json: {}, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await app.navigate('PlaceDetail', { placeId });
+  await expect(page.getByRole('button', { name: /^Restart/ })).toBeVisible();
+  await app.captureScreenshots('crash');
+  app.consoleProblems.length = 0;
 });

@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { Client, type QueryResultRow } from 'pg';
 import { getPorts } from '../../dev/ports';
 import type { Session } from '../../dev/presetApp';
-import type { Tour } from '../../src/api/generatedApi';
+import type { Place, Tour } from '../../src/api/generatedApi';
 import { SERVER_DIRECTORY } from './processes';
 
 export type AccountType = 'member' | 'pro' | 'reviewer';
@@ -98,7 +98,7 @@ export class ApiClient {
     });
   }
 
-  async createApprovedPlace({ proOnly = false, ...fields }: Record<string, unknown> = {}): Promise<{
+  async createApprovedPlace({ proOnly = false, ...fields }: Partial<Place> = {}): Promise<{
     id: string;
     name: string;
   }> {

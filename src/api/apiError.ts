@@ -27,6 +27,12 @@ export function getErrorCode(error: unknown): ApiErrorCode | undefined {
   return isApiError(error) ? error.code : undefined;
 }
 
+/** Tells whether the id of a request names nothing. A malformed id, as from a cut link, gives `validation`. */
+export function isUnknownIdError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'not_found' || code === 'validation';
+}
+
 /** Tells whether the same request can succeed later. */
 export function isTransientError({ code }: ApiError): boolean {
   return TRANSIENT_CODES.includes(code);

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BadgeId, ReportTargetType, ReviewItemType, DiscoverPhoto } from '../api/generatedApi';
+import type { Rectangle } from '../components/viewer/geometry';
 import type { BoundingBox, Coordinates } from '../services/geo';
 
 /** The action that prompted sign-in. It selects the text of the sign-in sheet. */
@@ -37,14 +38,6 @@ export interface MapFocus extends Coordinates {
   placeId?: string;
 }
 
-/** A rectangle in window coordinates, in points. */
-export interface WindowRectangle {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
-
 export type TabParamList = {
   /** `sheet` replaces whichever sheet is open. */
   Map: { focus?: MapFocus; sheet?: 'filters' | 'none' } | undefined;
@@ -64,8 +57,8 @@ export type RootStackParamList = {
   Search: undefined;
   SavedPlaces: undefined;
   PlaceDetail: { placeId: string };
-  /** `preview` is shown until the place has loaded. */
-  PhotoViewer: { placeId: string; photoId: string; origin?: WindowRectangle; preview?: DiscoverPhoto };
+  /** `origin` is in window coordinates. `preview` is shown until the place has loaded. */
+  PhotoViewer: { placeId: string; photoId: string; origin?: Rectangle; preview?: DiscoverPhoto };
   ThenAndNow: { placeId: string; photoId?: string };
   Comments: { placeId: string; commentId?: string; isComposing?: boolean };
   SubmitPlace: { placeId?: string; queueEntryId?: string } | undefined;

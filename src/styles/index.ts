@@ -6,3 +6,4 @@ export { ThemeProvider, useStyles, useTheme } from './ThemeProvider';
 export type { TextVariant } from './typography';
 export { useColumnCount } from './useColumnCount';
 export { useIsLargeText } from './useIsLargeText';
+export { useIsNarrowWindow } from './useIsNarrowWindow';

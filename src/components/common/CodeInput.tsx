@@ -57,7 +57,9 @@ export function CodeInput({
   }, [error, haptics, offset]);
 
   function handleChangeText(text: string): void {
-    const code = normalizeCode(text, alphabet, length);
+    // A refused code fills every cell, so text that is typed or pasted after it starts a new code.
+    const isAppendedToRefusedCode = Boolean(error) && value.length === length && text.startsWith(value);
+    const code = normalizeCode(isAppendedToRefusedCode ? text.slice(length) : text, alphabet, length);
     onChange(code);
     if (code.length === length && code !== value) {
       onComplete?.(code);
@@ -73,9 +75,13 @@ export function CodeInput({
             aria-hidden
             style={[styles.cell, index === activeIndex && styles.active, Boolean(error) && styles.invalid]}
           >
-            <AppText variant="headlineMedium" maxFontSizeMultiplier={1.4}>
-              {value[index]}
-            </AppText>
+            {index === activeIndex && index === value.length ? (
+              <View style={styles.caret} />
+            ) : (
+              <AppText variant="headlineMedium" maxFontSizeMultiplier={1.4}>
+                {value[index]}
+              </AppText>
+            )}
           </View>
         ))}
         <BareTextInput
@@ -111,6 +117,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       backgroundColor: colors.cardBackground,
     },
     active: { borderWidth: 2, borderColor: colors.foreground },
+    caret: { width: 2, height: 26, borderRadius: 1, backgroundColor: colors.accent },
     invalid: { borderWidth: 2, borderColor: colors.error },
     // iOS sends no touches to a view whose opacity is 0.01 or less.
     input: { opacity: 0.02, color: colors.transparent },

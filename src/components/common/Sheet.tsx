@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import React, { useContext, useEffect, useId, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { ThemeProvider, useTheme } from '../../styles';
 import { SheetCountContext } from './overlayContexts';
 import { SheetPanel, type SheetContentProps } from './sheet/SheetPanel';
 import { useBackButton } from './useBackButton';
@@ -18,6 +19,7 @@ export function Sheet({ isOpen = true, ...contentProps }: SheetProps): React.JSX
   const [isMounted, setIsMounted] = useState(isOpen);
   // The portal host renders its children without keys, so one sheet would inherit another's state.
   const panelKey = useId();
+  const { scheme } = useTheme();
   const changeSheetCount = useContext(SheetCountContext);
   useBackButton(isOpen, contentProps.onClose);
 
@@ -47,7 +49,9 @@ export function Sheet({ isOpen = true, ...contentProps }: SheetProps): React.JSX
 
   return (
     <Portal>
-      <SheetPanel key={panelKey} {...contentProps} isOpen={isOpen} onHidden={handleHidden} />
+      <ThemeProvider key={panelKey} scheme={scheme}>
+        <SheetPanel {...contentProps} isOpen={isOpen} onHidden={handleHidden} />
+      </ThemeProvider>
     </Portal>
   );
 }

@@ -1,18 +1,15 @@
 import React, { useEffect, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { CategoryId } from '../../api/generatedApi';
 import type { Coordinates } from '../../services/geo';
 import { useServices } from '../../services/ServicesContext';
-import { motion, useStyles, useTheme, type Theme } from '../../styles';
+import { motion, useTheme } from '../../styles';
 import { Icon } from '../common/Icon';
 import { CATEGORY_ICONS } from '../place/categories';
 import { PIN_SIZE } from './markers/marker';
-
-const DIAMETER = 66;
-const TIP_HEIGHT = 9;
-const SIZE = { width: DIAMETER, height: DIAMETER + TIP_HEIGHT };
+import { PHOTO_PIN_SIZE, PhotoPinShape } from './PhotoPinShape';
 
 interface SelectedPlaceMarkerProps {
   position: Coordinates;
@@ -32,11 +29,9 @@ export function SelectedPlaceMarker({
 }: SelectedPlaceMarkerProps): React.JSX.Element {
   const { MapMarker } = useServices().map;
   const { categoryColors, scheme } = useTheme();
-  const styles = useStyles(createStyles);
-  const color = categoryColors[categoryId];
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const [isFullSize, setIsFullSize] = useState(false);
-  const scale = useSharedValue(PIN_SIZE.width / DIAMETER);
+  const scale = useSharedValue(PIN_SIZE.width / PHOTO_PIN_SIZE.width);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
@@ -45,7 +40,7 @@ export function SelectedPlaceMarker({
 
   return (
     <MapMarker
-      {...SIZE}
+      {...PHOTO_PIN_SIZE}
       position={position}
       anchor="bottom"
       zIndex={2}
@@ -54,51 +49,21 @@ export function SelectedPlaceMarker({
       onPress={onPress}
     >
       <Animated.View style={[styles.pin, scaleStyle]}>
-        <View style={[styles.tip, { borderTopColor: color }]} />
-        <View style={[styles.ring, { borderColor: color }]}>
-          <View style={[styles.photo, { backgroundColor: color }]}>
-            <Icon name={CATEGORY_ICONS[categoryId]} size={26} color="cardBackground" />
-            {thumbnailUrl !== undefined && (
-              <Image
-                accessibilityIgnoresInvertColors
-                source={{ uri: thumbnailUrl }}
-                fadeDuration={0}
-                onLoad={() => setLoadedUrl(thumbnailUrl)}
-                style={StyleSheet.absoluteFill}
-              />
-            )}
-          </View>
-        </View>
+        <PhotoPinShape color={categoryColors[categoryId]}>
+          <Icon name={CATEGORY_ICONS[categoryId]} size={26} color="cardBackground" />
+          {thumbnailUrl !== undefined && (
+            <Image
+              accessibilityIgnoresInvertColors
+              source={{ uri: thumbnailUrl }}
+              fadeDuration={0}
+              onLoad={() => setLoadedUrl(thumbnailUrl)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </PhotoPinShape>
       </Animated.View>
     </MapMarker>
   );
 }
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
-  StyleSheet.create({
-    pin: { ...SIZE, alignItems: 'center', transformOrigin: 'bottom' },
-    tip: {
-      position: 'absolute',
-      bottom: 0,
-      borderTopWidth: TIP_HEIGHT + 3,
-      borderLeftWidth: TIP_HEIGHT,
-      borderRightWidth: TIP_HEIGHT,
-      borderLeftColor: colors.transparent,
-      borderRightColor: colors.transparent,
-    },
-    ring: {
-      width: DIAMETER,
-      height: DIAMETER,
-      padding: spacing.space2,
-      borderWidth: 3,
-      borderRadius: radii.radiusFull,
-      backgroundColor: colors.cardBackground,
-    },
-    photo: {
-      flex: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      overflow: 'hidden',
-      borderRadius: radii.radiusFull,
-    },
-  });
+const styles = StyleSheet.create({ pin: { transformOrigin: 'bottom' } });

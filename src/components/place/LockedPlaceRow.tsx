@@ -17,6 +17,7 @@ export function LockedPlaceRow({ blurhash, ...rowProps }: LockedPlaceRowProps): 
   return (
     <ListRow
       title={t('locked.title')}
+      titleVariant="titleMedium"
       subtitle={t('locked.hint')}
       trailing={<ProTag />}
       {...rowProps}

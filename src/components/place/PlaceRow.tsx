@@ -26,13 +26,14 @@ export function PlaceRow({
   detail,
   ratingAvg = null,
   trailing,
+  titleVariant = 'titleMedium',
   ...rowProps
 }: PlaceRowProps): React.JSX.Element {
   return (
     <ListRow
-      titleVariant="titleMedium"
       {...rowProps}
       title={name}
+      titleVariant={titleVariant}
       subtitle={<CategoryLabel categoryId={categoryId} detail={detail} variant="caption" />}
       leading={
         <PlaceCover

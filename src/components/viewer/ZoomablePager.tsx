@@ -28,6 +28,8 @@ const OPEN_TIMING = { ...motion.timing, duration: motion.viewerDuration };
 interface ZoomablePagerProps {
   /** At least one. The list may grow while the pager is open. */
   images: readonly PagerImage[];
+  /** Whether more images may follow, so that the film strip keeps its space. */
+  expectsMoreImages?: boolean;
   imageId: string;
   onImageChange: (imageId: string) => void;
   /** Called when the closing animation ends. */
@@ -42,6 +44,7 @@ interface ZoomablePagerProps {
 /** Covers its parent, which must fill the window. Pinch or double tap zooms, and a drag down closes. */
 export function ZoomablePager({
   images,
+  expectsMoreImages = false,
   imageId,
   onImageChange,
   onClose,
@@ -151,7 +154,11 @@ export function ZoomablePager({
             controlsStyle,
           ]}
         >
-          <FilmStrip images={images} selectedIndex={index} onSelect={onImageChange} />
+          {images.length > 1 || expectsMoreImages ? (
+            <FilmStrip images={images} selectedIndex={index} onSelect={onImageChange} />
+          ) : (
+            <View style={styles.spacer} />
+          )}
           {children}
         </Animated.View>
       </View>
@@ -162,6 +169,7 @@ export function ZoomablePager({
 const styles = StyleSheet.create({
   pager: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden' },
   backdrop: { backgroundColor: themes.dark.colors.scrim },
+  spacer: { height: 12 },
   viewport: { flex: 1, minHeight: 120, pointerEvents: 'none' },
   // Opaque, so that secondary text keeps its contrast over a zoomed photo.
   controls: { backgroundColor: themes.dark.colors.scrim },

@@ -10,7 +10,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motion } from '../../styles';
-import { getPanRange, type Rectangle, type Size } from './geometry';
+import type { Size } from '../../utils/geo/camera';
+import { getPanRange, type Rectangle } from './geometry';
 
 const MIN_PINCH_SCALE = 0.7;
 const MAX_SCALE = 5;

@@ -92,6 +92,17 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('starts a new code with a digit that is typed after a refused code', async () => {
+  stubVerification(400, { error: { code: 'validation', message: 'refused' } });
+  await openSignIn();
+  await enterCode();
+  await screen.findByText(/wrong or has expired/);
+
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), '4827159');
+
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('9');
+});
+
 it('sends a new code once the countdown has elapsed', async () => {
   await openSignIn();
   await submitEmail();

@@ -27,7 +27,7 @@ export function LanguageScreen({ navigation }: RootScreenProps<'Language'>): Rea
             <Radio
               key={language}
               label={LANGUAGE_NAMES[language]}
-              labelVariant={language === selectedLanguage ? 'titleMedium' : 'bodyLarge'}
+
               isSelected={language === selectedLanguage}
               onSelect={() => chooseLanguage(language)}
             />

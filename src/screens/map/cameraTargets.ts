@@ -1,5 +1,6 @@
 import { getClusterBbox, MAX_MARKER_SIZE, PIN_SIZE, type Cluster } from '../../components/map/markers/marker';
 import { getMarkerZoom } from '../../components/map/markers/markerGrid';
+import { PHOTO_PIN_SIZE } from '../../components/map/PhotoPinShape';
 import type { Coordinates } from '../../services/geo';
 import type { MapCamera } from '../../services/mapView';
 import { getBboxCorners } from '../../utils/geo/bbox';
@@ -9,7 +10,7 @@ import { getCircleBbox } from '../../utils/geo/distance';
 /** The search bar and chips cover the top of the map; the preview card covers the bottom. */
 const TOP_OVERLAY_HEIGHT = 160;
 const PREVIEW_CARD_HEIGHT = 290;
-const SELECTED_PIN_HEIGHT = 75;
+const SELECTED_PIN_HEIGHT = PHOTO_PIN_SIZE.height;
 const RADIUS_PADDING = 16;
 
 /** The area in which markers are clear of the controls. */

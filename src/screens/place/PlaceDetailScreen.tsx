@@ -1,12 +1,12 @@
 import React from 'react';
+import { usePlace } from '../../hooks/usePlace';
 import type { RootScreenProps } from '../../navigation/routes';
-import { usePlaceQuery } from '../../offline/regions/usePlaceQuery';
 import { PlaceContent } from './components/PlaceContent';
 import { PlaceFallback } from './components/PlaceFallback';
 
 export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>): React.JSX.Element {
   const { placeId } = route.params;
-  const query = usePlaceQuery(placeId, { refetchOnMountOrArgChange: true });
+  const query = usePlace(placeId);
 
   if (!query.data) {
     return <PlaceFallback placeId={placeId} query={query} />;

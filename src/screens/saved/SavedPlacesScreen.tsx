@@ -13,6 +13,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ListedPlaceRow } from '../../components/place/ListedPlaceRow';
+import { PlaceRowsSkeleton } from '../../components/place/PlaceRowsSkeleton';
 import { navigateToTab } from '../../navigation/navigateToTab';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useMarkedPlaces } from './useMarkedPlaces';
@@ -57,6 +58,11 @@ export function SavedPlacesScreen({ navigation }: RootScreenProps<'SavedPlaces'>
       <OfflineBanner savedAt={savedAt} style={styles.inset} />
       <QueryBoundary
         query={query}
+        skeleton={
+          <Card padding="rows" style={styles.inset}>
+            <PlaceRowsSkeleton />
+          </Card>
+        }
         errorTitle={t('errorTitle')}
         empty={
           <EmptyState

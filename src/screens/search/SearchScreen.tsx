@@ -7,9 +7,10 @@ import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconTile } from '../../components/common/IconTile';
 import { ListRow } from '../../components/common/ListRow';
-import { ListSkeleton } from '../../components/common/ListSkeleton';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/layout/Screen';
+import { PlaceRowsSkeleton } from '../../components/place/PlaceRowsSkeleton';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { navigateToTab } from '../../navigation/navigateToTab';
 import type { MapFocus, RootScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
@@ -20,7 +21,6 @@ import { MissingPlaceCard } from './components/MissingPlaceCard';
 import { RecentSearches } from './components/RecentSearches';
 import { SearchField } from './components/SearchField';
 import { SearchResults } from './components/SearchResults';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>): React.JSX.Element {
   const { t } = useTranslation('search');
@@ -67,7 +67,11 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): React.J
             <QueryBoundary
               query={query}
               errorTitle={t('errorTitle')}
-              skeleton={<ListSkeleton rowCount={3} />}
+              skeleton={
+                <Card padding="rows">
+                  <PlaceRowsSkeleton />
+                </Card>
+              }
             >
               {result => (
                 <SearchResults
@@ -97,5 +101,5 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): React.J
 const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { gap: 20, padding: 16, paddingTop: 8 },
-  intro: { paddingTop: 16 },
+  intro: { paddingTop: 32 },
 });

@@ -4,8 +4,8 @@ import { useProGate } from '../../auth/useProGate';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
-import { Photo } from '../../components/common/Photo';
 import { ProTag } from '../../components/common/ProTag';
+import { LockedCover } from '../../components/place/LockedCover';
 import { useStyles, type Theme } from '../../styles';
 
 const ARCH_WIDTH = 200;
@@ -23,11 +23,11 @@ export function LockedNotice({ blurhash, onShowMap }: LockedNoticeProps): React.
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <Photo blurhash={blurhash} style={styles.arch}>
+        <LockedCover blurhash={blurhash} style={styles.arch}>
           <View style={styles.lock}>
             <Icon name="lock-closed" size={28} color="onProAccent" />
           </View>
-        </Photo>
+        </LockedCover>
         <ProTag style={styles.tag} />
         <AppText role="heading" variant="headlineLarge" isCentered style={styles.text}>
           {t('locked.title')}
@@ -56,13 +56,10 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     arch: {
       width: ARCH_WIDTH,
       height: 250,
-      alignItems: 'center',
-      justifyContent: 'center',
       marginBottom: spacing.space20,
       borderRadius: radii.radius16,
       borderTopLeftRadius: ARCH_WIDTH / 2,
       borderTopRightRadius: ARCH_WIDTH / 2,
-      backgroundColor: colors.proBackground,
     },
     lock: {
       width: LOCK_SIZE,

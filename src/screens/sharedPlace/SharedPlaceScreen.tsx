@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { getErrorCode } from '../../api/apiError';
+import { isUnknownIdError } from '../../api/apiError';
 import { useGetPlaceSummaryQuery } from '../../api/generatedApi';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/layout/Screen';
@@ -23,9 +23,7 @@ export function SharedPlaceScreen({ route, navigation }: RootScreenProps<'Shared
     error,
     isFetching,
   } = useGetPlaceSummaryQuery({ id: placeId }, { refetchOnMountOrArgChange: true });
-  const errorCode = isFetching ? undefined : getErrorCode(error);
-  // A malformed id gives `validation`.
-  const isRemoved = errorCode === 'not_found' || errorCode === 'validation';
+  const isRemoved = !isFetching && isUnknownIdError(error);
   // After any other failure too, because Place detail has the saved copy and the retry.
   const shouldOpenPlace = isFocused && !isFetching && !isRemoved && !place?.locked;
   const showMap = (): void => navigateToTab(navigation, { screen: 'Map' });

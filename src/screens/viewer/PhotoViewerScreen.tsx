@@ -32,6 +32,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
   return (
     <ZoomablePager
       images={images}
+      expectsMoreImages={place.photoCount > photos.length}
       imageId={photo.id}
       onImageChange={setPhotoId}
       onClose={navigation.goBack}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import type { IconName } from '../../../components/common/Icon';
 import { Radio } from '../../../components/common/Radio';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { Sheet } from '../../../components/common/Sheet';
 
 interface OptionChipProps<Value> {
@@ -29,17 +30,19 @@ export function OptionChip<Value extends string | number>({
       <Chip label={getLabel(value)} icon={icon} onPress={() => setIsOpen(true)} />
       <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label={title}>
-          {values.map(option => (
-            <Radio
-              key={option}
-              label={getLabel(option)}
-              isSelected={option === value}
-              onSelect={() => {
-                setIsOpen(false);
-                onChange(option);
-              }}
-            />
-          ))}
+          <RowGroup>
+            {values.map(option => (
+              <Radio
+                key={option}
+                label={getLabel(option)}
+                isSelected={option === value}
+                onSelect={() => {
+                  setIsOpen(false);
+                  onChange(option);
+                }}
+              />
+            ))}
+          </RowGroup>
         </View>
       </Sheet>
     </>

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DiscoverPhoto } from '../../../api/generatedApi';
@@ -9,6 +7,7 @@ import { PressableScale } from '../../../components/common/PressableScale';
 import { Scrim } from '../../../components/common/Scrim';
 import { Tag } from '../../../components/common/Tag';
 import { CATEGORY_ICONS } from '../../../components/place/categories';
+import { useOpenViewer } from '../../../components/viewer/useOpenViewer';
 import { useDistanceText } from '../../../hooks/useDistanceText';
 import { useStyles, type Theme } from '../../../styles';
 import { getCountryName } from '../../../utils/getCountryName';
@@ -22,28 +21,16 @@ interface PhotoTileProps {
 export function PhotoTile({ photo }: PhotoTileProps): React.JSX.Element {
   const { t, i18n } = useTranslation(['discover', 'common']);
   const styles = useStyles(createStyles);
-  const { navigate } = useNavigation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const viewRef = useRef<View>(null);
   const { place } = photo;
+  const { originRef, openViewer } = useOpenViewer({ placeId: place.id, photoId: photo.id, preview: photo });
   const distance = useDistanceText(place);
   const countryName = getCountryName(place.countryCode, i18n.language);
   const ratingText = place.ratingAvg !== null && t('common:rating.label', { rating: place.ratingAvg });
   const labelParts = [place.name, countryName, t('takenIn', { year: photo.takenYear }), ratingText, distance];
 
-  function openViewer(): void {
-    viewRef.current?.measureInWindow((x, y, width, height) =>
-      navigate('PhotoViewer', {
-        placeId: place.id,
-        photoId: photo.id,
-        origin: { x, y, width, height },
-        preview: photo,
-      }),
-    );
-  }
-
   return (
-    <View ref={viewRef} collapsable={false}>
+    <View ref={originRef} collapsable={false}>
       <PressableScale aria-label={labelParts.filter(Boolean).join(', ')} onPress={openViewer}>
         <Photo
           uri={photo.thumbnailUrl}

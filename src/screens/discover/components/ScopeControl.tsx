@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../../styles';
 import type { DiscoverFilter, FilterProps } from '../discoverFilter';
 import { GRID_MARGIN } from '../gridLayout';
-
-const MIN_WIDTH_WITH_ICONS = 360;
 
 export function ScopeControl({ filter, onChange }: FilterProps): React.JSX.Element {
   const { t } = useTranslation('discover');
   const { formatDistance } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
+  const hasIcons = !useIsNarrowWindow();
   const isNearby = filter.scope === 'nearby';
   const nearbyIcon = isNearby ? 'navigate' : 'navigate-outline';
   return (

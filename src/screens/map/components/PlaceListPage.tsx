@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useListMapPlacesQuery, type MapArea } from '../../../api/generatedApi';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
-import { ListSkeleton } from '../../../components/common/ListSkeleton';
+import { PlaceRowsSkeleton } from '../../../components/place/PlaceRowsSkeleton';
 import { Separator } from '../../../components/common/Separator';
 import { useErrorMessage } from '../../../components/common/useErrorMessage';
 import { PAGE_SIZE, PlaceRows } from './PlaceRows';
@@ -34,7 +34,7 @@ export function PlaceListPage({ area, cursor, fallback }: PlaceListPageProps): R
         {fallback}
       </>
     ) : (
-      <ListSkeleton rowCount={3} rowHeight={68} />
+      <PlaceRowsSkeleton />
     );
   }
   return (

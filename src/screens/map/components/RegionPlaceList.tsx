@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
-import { ListSkeleton } from '../../../components/common/ListSkeleton';
+import { PlaceRowsSkeleton } from '../../../components/place/PlaceRowsSkeleton';
 import type { MapCriteria } from '../../../components/map/markers/useMarkerQuery';
 import { filterPlaces } from '../../../offline/regions/placeQueries';
 import { useRegionPlaces } from '../../../offline/regions/useRegionPlaces';
@@ -21,7 +21,7 @@ export function RegionPlaceList({ bbox, criteria }: RegionPlaceListProps): React
   const matches = filterPlaces(places, bbox, criteria);
 
   if (isLoading) {
-    return <ListSkeleton rowCount={3} rowHeight={68} />;
+    return <PlaceRowsSkeleton />;
   }
   return (
     <>

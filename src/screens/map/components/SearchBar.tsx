@@ -9,7 +9,7 @@ import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { BellButton } from '../../../components/layout/BellButton';
 import { useOpenDrawer } from '../../../hooks/useOpenDrawer';
-import { useStyles, type Theme } from '../../../styles';
+import { useIsNarrowWindow, useStyles, type Theme } from '../../../styles';
 
 /** Memoised, because the map screen renders on each viewport change. */
 export const SearchBar = memo(function MemoizedSearchBar(): React.JSX.Element {
@@ -18,6 +18,7 @@ export const SearchBar = memo(function MemoizedSearchBar(): React.JSX.Element {
   const navigation = useNavigation();
   const openDrawer = useOpenDrawer();
   const { user } = useSession();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View style={styles.bar}>
       <View style={styles.pill}>
@@ -38,7 +39,7 @@ export const SearchBar = memo(function MemoizedSearchBar(): React.JSX.Element {
           >
             {t('searchPlaces')}
           </AppText>
-          <Icon name="search-outline" size={22} />
+          {!isNarrowWindow && <Icon name="search-outline" size={22} />}
         </PressableScale>
       </View>
       <BellButton isFloating />

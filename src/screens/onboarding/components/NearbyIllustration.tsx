@@ -1,7 +1,8 @@
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import artwork from '../../../../assets/images/welcome.jpg';
-import { Icon } from '../../../components/common/Icon';
+import { PhotoPinShape } from '../../../components/map/PhotoPinShape';
+import { PlacePin } from '../../../components/map/PlacePin';
 import { type Theme, useStyles, useTheme } from '../../../styles';
 
 const WIDTH = 276;
@@ -15,9 +16,9 @@ const STREETS_PATH =
 const ROADS_PATH = 'M0 100C70 116 130 122 170 102S240 110 276 122M0 222H276M90 116V304M224 106L218 304';
 
 const PINS = [
-  { categoryId: 'industrial', icon: 'construct', left: 32, top: 118 },
-  { categoryId: 'transport', icon: 'train', left: 196, top: 200 },
-  { categoryId: 'residential', icon: 'home', left: 112, top: 248 },
+  { categoryId: 'industrial', left: 32, top: 118 },
+  { categoryId: 'transport', left: 196, top: 200 },
+  { categoryId: 'residential', left: 112, top: 240 },
 ] as const;
 
 /** A drawn map of no real area, which needs neither tiles nor a position. */
@@ -46,23 +47,22 @@ export function NearbyIllustration(): React.JSX.Element {
           <Circle {...CENTER} r={28} fill={colors.info} opacity={0.2} />
           <Circle {...CENTER} r={8} fill={colors.info} stroke={colors.cardBackground} strokeWidth={3} />
         </Svg>
-        {PINS.map(({ categoryId, icon, left, top }) => (
-          <View
-            key={categoryId}
-            style={[styles.pin, { left, top, backgroundColor: categoryColors[categoryId] }]}
-          >
-            <Icon name={icon} size={17} color="cardBackground" />
+        {PINS.map(({ categoryId, left, top }) => (
+          <View key={categoryId} style={[styles.pin, { left, top }]}>
+            <PlacePin categoryId={categoryId} />
           </View>
         ))}
         <View style={[styles.pin, styles.photoPin]}>
-          <Image source={artwork} style={styles.photo} />
+          <PhotoPinShape color={categoryColors.religious}>
+            <Image source={artwork} style={styles.photo} />
+          </PhotoPinShape>
         </View>
       </View>
     </View>
   );
 }
 
-const createStyles = ({ categoryColors, colors, radii, shadows }: Theme) =>
+const createStyles = ({ colors, radii, shadows }: Theme) =>
   StyleSheet.create({
     frame: {
       alignSelf: 'center',
@@ -80,24 +80,7 @@ const createStyles = ({ categoryColors, colors, radii, shadows }: Theme) =>
       backgroundColor: colors.controlBackground,
       overflow: 'hidden',
     },
-    pin: {
-      position: 'absolute',
-      width: 36,
-      height: 36,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderWidth: 2.4,
-      borderColor: colors.cardBackground,
-      borderRadius: radii.radiusFull,
-      ...shadows.shadowMedium,
-    },
-    photoPin: {
-      left: 160,
-      top: 74,
-      width: 64,
-      height: 64,
-      borderColor: categoryColors.religious,
-      backgroundColor: colors.cardBackground,
-    },
-    photo: { width: 54, height: 54, borderRadius: 27 },
+    pin: { position: 'absolute' },
+    photoPin: { left: 158, top: 68 },
+    photo: { width: '100%', height: '100%' },
   });

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import React, { useRef, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
+import React, { type ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Photo as PlacePhoto } from '../../../api/generatedApi';
 import { Photo } from '../../../components/common/Photo';
+import { useOpenViewer } from '../../../components/viewer/useOpenViewer';
 
 interface PhotoButtonProps {
   placeId: string;
@@ -22,18 +22,10 @@ export function PhotoButton({
   style,
   children,
 }: PhotoButtonProps): React.JSX.Element {
-  const navigation = useNavigation();
-  const viewRef = useRef<View>(null);
-
-  function openViewer(): void {
-    viewRef.current?.measureInWindow((x, y, width, height) =>
-      navigation.navigate('PhotoViewer', { placeId, photoId: photo.id, origin: { x, y, width, height } }),
-    );
-  }
-
+  const { originRef, openViewer } = useOpenViewer({ placeId, photoId: photo.id });
   return (
     <Pressable
-      ref={viewRef}
+      ref={originRef}
       role="button"
       aria-label={label}
       onPress={openViewer}

@@ -1,6 +1,6 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../../api/apiError';
+import { getErrorCode, isUnknownIdError } from '../../../api/apiError';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
 import type { QueryState } from '../../../components/common/QueryBoundary';
@@ -22,19 +22,17 @@ export function PlaceFallback({
 }: PlaceFallbackProps): React.JSX.Element {
   const { t } = useTranslation('placeDetail');
   const showMap = useShowMap();
-  const errorCode = getErrorCode(error);
 
   if (!error || isFetching) {
     return <PlaceSkeleton />;
   }
-  if (errorCode === 'pro_required') {
+  if (getErrorCode(error) === 'pro_required') {
     return <LockedPlace placeId={placeId} onUnlocked={refetch} />;
   }
   return (
     <Screen edges={['top', 'bottom']}>
       <StackHeader />
-      {/* A malformed id in a link gives `validation`. */}
-      {errorCode === 'not_found' || errorCode === 'validation' ? (
+      {isUnknownIdError(error) ? (
         <EmptyState
           icon="map-outline"
           tone="neutral"

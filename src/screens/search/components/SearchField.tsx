@@ -6,7 +6,7 @@ import { BareTextInput } from '../../../components/common/BareTextInput';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { TextLink } from '../../../components/common/TextLink';
-import { useStyles, type Theme } from '../../../styles';
+import { useIsNarrowWindow, useStyles, type Theme } from '../../../styles';
 
 interface SearchFieldProps {
   text: string;
@@ -18,10 +18,21 @@ export function SearchField({ text, onChangeText, onSubmit }: SearchFieldProps):
   const { t } = useTranslation(['search', 'common']);
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View style={styles.bar}>
       <View style={styles.field}>
-        <Icon name="search-outline" size={20} />
+        {isNarrowWindow ? (
+          <IconButton
+            icon="chevron-back"
+            label={t('common:actions.back')}
+            size={32}
+            onPress={navigation.goBack}
+            style={styles.back}
+          />
+        ) : (
+          <Icon name="search-outline" size={20} />
+        )}
         <BareTextInput
           autoFocus
           autoCorrect={false}
@@ -29,6 +40,7 @@ export function SearchField({ text, onChangeText, onSubmit }: SearchFieldProps):
           aria-label={t('label')}
           placeholder={t('label')}
           enterKeyHint="search"
+          maxFontSizeMultiplier={1.4}
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={onSubmit}
@@ -44,12 +56,14 @@ export function SearchField({ text, onChangeText, onSubmit }: SearchFieldProps):
           />
         )}
       </View>
-      <TextLink
-        label={t('common:actions.cancel')}
-        color="foreground"
-        variant="titleMedium"
-        onPress={navigation.goBack}
-      />
+      {!isNarrowWindow && (
+        <TextLink
+          label={t('common:actions.cancel')}
+          color="foreground"
+          variant="titleMedium"
+          onPress={navigation.goBack}
+        />
+      )}
     </View>
   );
 }
@@ -76,5 +90,6 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
       borderRadius: radii.radiusFull,
       backgroundColor: colors.cardBackground,
     },
+    back: { marginHorizontal: -spacing.space6 },
     input: { flex: 1, alignSelf: 'stretch' },
   });

@@ -69,5 +69,5 @@ export function SearchResults({ text, places, onPlacePress }: SearchResultsProps
 const styles = StyleSheet.create({
   section: { gap: 8 },
   header: { paddingHorizontal: 4 },
-  empty: { paddingTop: 0, paddingBottom: 0 },
+  empty: { paddingTop: 16, paddingBottom: 0 },
 });
