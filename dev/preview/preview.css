@@ -64,7 +64,7 @@ textarea[dir='auto'] {
 }
 
 /* The inverse of a sheet's grey backdrop is the same grey. */
-body:has([role='dialog'][aria-modal='true']) :is(.status-bar, .clock) {
+body:has([role='dialog'][aria-modal='true']:not([aria-hidden='true'] *)) :is(.status-bar, .clock) {
   mix-blend-mode: normal;
 }
 

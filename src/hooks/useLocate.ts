@@ -18,8 +18,8 @@ export function useLocate(): () => Promise<Coordinates | null> {
       const isGranted = (await location.getPermission()) === 'granted';
       showSnackbar(
         isGranted
-          ? { message: t('location.noFix') }
-          : { message: t('location.denied'), action: settingsAction },
+          ? { message: t('location.noFix'), icon: 'locate-outline' }
+          : { message: t('location.denied'), icon: 'navigate-outline', action: settingsAction },
       );
     }
     return position;

@@ -74,7 +74,7 @@ export function BaseMap({
         isInteractive={isInteractive}
       />
       <View style={[styles.attribution, { bottom: attributionInset }]}>
-        <AppText maxFontSizeMultiplier={1.2} style={styles.attributionText}>
+        <AppText allowFontScaling={false} style={styles.attributionText}>
           {tileStyles?.[satelliteToken ? 'satellite' : scheme].attribution ?? t('attribution')}
         </AppText>
       </View>

@@ -17,7 +17,7 @@ const STATUS_STYLES = {
   failed: { tone: 'error', icon: 'alert-circle-outline' },
 } as const satisfies Record<string, { tone: Tone; icon: IconName }>;
 
-export type TagStatus = keyof typeof STATUS_STYLES;
+type TagStatus = keyof typeof STATUS_STYLES;
 
 interface StatusTagProps {
   /** A review status, or the state of a write in the offline queue. */

@@ -5,6 +5,7 @@ import { SIMULATED_POSITION } from '../../../dev/fakes/FakeLocation';
 import { createCluster, createPin, createPlaceSummary } from '../../../dev/testing/mapFixtures';
 import { getMapCamera, panMap, pressButton, START_CAMERA, startMapApi } from '../../../dev/testing/mapScreen';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { MIN_ZOOM } from '../../components/map/tileLayers';
 import { navigateToTab } from '../../navigation/navigateToTab';
 import { navigationRef } from '../../navigation/navigationRef';
 import { selectLastViewedArea } from '../../store/settingsSlice';
@@ -150,6 +151,14 @@ describe('camera', () => {
     await pressButton('Go to my location');
 
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  it('disables "Zoom out" at the lowest zoom', async () => {
+    await renderApp({ settings });
+
+    panMap({ ...LISBON, zoom: MIN_ZOOM });
+
+    expect(screen.getByRole('button', { name: 'Zoom out', disabled: true })).toBeOnTheScreen();
   });
 
   it('goes to the focus parameter', async () => {

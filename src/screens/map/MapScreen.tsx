@@ -39,7 +39,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
   const { position } = useDeviceLocation();
   const layer = useAppSelector(state => (isPro ? selectLayer(state) : 'standard'));
   const isSatellite = layer === 'satellite';
-  const { control, grid, viewportBbox, mapProps } = useMapCamera(
+  const { control, grid, viewportBbox, zoomState, mapProps } = useMapCamera(
     getMaxLegibleZoom(isSatellite ? 'satellite' : 'light', useTileStyles()),
   );
   const filterSelection = useApplicableFilters(useAppSelector(selectFilters));
@@ -104,7 +104,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
             <ProNotice style={styles.proNotice} />
             <MapNotice
               source={source}
-              isEmpty={placeCount === 0}
+              isEmpty={placeCount === 0 && !selectedPin}
               hasFilters={countActiveFilters(filterSelection) > 0}
               onZoomOut={() => control.zoomBy(-2)}
             />
@@ -115,6 +115,7 @@ export function MapScreen({ route, navigation }: TabScreenProps<'Map'>): React.J
             {!selectedPin && lockedCount > 0 && <LockedCountPill lockedCount={lockedCount} />}
             {!selectedPin && isSatellite && <SatellitePill onPress={openLayers} />}
             <MapControls
+              {...zoomState}
               control={control}
               isSatellite={isSatellite}
               isCompact={selectedPin !== null}

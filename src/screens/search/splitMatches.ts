@@ -1,4 +1,4 @@
-export interface NamePart {
+interface NamePart {
   text: string;
   isMatch: boolean;
 }

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
-import { Skeleton } from '../../components/common/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { usePlace } from '../../hooks/usePlace';
 import { useSharePlace } from '../../hooks/useSharePlace';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ThemeProvider } from '../../styles';
+import { ViewerSkeleton } from './components/ViewerSkeleton';
 import { YearComparison } from './components/YearComparison';
 
 export function ThenAndNowScreen({ route, navigation }: RootScreenProps<'ThenAndNow'>): React.JSX.Element {
@@ -40,11 +39,7 @@ export function ThenAndNowScreen({ route, navigation }: RootScreenProps<'ThenAnd
             )
           }
         />
-        <QueryBoundary
-          query={query}
-          skeleton={<Skeleton height="68%" radius={0} style={styles.skeleton} />}
-          errorTitle={t('errorTitle')}
-        >
+        <QueryBoundary query={query} skeleton={<ViewerSkeleton />} errorTitle={t('errorTitle')}>
           {place => (
             <YearComparison
               key={place.id}
@@ -58,5 +53,3 @@ export function ThenAndNowScreen({ route, navigation }: RootScreenProps<'ThenAnd
     </ThemeProvider>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { marginTop: 8 } });

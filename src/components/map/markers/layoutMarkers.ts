@@ -16,7 +16,7 @@ import {
 const CLUSTER_CLEARANCE = 12;
 
 /** The rectangle that a marker occupies, by its centre in world points. */
-export interface MarkerFrame {
+interface MarkerFrame {
   x: number;
   y: number;
   width: number;

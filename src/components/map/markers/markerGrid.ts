@@ -12,7 +12,7 @@ const MARGIN_CELL_COUNT = 2;
 /** The server includes each cell that a box touches, so a box ends this many points inside its edge cells. */
 const EDGE_INSET = 0.01;
 /** A native camera set to zoom 10 may report 9.9999. */
-const ZOOM_TOLERANCE = 0.01;
+export const ZOOM_TOLERANCE = 0.01;
 
 export interface MarkerGrid {
   zoom: number;

@@ -3,7 +3,7 @@ import { CATEGORY_IDS } from '../../place/categories';
 import type { Cluster } from './marker';
 
 /** `start` and `share` are fractions of the ring. */
-export interface RingSegment {
+interface RingSegment {
   categoryId: CategoryId;
   start: number;
   share: number;

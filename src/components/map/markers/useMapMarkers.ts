@@ -15,7 +15,7 @@ import { useRegionMarkers } from './useRegionMarkers';
 
 const NO_CRITERIA: MapCriteria = { filters: {} };
 
-export type MarkerStatus = 'loading' | 'loaded' | 'failed';
+type MarkerStatus = 'loading' | 'loaded' | 'failed';
 
 export interface MapMarkersResult {
   /** What to draw: the markers on screen and around it, merged so that none overlap. */

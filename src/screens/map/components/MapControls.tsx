@@ -11,6 +11,8 @@ const BUTTON_SIZE = 48;
 
 interface MapControlsProps {
   control: CameraControl;
+  canZoomIn: boolean;
+  canZoomOut: boolean;
   isSatellite: boolean;
   /** Makes room for the preview card: leaves out zoom, and in a short window every button. */
   isCompact: boolean;
@@ -20,6 +22,8 @@ interface MapControlsProps {
 /** Memoised, because the map screen renders on each viewport change. */
 export const MapControls = memo(function MemoizedControls({
   control,
+  canZoomIn,
+  canZoomOut,
   isSatellite,
   isCompact,
   onOpenLayers,
@@ -43,9 +47,19 @@ export const MapControls = memo(function MemoizedControls({
     <View style={styles.controls}>
       {!isCompact && (
         <View style={styles.zoom}>
-          <IconButton icon="add" label={t('controls.zoomIn')} onPress={() => control.zoomBy(1)} />
+          <IconButton
+            icon="add"
+            label={t('controls.zoomIn')}
+            isDisabled={!canZoomIn}
+            onPress={() => control.zoomBy(1)}
+          />
           <View style={styles.divider} />
-          <IconButton icon="remove" label={t('controls.zoomOut')} onPress={() => control.zoomBy(-1)} />
+          <IconButton
+            icon="remove"
+            label={t('controls.zoomOut')}
+            isDisabled={!canZoomOut}
+            onPress={() => control.zoomBy(-1)}
+          />
         </View>
       )}
       <IconButton

@@ -6,12 +6,13 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { ProTag } from '../../../components/common/ProTag';
-import { useStyles, type Theme } from '../../../styles';
+import { useIsNarrowWindow, useStyles, type Theme } from '../../../styles';
 
 export function LockedCountPill({ lockedCount }: { lockedCount: number }): React.JSX.Element {
   const { t } = useTranslation('map');
   const styles = useStyles(createStyles);
   const { requirePro } = useProGate();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <PressableScale
       hitSlop={2}
@@ -19,10 +20,10 @@ export function LockedCountPill({ lockedCount }: { lockedCount: number }): React
       style={[styles.pill, styles.proPill]}
     >
       <Icon name="lock-closed" size={14} color="proAccent" />
-      <AppText variant="labelLarge" color="onPro" style={styles.label}>
+      <AppText variant="labelLarge" color="onPro" maxFontSizeMultiplier={1.4} style={styles.label}>
         {t('controls.moreWithPro', { count: lockedCount })}
       </AppText>
-      <Icon name="chevron-forward" size={14} color="onProSecondary" />
+      {!isNarrowWindow && <Icon name="chevron-forward" size={14} color="onProSecondary" />}
     </PressableScale>
   );
 }
@@ -33,7 +34,7 @@ export function SatellitePill({ onPress }: { onPress: () => void }): React.JSX.E
   return (
     <PressableScale hitSlop={2} onPress={() => onPress()} style={styles.pill}>
       <Icon name="earth-outline" size={16} />
-      <AppText variant="labelLarge" style={styles.label}>
+      <AppText variant="labelLarge" maxFontSizeMultiplier={1.4} style={styles.label}>
         {t('layers.satellite')}
       </AppText>
       <ProTag />

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { getMarkerGrid, type MarkerGrid } from '../../../components/map/markers/markerGrid';
+import { getMarkerGrid, ZOOM_TOLERANCE, type MarkerGrid } from '../../../components/map/markers/markerGrid';
 import { MIN_ZOOM } from '../../../components/map/tileLayers';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import type { BoundingBox } from '../../../services/geo';
@@ -31,6 +31,7 @@ interface MapCameraState {
   grid: MarkerGrid | null;
   /** Exact, so it is never sent: its centre can be the device position. */
   viewportBbox: BoundingBox | null;
+  zoomState: { canZoomIn: boolean; canZoomOut: boolean };
   mapProps: {
     ref: RefObject<MapViewHandle | null>;
     initialCamera: MapCamera;
@@ -93,10 +94,15 @@ export function useMapCamera(maxZoom: number): MapCameraState {
     }
   }, [control, isMapReady, position]);
 
+  const currentZoom = (viewport?.camera ?? initialCamera).zoom;
   return {
     control,
     grid,
     viewportBbox: viewport && normalizeBbox(viewport.bbox),
+    zoomState: {
+      canZoomIn: currentZoom < maxZoom - ZOOM_TOLERANCE,
+      canZoomOut: currentZoom > MIN_ZOOM + ZOOM_TOLERANCE,
+    },
     mapProps: { ref, initialCamera, maxZoom, onLayout, onViewportChange },
   };
 }

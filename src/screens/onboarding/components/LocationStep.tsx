@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { updateLocation } from '../../../store/locationListeners';
+import { useHasIllustration } from '../useHasIllustration';
 import { NearbyIllustration } from './NearbyIllustration';
 import { StepLayout } from './StepLayout';
 import { StepTitle } from './StepTitle';
-
-/** In a shorter window the illustration would push the buttons out of view. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
 
 interface LocationStepProps {
   onBack(): void;
@@ -20,7 +17,7 @@ interface LocationStepProps {
 export function LocationStep({ onBack, onContinue }: LocationStepProps): React.JSX.Element {
   const { t } = useTranslation('onboarding');
   const { location } = useServices();
-  const { height } = useWindowDimensions();
+  const hasIllustration = useHasIllustration();
   const dispatch = useAppDispatch();
 
   // Continues after the system prompt, without waiting for a fix.
@@ -37,7 +34,7 @@ export function LocationStep({ onBack, onContinue }: LocationStepProps): React.J
   );
   return (
     <StepLayout stepNumber={3} onBack={onBack} actions={actions}>
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <NearbyIllustration />}
+      {hasIllustration && <NearbyIllustration />}
       <StepTitle
         overline={t('location.overline')}
         title={t('location.title')}

@@ -5,6 +5,7 @@ import { ArchIllustration } from '../../../components/common/ArchIllustration';
 import { Card } from '../../../components/common/Card';
 import { IconTile } from '../../../components/common/IconTile';
 import { useTheme } from '../../../styles';
+import { useHasIllustration } from '../useHasIllustration';
 import { StepTitle } from './StepTitle';
 
 const RULES = [
@@ -16,15 +17,18 @@ const RULES = [
 export function SafetyRules(): React.JSX.Element {
   const { t } = useTranslation('onboarding');
   const { colors } = useTheme();
+  const hasIllustration = useHasIllustration();
   return (
     <>
-      <View style={styles.illustration}>
-        <ArchIllustration
-          icon="camera-outline"
-          color={colors.accent}
-          containerColor={colors.accentContainer}
-        />
-      </View>
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          <ArchIllustration
+            icon="camera-outline"
+            color={colors.accent}
+            containerColor={colors.accentContainer}
+          />
+        </View>
+      )}
       <StepTitle overline={t('safety.overline')} title={t('safety.title')} />
       <Card style={styles.card}>
         {RULES.map(({ id, icon }) => (

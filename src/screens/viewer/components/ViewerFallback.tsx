@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { QueryBoundary, type QueryState } from '../../../components/common/QueryBoundary';
-import { Skeleton } from '../../../components/common/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { ThemeProvider } from '../../../styles';
+import { ViewerSkeleton } from './ViewerSkeleton';
 
 interface ViewerFallbackProps {
   query: QueryState<unknown>;
@@ -18,11 +17,7 @@ export function ViewerFallback({ query }: ViewerFallbackProps): React.JSX.Elemen
     <ThemeProvider scheme="dark">
       <Screen edges={['top', 'bottom']}>
         <StackHeader backIcon="close" buttonVariant="tonal" />
-        <QueryBoundary
-          query={query}
-          skeleton={<Skeleton height="70%" radius={0} style={styles.skeleton} />}
-          errorTitle={t('errorTitle')}
-        >
+        <QueryBoundary query={query} skeleton={<ViewerSkeleton />} errorTitle={t('errorTitle')}>
           {() => (
             <EmptyState
               icon="image-outline"
@@ -36,5 +31,3 @@ export function ViewerFallback({ query }: ViewerFallbackProps): React.JSX.Elemen
     </ThemeProvider>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { marginTop: 8 } });
