@@ -9,8 +9,6 @@ const transformedPackages = [
   'immer',
   'react-redux',
   'react-freeze',
-  'supercluster',
-  'kdbush',
 ];
 
 module.exports = {
@@ -20,9 +18,10 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./dev/testing/jestSetup.ts'],
   transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
+  clearMocks: true,
+  restoreMocks: true,
   // The first test of a file waits for Babel, which takes minutes with an empty cache on a slow machine.
   testTimeout: 300_000,
-  // Rendered screens leave timers of third-party libraries behind. This limit makes Jest use workers
-  // even on two cores, and end them after the run.
+  // This limit makes Jest use a worker even on two cores, and replace it before its heap is full.
   workerIdleMemoryLimit: '2GB',
 };

@@ -7,9 +7,9 @@ it('fails each request while it is unreachable', async () => {
   await expect(fetch(`${api.url}/me`)).rejects.toThrow('fetch failed');
 });
 
-it('exceeds the timeout of a client while it is slow', async () => {
+it('exceeds the timeout of a client while it is stalled', async () => {
   const api = await startTestApi();
-  api.delayMs = 600_000;
+  api.isStalled = true;
 
   await expect(fetch(`${api.url}/me`, { signal: AbortSignal.timeout(100) })).rejects.toMatchObject({
     name: 'TimeoutError',

@@ -25,8 +25,8 @@ const ROUTER_FACTORIES = [
 
 export interface InMemoryApi extends ApiState {
   url: string;
-  /** Delays each response. */
-  delayMs: number;
+  /** When `true`, each request is recorded and never answered. */
+  isStalled: boolean;
   /** When `false`, each connection is closed without a response. */
   isReachable: boolean;
   /** The requests that reached the server, oldest first. */
@@ -45,12 +45,14 @@ const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
 export async function startInMemoryApi(): Promise<InMemoryApi> {
   const app = express();
   const server = app.listen(0, '127.0.0.1');
+  // After a long render, the default timeout would close a connection that the app has just reused.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
 
   const api: InMemoryApi = {
     ...createApiState(),
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    delayMs: 0,
+    isStalled: false,
     isReachable: true,
     requests: [],
     overrides: express.Router(),
@@ -60,14 +62,15 @@ export async function startInMemoryApi(): Promise<InMemoryApi> {
     },
   };
 
-  app.use(express.json(), (request, response, next) => {
+  app.use(express.json(), (request, _response, next) => {
     if (!api.isReachable) {
       request.socket.destroy();
       return;
     }
     api.requests.push(request);
-    const timer = setTimeout(next, api.delayMs);
-    response.on('close', () => clearTimeout(timer));
+    if (!api.isStalled) {
+      next();
+    }
   });
   app.use(api.overrides, ...ROUTER_FACTORIES.map(createRouter => createRouter(api)));
   app.use(request => {

@@ -4,6 +4,7 @@ import { clear } from 'idb-keyval';
 import { TextInput } from 'react-native';
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { createStore } from '../../src/store/createStore';
 import { presetApp } from '../presetApp';
 import { DeviceScreen } from './DeviceScreen';
 import { findLayoutProblems } from './layout/findLayoutProblems';
@@ -50,7 +51,7 @@ export async function bootDevice(): Promise<React.JSX.Element> {
 
   return (
     <DeviceScreen>
-      <App services={services} />
+      <App services={services} store={createStore(services)} />
     </DeviceScreen>
   );
 }

@@ -31,7 +31,3 @@ export function getMapCamera(): MapCamera {
 export function panMap(camera: MapCamera): void {
   act(() => fireEvent(screen.getByTestId('map-view'), 'viewportChange', createViewport(camera)));
 }
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}

@@ -8,7 +8,7 @@ import type { StoreOptions } from './startStore';
 
 /** Renders the whole app, past onboarding unless `settings.isOnboarded` is `false`. */
 export function renderApp(options: StoreOptions = {}): Promise<RenderedApp> {
-  return renderRoot(services => <App services={services} />, options);
+  return renderRoot(app => <App {...app} />, options);
 }
 
 export function navigateTo<Name extends keyof RootStackParamList>(

@@ -20,8 +20,6 @@ beforeEach(async () => {
   api = await startTestApi();
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 function getAuthorization(path: string): string | undefined {
   return api.requests.filter(request => request.path === path)[0].get('Authorization');
 }

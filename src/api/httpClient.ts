@@ -24,10 +24,13 @@ export interface RequestContext {
 }
 
 // clarifyTimeoutError gives a timeout a code of its own, ETIMEDOUT.
-const httpClient = axios.create({ transitional: { clarifyTimeoutError: true } });
+export const httpClient = axios.create({
+  timeout: DEFAULT_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
 
 export async function sendHttpRequest<Data>(
-  { body, headers, timeoutMs = DEFAULT_TIMEOUT_MS, ...request }: ApiRequest,
+  { body, headers, timeoutMs, ...request }: ApiRequest,
   { apiUrl, bearerToken, signal }: RequestContext,
 ): Promise<ApiResult<Data>> {
   try {

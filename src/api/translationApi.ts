@@ -1,5 +1,5 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
-import type { AppDispatch } from '../store/types';
+import type { AppDispatch, AppThunk } from '../store/types';
 import type { ApiError } from './apiError';
 import { sendApiRequest, type ApiResult } from './baseQuery';
 import type { Language, ListTranslationsApiResponse, TranslatedField } from './generatedApi';
@@ -20,38 +20,39 @@ interface TranslationResult {
   text: string;
 }
 
-interface Batch {
+export interface TranslationBatch {
   sourceIds: string[];
   response: Promise<ApiResult<ListTranslationsApiResponse>>;
 }
 
-const openBatches = new Map<string, Batch>();
-
 /** Texts that appear within `BATCH_DELAY_MS` of each other share one request. */
-function joinBatch(dispatch: AppDispatch, { sourceId, field, targetLang }: TranslationRequest): Batch {
-  const key = `${field}/${targetLang}`;
-  const openBatch = openBatches.get(key);
-  if (openBatch && openBatch.sourceIds.length < MAX_BATCH_SIZE) {
-    openBatch.sourceIds.push(sourceId);
-    return openBatch;
-  }
-  const batch: Batch = {
-    sourceIds: [sourceId],
-    response: new Promise<void>(resolve => setTimeout(resolve, BATCH_DELAY_MS)).then(() => {
-      openBatches.delete(key);
-      const params = { sourceIds: batch.sourceIds.join(','), field, targetLang };
-      return dispatch(sendApiRequest<ListTranslationsApiResponse>({ url: '/translations/batch', params }));
-    }),
+function joinBatch({ sourceId, field, targetLang }: TranslationRequest): AppThunk<TranslationBatch> {
+  return (dispatch, _getState, { openTranslationBatches }) => {
+    const key = `${field}/${targetLang}`;
+    const openBatch = openTranslationBatches.get(key);
+    if (openBatch && openBatch.sourceIds.length < MAX_BATCH_SIZE) {
+      openBatch.sourceIds.push(sourceId);
+      return openBatch;
+    }
+    const batch: TranslationBatch = {
+      sourceIds: [sourceId],
+      response: new Promise<void>(resolve => setTimeout(resolve, BATCH_DELAY_MS)).then(() => {
+        openTranslationBatches.delete(key);
+        const params = { sourceIds: batch.sourceIds.join(','), field, targetLang };
+        return dispatch(sendApiRequest<ListTranslationsApiResponse>({ url: '/translations/batch', params }));
+      }),
+    };
+    openTranslationBatches.set(key, batch);
+    return batch;
   };
-  openBatches.set(key, batch);
-  return batch;
 }
 
 async function translateText(
   request: TranslationRequest,
-  { dispatch }: BaseQueryApi,
+  api: BaseQueryApi,
 ): Promise<ApiResult<TranslationResult>> {
-  const { data, error } = await joinBatch(dispatch, request).response;
+  const dispatch: AppDispatch = api.dispatch;
+  const { data, error } = await dispatch(joinBatch(request)).response;
   const translation = data?.items.find(item => item.sourceId === request.sourceId);
   if (translation?.isTranslated) {
     return { data: { original: request.original, text: translation.text } };

@@ -44,12 +44,4 @@ export function useAppLifecycle(): void {
     }, USER_CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [dispatch, getState]);
-
-  // Cancels the pending requests and cache timers when the app unmounts.
-  useEffect(
-    () => () => {
-      dispatch(baseApi.util.resetApiState());
-    },
-    [dispatch],
-  );
 }

@@ -7,7 +7,7 @@ import { searchPlaces } from '../offline/regions/placeQueries';
 import { useRegionPlaces } from '../offline/regions/useRegionPlaces';
 import { WORLD_BBOX } from '../utils/geo/bbox';
 
-export const MAX_SEARCH_LENGTH = 100;
+const MAX_SEARCH_LENGTH = 100;
 
 export interface SearchResult {
   /** The text that `places` answer, which may be behind what is typed. */

@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { FALLBACK_LANGUAGE, LANGUAGES } from './languages';
-import type { en } from './locales/en';
+import type * as en from './locales/en';
 import { resources } from './resources';
 
 declare module 'i18next' {

@@ -1,15 +1,15 @@
 import type { ResourceLanguage } from 'i18next';
 import type { Language } from './languages';
-import { cs } from './locales/cs';
-import { de } from './locales/de';
-import { en } from './locales/en';
-import { es } from './locales/es';
-import { fr } from './locales/fr';
-import { it } from './locales/it';
-import { ja } from './locales/ja';
-import { nl } from './locales/nl';
-import { pl } from './locales/pl';
-import { pt } from './locales/pt';
-import { ru } from './locales/ru';
+import * as cs from './locales/cs';
+import * as de from './locales/de';
+import * as en from './locales/en';
+import * as es from './locales/es';
+import * as fr from './locales/fr';
+import * as it from './locales/it';
+import * as ja from './locales/ja';
+import * as nl from './locales/nl';
+import * as pl from './locales/pl';
+import * as pt from './locales/pt';
+import * as ru from './locales/ru';
 
 export const resources: Record<Language, ResourceLanguage> = { cs, de, en, es, fr, it, ja, nl, pl, pt, ru };

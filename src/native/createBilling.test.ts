@@ -19,8 +19,6 @@ function createNativeBilling(): jest.Mocked<Spec> {
   };
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 it('lists the monthly plan first, whatever the order of the store', async () => {
   const nativeBilling = createNativeBilling();
   nativeBilling.getProducts.mockResolvedValue(

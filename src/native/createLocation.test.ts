@@ -16,8 +16,6 @@ function answerAndroidPrompt(coarseStatus: string, fineStatus: string): void {
     .mockResolvedValue({ [ACCESS_COARSE_LOCATION]: coarseStatus, [ACCESS_FINE_LOCATION]: fineStatus });
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 it.each([
   ['denied', 'undetermined'],
   ['blocked', 'blocked'],

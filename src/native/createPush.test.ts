@@ -34,7 +34,6 @@ function emitBackgroundEvent(type: EventType): Promise<void> {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
   jest.mocked(checkNotifications).mockResolvedValue({ status: 'denied', settings: {} });
   jest.mocked(requestNotifications).mockResolvedValue({ status: 'granted', settings: {} });

@@ -2,8 +2,6 @@ import { Linking } from 'react-native';
 import { links } from './links';
 import { setPlatform } from './testing/setPlatform';
 
-afterEach(() => jest.restoreAllMocks());
-
 it.each([
   ['ios', 'https://maps.apple.com/?ll=52.390000,-0.000001&q=Mill%20%26%20Co%20%28old%29'],
   ['android', 'geo:52.390000,-0.000001?q=52.390000,-0.000001(Mill%20%26%20Co%20%28old%29)'],

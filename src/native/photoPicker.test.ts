@@ -11,8 +11,6 @@ jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchI
 
 const ASSET = { uri: 'file:///tmp/a.jpg', type: 'image/jpg', fileSize: 1200 };
 
-afterEach(() => jest.restoreAllMocks());
-
 it('asks for re-encoded photos, which have no GPS data', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [ASSET] });
 

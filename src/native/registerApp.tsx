@@ -3,12 +3,18 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import type { Services } from '../services/services';
+import { createStore, type AppStore } from '../store/createStore';
 
 export function registerApp(services: Services): void {
+  // Android mounts Root again when it recreates the activity, while the store's queue and downloads still run.
+  // The store is created at the first mount, because a background notification event needs none.
+  let store: AppStore | undefined;
+
   function Root(): React.JSX.Element {
+    store ??= createStore(services);
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <App services={services} />
+        <App services={services} store={store} />
       </SafeAreaProvider>
     );
   }

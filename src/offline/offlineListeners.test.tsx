@@ -34,7 +34,6 @@ async function launchApp(options: Parameters<typeof renderWithProviders>[1]): Pr
 }
 
 async function restartApp(): Promise<void> {
-  await getAccount().queue.close();
   screen.unmount();
   await launchApp({ session, services: app.services });
 }
@@ -57,8 +56,6 @@ beforeEach(async () => {
   api.overrides.post('/places/mill/photos', (_request, response) => response.json({}));
   await launchApp({ session });
 });
-
-afterEach(() => getAccount().queue.close());
 
 it('answers reads while an upload is stalled', async () => {
   await enqueuePhoto();

@@ -2,8 +2,8 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import type { Services } from '../services/services';
 import { appForegrounded, appStarted, connectivityChanged, signedIn, signedOut } from '../store/actions';
 import { selectIsOnline, selectIsStarted } from '../store/deviceSlice';
-import { selectIsPro, selectIsReviewer, selectUserId } from '../store/sessionSlice';
-import type { AppThunk, RootState, StartAppListening } from '../store/types';
+import { selectHasFullAccess, selectUserId } from '../store/sessionSlice';
+import type { AppThunk, StartAppListening } from '../store/types';
 import { getAccountPrefix, getPhotoDirectory, VISITOR_ACCOUNT_ID } from './accountPaths';
 import { createCache } from './cache/createCache';
 import { createDraftStore } from './createDraftStore';
@@ -11,10 +11,6 @@ import type { OfflineAccount } from './offlineAccount';
 import { createApiTransport } from './queue/createApiTransport';
 import { createQueue } from './queue/createQueue';
 import { activeEntryChanged, entriesChanged, queueClosed } from './queue/queueSlice';
-
-function selectCanSeeProPlaces(state: RootState): boolean {
-  return selectIsPro(state) || selectIsReviewer(state);
-}
 
 /** Removes the photos of discarded drafts and those that an edit took out of a form. */
 async function removeUnreferencedPhotos({ files }: Services, account: OfflineAccount): Promise<void> {
@@ -40,7 +36,7 @@ function openAccount(accountId: string): AppThunk<Promise<void>> {
       cache: createCache({
         accountId,
         storage: services.storage,
-        canSeeProPlaces: () => selectCanSeeProPlaces(getState()),
+        canSeeProPlaces: () => selectHasFullAccess(getState()),
         reportError: error => services.crashReporter.reportError(error),
       }),
       drafts: createDraftStore(services.storage, accountId),
@@ -56,7 +52,7 @@ function openAccount(accountId: string): AppThunk<Promise<void>> {
     offline.account = account;
     dispatch(queueClosed());
 
-    if (!selectCanSeeProPlaces(getState())) {
+    if (!selectHasFullAccess(getState())) {
       account.cache.removeProItems();
     }
     await account.queue.open();
@@ -92,8 +88,8 @@ export function registerOfflineListeners(startListening: StartAppListening): voi
   startListening({
     predicate: (_action, state, previousState) =>
       selectUserId(state) === selectUserId(previousState) &&
-      selectCanSeeProPlaces(previousState) &&
-      !selectCanSeeProPlaces(state),
+      selectHasFullAccess(previousState) &&
+      !selectHasFullAccess(state),
     effect: (_action, { extra }) => extra.offline.account?.cache.removeProItems(),
   });
 }

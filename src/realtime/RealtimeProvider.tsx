@@ -4,7 +4,7 @@ import { useServices } from '../services/ServicesContext';
 import { realtimeConnected, realtimeEventReceived } from '../store/actions';
 import { selectIsOnline } from '../store/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectIsPro, selectIsReviewer, selectSessionToken } from '../store/sessionSlice';
+import { selectHasFullAccess, selectSessionToken } from '../store/sessionSlice';
 
 export const RealtimeConnectionContext = createContext<RealtimeConnection | null>(null);
 
@@ -14,7 +14,7 @@ export function RealtimeProvider({ children }: { children: ReactNode }): React.J
   const dispatch = useAppDispatch();
   const sessionToken = useAppSelector(selectSessionToken);
   const isOnline = useAppSelector(selectIsOnline);
-  const hasFullAccess = useAppSelector(state => selectIsPro(state) || selectIsReviewer(state));
+  const hasFullAccess = useAppSelector(selectHasFullAccess);
   const [connection, setConnection] = useState<RealtimeConnection | null>(null);
 
   // Reopening when the network returns skips the remaining backoff delay.

@@ -13,7 +13,6 @@ let socket: Socket;
 let messages: string[];
 
 beforeEach(async () => {
-  jest.clearAllMocks();
   const httpServer = createServer().listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   messages = [];
@@ -50,9 +49,7 @@ it('subscribes again after a lost connection', async () => {
 
   socket.conn.close();
 
-  await waitFor(() => expect(messages).toEqual(['place:subscribe mill', 'place:subscribe mill']), {
-    timeout: 15_000,
-  });
+  await waitFor(() => expect(messages).toEqual(['place:subscribe mill', 'place:subscribe mill']));
 });
 
 it('stays subscribed while a place has another subscriber', async () => {

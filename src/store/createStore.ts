@@ -18,7 +18,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** Starts to restore the persisted state at once, and dispatches `appStarted` when it is complete. */
 export function createStore(services: Services): AppStore {
-  const extra: ThunkExtra = { services, offline: { account: null } };
+  const extra: ThunkExtra = { services, offline: { account: null }, openTranslationBatches: new Map() };
   const { reportError } = services.crashReporter;
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({
     extra,

@@ -43,6 +43,8 @@ export const sessionSlice = createSlice({
     selectIsSignedIn: state => state.user !== null,
     selectIsPro: state => state.user?.isPro ?? false,
     selectIsReviewer: state => state.user?.role === 'reviewer',
+    /** Whether the server shows this member Pro-only places. */
+    selectHasFullAccess: ({ user }) => user !== null && (user.isPro || user.role === 'reviewer'),
     selectAnonymousProToken: state => state.user?.anonymousProToken ?? null,
     selectUserRequestedAt: state => state.requestedAt,
     selectIsUserStale: (state, now: number) => now - state.requestedAt >= USER_MAX_AGE_MS,
@@ -69,6 +71,7 @@ export const {
   selectIsSignedIn,
   selectIsPro,
   selectIsReviewer,
+  selectHasFullAccess,
   selectAnonymousProToken,
   selectUserRequestedAt,
   selectIsUserStale,

@@ -1,4 +1,5 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
+import type { TranslationBatch } from '../api/translationApi';
 import type { OfflineAccount } from '../offline/offlineAccount';
 import type { Services } from '../services/services';
 import type { rootReducer } from './rootReducer';
@@ -7,6 +8,8 @@ export interface ThunkExtra {
   services: Services;
   /** `registerOfflineListeners` replaces `account` whenever the signed-in user changes. */
   offline: { account: OfflineAccount | null };
+  /** The batches that still take texts, by field and target language. */
+  openTranslationBatches: Map<string, TranslationBatch>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,16 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { motion } from '../../styles';
 import { Button } from './Button';
 import { useOverlayActions, type OverlayActions } from './overlayContexts';
 
+jest.unmock('../../styles/motion');
+
 function Trigger({ onPress }: { onPress: (actions: OverlayActions) => void }): React.JSX.Element {
   const actions = useOverlayActions();
   return <Button label="Trigger" onPress={() => onPress(actions)} />;
-}
-
-async function pressButton(name: string): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -43,6 +42,8 @@ describe('confirmation', () => {
 });
 
 describe('snackbar', () => {
+  beforeEach(() => jest.useFakeTimers());
+
   it('runs the action and closes on Undo', async () => {
     const onPress = jest.fn();
     await renderWithProviders(
@@ -58,7 +59,6 @@ describe('snackbar', () => {
 
   it('restarts the timeout for a second message', async () => {
     await renderWithProviders(<Trigger onPress={actions => actions.showSnackbar({ message: 'Saved' })} />);
-    jest.useFakeTimers();
     await pressButton('Trigger');
     act(() => jest.advanceTimersByTime(motion.snackbarDuration - 1));
     await pressButton('Trigger');

@@ -40,7 +40,7 @@ beforeEach(async () => {
 });
 
 it('shows the original while the translation loads', async () => {
-  api.delayMs = 600_000;
+  api.isStalled = true;
 
   await renderWithProviders(<GermanText />, { api });
 

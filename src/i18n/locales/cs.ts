@@ -1,53 +1,25 @@
-import achievements from './cs/achievements.json';
-import auth from './cs/auth.json';
-import comments from './cs/comments.json';
-import common from './cs/common.json';
-import discover from './cs/discover.json';
-import feed from './cs/feed.json';
-import legal from './cs/legal.json';
-import map from './cs/map.json';
-import navigation from './cs/navigation.json';
-import notifications from './cs/notifications.json';
-import onboarding from './cs/onboarding.json';
-import paywall from './cs/paywall.json';
-import place from './cs/place.json';
-import placeDetail from './cs/placeDetail.json';
-import profile from './cs/profile.json';
-import regions from './cs/regions.json';
-import report from './cs/report.json';
-import review from './cs/review.json';
-import saved from './cs/saved.json';
-import search from './cs/search.json';
-import sharedPlace from './cs/sharedPlace.json';
-import submissions from './cs/submissions.json';
-import submit from './cs/submit.json';
-import tours from './cs/tours.json';
-import viewer from './cs/viewer.json';
-
-export const cs = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './cs/achievements.json';
+export { default as auth } from './cs/auth.json';
+export { default as comments } from './cs/comments.json';
+export { default as common } from './cs/common.json';
+export { default as discover } from './cs/discover.json';
+export { default as feed } from './cs/feed.json';
+export { default as legal } from './cs/legal.json';
+export { default as map } from './cs/map.json';
+export { default as navigation } from './cs/navigation.json';
+export { default as notifications } from './cs/notifications.json';
+export { default as onboarding } from './cs/onboarding.json';
+export { default as paywall } from './cs/paywall.json';
+export { default as place } from './cs/place.json';
+export { default as placeDetail } from './cs/placeDetail.json';
+export { default as profile } from './cs/profile.json';
+export { default as regions } from './cs/regions.json';
+export { default as report } from './cs/report.json';
+export { default as review } from './cs/review.json';
+export { default as saved } from './cs/saved.json';
+export { default as search } from './cs/search.json';
+export { default as sharedPlace } from './cs/sharedPlace.json';
+export { default as submissions } from './cs/submissions.json';
+export { default as submit } from './cs/submit.json';
+export { default as tours } from './cs/tours.json';
+export { default as viewer } from './cs/viewer.json';

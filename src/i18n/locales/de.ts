@@ -1,53 +1,25 @@
-import achievements from './de/achievements.json';
-import auth from './de/auth.json';
-import comments from './de/comments.json';
-import common from './de/common.json';
-import discover from './de/discover.json';
-import feed from './de/feed.json';
-import legal from './de/legal.json';
-import map from './de/map.json';
-import navigation from './de/navigation.json';
-import notifications from './de/notifications.json';
-import onboarding from './de/onboarding.json';
-import paywall from './de/paywall.json';
-import place from './de/place.json';
-import placeDetail from './de/placeDetail.json';
-import profile from './de/profile.json';
-import regions from './de/regions.json';
-import report from './de/report.json';
-import review from './de/review.json';
-import saved from './de/saved.json';
-import search from './de/search.json';
-import sharedPlace from './de/sharedPlace.json';
-import submissions from './de/submissions.json';
-import submit from './de/submit.json';
-import tours from './de/tours.json';
-import viewer from './de/viewer.json';
-
-export const de = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './de/achievements.json';
+export { default as auth } from './de/auth.json';
+export { default as comments } from './de/comments.json';
+export { default as common } from './de/common.json';
+export { default as discover } from './de/discover.json';
+export { default as feed } from './de/feed.json';
+export { default as legal } from './de/legal.json';
+export { default as map } from './de/map.json';
+export { default as navigation } from './de/navigation.json';
+export { default as notifications } from './de/notifications.json';
+export { default as onboarding } from './de/onboarding.json';
+export { default as paywall } from './de/paywall.json';
+export { default as place } from './de/place.json';
+export { default as placeDetail } from './de/placeDetail.json';
+export { default as profile } from './de/profile.json';
+export { default as regions } from './de/regions.json';
+export { default as report } from './de/report.json';
+export { default as review } from './de/review.json';
+export { default as saved } from './de/saved.json';
+export { default as search } from './de/search.json';
+export { default as sharedPlace } from './de/sharedPlace.json';
+export { default as submissions } from './de/submissions.json';
+export { default as submit } from './de/submit.json';
+export { default as tours } from './de/tours.json';
+export { default as viewer } from './de/viewer.json';

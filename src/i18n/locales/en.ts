@@ -1,53 +1,25 @@
-import achievements from './en/achievements.json';
-import auth from './en/auth.json';
-import comments from './en/comments.json';
-import common from './en/common.json';
-import discover from './en/discover.json';
-import feed from './en/feed.json';
-import legal from './en/legal.json';
-import map from './en/map.json';
-import navigation from './en/navigation.json';
-import notifications from './en/notifications.json';
-import onboarding from './en/onboarding.json';
-import paywall from './en/paywall.json';
-import place from './en/place.json';
-import placeDetail from './en/placeDetail.json';
-import profile from './en/profile.json';
-import regions from './en/regions.json';
-import report from './en/report.json';
-import review from './en/review.json';
-import saved from './en/saved.json';
-import search from './en/search.json';
-import sharedPlace from './en/sharedPlace.json';
-import submissions from './en/submissions.json';
-import submit from './en/submit.json';
-import tours from './en/tours.json';
-import viewer from './en/viewer.json';
-
-export const en = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './en/achievements.json';
+export { default as auth } from './en/auth.json';
+export { default as comments } from './en/comments.json';
+export { default as common } from './en/common.json';
+export { default as discover } from './en/discover.json';
+export { default as feed } from './en/feed.json';
+export { default as legal } from './en/legal.json';
+export { default as map } from './en/map.json';
+export { default as navigation } from './en/navigation.json';
+export { default as notifications } from './en/notifications.json';
+export { default as onboarding } from './en/onboarding.json';
+export { default as paywall } from './en/paywall.json';
+export { default as place } from './en/place.json';
+export { default as placeDetail } from './en/placeDetail.json';
+export { default as profile } from './en/profile.json';
+export { default as regions } from './en/regions.json';
+export { default as report } from './en/report.json';
+export { default as review } from './en/review.json';
+export { default as saved } from './en/saved.json';
+export { default as search } from './en/search.json';
+export { default as sharedPlace } from './en/sharedPlace.json';
+export { default as submissions } from './en/submissions.json';
+export { default as submit } from './en/submit.json';
+export { default as tours } from './en/tours.json';
+export { default as viewer } from './en/viewer.json';

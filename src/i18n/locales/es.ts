@@ -1,53 +1,25 @@
-import achievements from './es/achievements.json';
-import auth from './es/auth.json';
-import comments from './es/comments.json';
-import common from './es/common.json';
-import discover from './es/discover.json';
-import feed from './es/feed.json';
-import legal from './es/legal.json';
-import map from './es/map.json';
-import navigation from './es/navigation.json';
-import notifications from './es/notifications.json';
-import onboarding from './es/onboarding.json';
-import paywall from './es/paywall.json';
-import place from './es/place.json';
-import placeDetail from './es/placeDetail.json';
-import profile from './es/profile.json';
-import regions from './es/regions.json';
-import report from './es/report.json';
-import review from './es/review.json';
-import saved from './es/saved.json';
-import search from './es/search.json';
-import sharedPlace from './es/sharedPlace.json';
-import submissions from './es/submissions.json';
-import submit from './es/submit.json';
-import tours from './es/tours.json';
-import viewer from './es/viewer.json';
-
-export const es = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './es/achievements.json';
+export { default as auth } from './es/auth.json';
+export { default as comments } from './es/comments.json';
+export { default as common } from './es/common.json';
+export { default as discover } from './es/discover.json';
+export { default as feed } from './es/feed.json';
+export { default as legal } from './es/legal.json';
+export { default as map } from './es/map.json';
+export { default as navigation } from './es/navigation.json';
+export { default as notifications } from './es/notifications.json';
+export { default as onboarding } from './es/onboarding.json';
+export { default as paywall } from './es/paywall.json';
+export { default as place } from './es/place.json';
+export { default as placeDetail } from './es/placeDetail.json';
+export { default as profile } from './es/profile.json';
+export { default as regions } from './es/regions.json';
+export { default as report } from './es/report.json';
+export { default as review } from './es/review.json';
+export { default as saved } from './es/saved.json';
+export { default as search } from './es/search.json';
+export { default as sharedPlace } from './es/sharedPlace.json';
+export { default as submissions } from './es/submissions.json';
+export { default as submit } from './es/submit.json';
+export { default as tours } from './es/tours.json';
+export { default as viewer } from './es/viewer.json';

@@ -1,53 +1,25 @@
-import achievements from './fr/achievements.json';
-import auth from './fr/auth.json';
-import comments from './fr/comments.json';
-import common from './fr/common.json';
-import discover from './fr/discover.json';
-import feed from './fr/feed.json';
-import legal from './fr/legal.json';
-import map from './fr/map.json';
-import navigation from './fr/navigation.json';
-import notifications from './fr/notifications.json';
-import onboarding from './fr/onboarding.json';
-import paywall from './fr/paywall.json';
-import place from './fr/place.json';
-import placeDetail from './fr/placeDetail.json';
-import profile from './fr/profile.json';
-import regions from './fr/regions.json';
-import report from './fr/report.json';
-import review from './fr/review.json';
-import saved from './fr/saved.json';
-import search from './fr/search.json';
-import sharedPlace from './fr/sharedPlace.json';
-import submissions from './fr/submissions.json';
-import submit from './fr/submit.json';
-import tours from './fr/tours.json';
-import viewer from './fr/viewer.json';
-
-export const fr = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './fr/achievements.json';
+export { default as auth } from './fr/auth.json';
+export { default as comments } from './fr/comments.json';
+export { default as common } from './fr/common.json';
+export { default as discover } from './fr/discover.json';
+export { default as feed } from './fr/feed.json';
+export { default as legal } from './fr/legal.json';
+export { default as map } from './fr/map.json';
+export { default as navigation } from './fr/navigation.json';
+export { default as notifications } from './fr/notifications.json';
+export { default as onboarding } from './fr/onboarding.json';
+export { default as paywall } from './fr/paywall.json';
+export { default as place } from './fr/place.json';
+export { default as placeDetail } from './fr/placeDetail.json';
+export { default as profile } from './fr/profile.json';
+export { default as regions } from './fr/regions.json';
+export { default as report } from './fr/report.json';
+export { default as review } from './fr/review.json';
+export { default as saved } from './fr/saved.json';
+export { default as search } from './fr/search.json';
+export { default as sharedPlace } from './fr/sharedPlace.json';
+export { default as submissions } from './fr/submissions.json';
+export { default as submit } from './fr/submit.json';
+export { default as tours } from './fr/tours.json';
+export { default as viewer } from './fr/viewer.json';

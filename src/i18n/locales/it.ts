@@ -1,53 +1,25 @@
-import achievements from './it/achievements.json';
-import auth from './it/auth.json';
-import comments from './it/comments.json';
-import common from './it/common.json';
-import discover from './it/discover.json';
-import feed from './it/feed.json';
-import legal from './it/legal.json';
-import map from './it/map.json';
-import navigation from './it/navigation.json';
-import notifications from './it/notifications.json';
-import onboarding from './it/onboarding.json';
-import paywall from './it/paywall.json';
-import place from './it/place.json';
-import placeDetail from './it/placeDetail.json';
-import profile from './it/profile.json';
-import regions from './it/regions.json';
-import report from './it/report.json';
-import review from './it/review.json';
-import saved from './it/saved.json';
-import search from './it/search.json';
-import sharedPlace from './it/sharedPlace.json';
-import submissions from './it/submissions.json';
-import submit from './it/submit.json';
-import tours from './it/tours.json';
-import viewer from './it/viewer.json';
-
-export const it = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './it/achievements.json';
+export { default as auth } from './it/auth.json';
+export { default as comments } from './it/comments.json';
+export { default as common } from './it/common.json';
+export { default as discover } from './it/discover.json';
+export { default as feed } from './it/feed.json';
+export { default as legal } from './it/legal.json';
+export { default as map } from './it/map.json';
+export { default as navigation } from './it/navigation.json';
+export { default as notifications } from './it/notifications.json';
+export { default as onboarding } from './it/onboarding.json';
+export { default as paywall } from './it/paywall.json';
+export { default as place } from './it/place.json';
+export { default as placeDetail } from './it/placeDetail.json';
+export { default as profile } from './it/profile.json';
+export { default as regions } from './it/regions.json';
+export { default as report } from './it/report.json';
+export { default as review } from './it/review.json';
+export { default as saved } from './it/saved.json';
+export { default as search } from './it/search.json';
+export { default as sharedPlace } from './it/sharedPlace.json';
+export { default as submissions } from './it/submissions.json';
+export { default as submit } from './it/submit.json';
+export { default as tours } from './it/tours.json';
+export { default as viewer } from './it/viewer.json';

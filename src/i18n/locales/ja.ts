@@ -1,53 +1,25 @@
-import achievements from './ja/achievements.json';
-import auth from './ja/auth.json';
-import comments from './ja/comments.json';
-import common from './ja/common.json';
-import discover from './ja/discover.json';
-import feed from './ja/feed.json';
-import legal from './ja/legal.json';
-import map from './ja/map.json';
-import navigation from './ja/navigation.json';
-import notifications from './ja/notifications.json';
-import onboarding from './ja/onboarding.json';
-import paywall from './ja/paywall.json';
-import place from './ja/place.json';
-import placeDetail from './ja/placeDetail.json';
-import profile from './ja/profile.json';
-import regions from './ja/regions.json';
-import report from './ja/report.json';
-import review from './ja/review.json';
-import saved from './ja/saved.json';
-import search from './ja/search.json';
-import sharedPlace from './ja/sharedPlace.json';
-import submissions from './ja/submissions.json';
-import submit from './ja/submit.json';
-import tours from './ja/tours.json';
-import viewer from './ja/viewer.json';
-
-export const ja = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './ja/achievements.json';
+export { default as auth } from './ja/auth.json';
+export { default as comments } from './ja/comments.json';
+export { default as common } from './ja/common.json';
+export { default as discover } from './ja/discover.json';
+export { default as feed } from './ja/feed.json';
+export { default as legal } from './ja/legal.json';
+export { default as map } from './ja/map.json';
+export { default as navigation } from './ja/navigation.json';
+export { default as notifications } from './ja/notifications.json';
+export { default as onboarding } from './ja/onboarding.json';
+export { default as paywall } from './ja/paywall.json';
+export { default as place } from './ja/place.json';
+export { default as placeDetail } from './ja/placeDetail.json';
+export { default as profile } from './ja/profile.json';
+export { default as regions } from './ja/regions.json';
+export { default as report } from './ja/report.json';
+export { default as review } from './ja/review.json';
+export { default as saved } from './ja/saved.json';
+export { default as search } from './ja/search.json';
+export { default as sharedPlace } from './ja/sharedPlace.json';
+export { default as submissions } from './ja/submissions.json';
+export { default as submit } from './ja/submit.json';
+export { default as tours } from './ja/tours.json';
+export { default as viewer } from './ja/viewer.json';

@@ -1,53 +1,25 @@
-import achievements from './nl/achievements.json';
-import auth from './nl/auth.json';
-import comments from './nl/comments.json';
-import common from './nl/common.json';
-import discover from './nl/discover.json';
-import feed from './nl/feed.json';
-import legal from './nl/legal.json';
-import map from './nl/map.json';
-import navigation from './nl/navigation.json';
-import notifications from './nl/notifications.json';
-import onboarding from './nl/onboarding.json';
-import paywall from './nl/paywall.json';
-import place from './nl/place.json';
-import placeDetail from './nl/placeDetail.json';
-import profile from './nl/profile.json';
-import regions from './nl/regions.json';
-import report from './nl/report.json';
-import review from './nl/review.json';
-import saved from './nl/saved.json';
-import search from './nl/search.json';
-import sharedPlace from './nl/sharedPlace.json';
-import submissions from './nl/submissions.json';
-import submit from './nl/submit.json';
-import tours from './nl/tours.json';
-import viewer from './nl/viewer.json';
-
-export const nl = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './nl/achievements.json';
+export { default as auth } from './nl/auth.json';
+export { default as comments } from './nl/comments.json';
+export { default as common } from './nl/common.json';
+export { default as discover } from './nl/discover.json';
+export { default as feed } from './nl/feed.json';
+export { default as legal } from './nl/legal.json';
+export { default as map } from './nl/map.json';
+export { default as navigation } from './nl/navigation.json';
+export { default as notifications } from './nl/notifications.json';
+export { default as onboarding } from './nl/onboarding.json';
+export { default as paywall } from './nl/paywall.json';
+export { default as place } from './nl/place.json';
+export { default as placeDetail } from './nl/placeDetail.json';
+export { default as profile } from './nl/profile.json';
+export { default as regions } from './nl/regions.json';
+export { default as report } from './nl/report.json';
+export { default as review } from './nl/review.json';
+export { default as saved } from './nl/saved.json';
+export { default as search } from './nl/search.json';
+export { default as sharedPlace } from './nl/sharedPlace.json';
+export { default as submissions } from './nl/submissions.json';
+export { default as submit } from './nl/submit.json';
+export { default as tours } from './nl/tours.json';
+export { default as viewer } from './nl/viewer.json';

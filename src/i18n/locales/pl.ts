@@ -1,53 +1,25 @@
-import achievements from './pl/achievements.json';
-import auth from './pl/auth.json';
-import comments from './pl/comments.json';
-import common from './pl/common.json';
-import discover from './pl/discover.json';
-import feed from './pl/feed.json';
-import legal from './pl/legal.json';
-import map from './pl/map.json';
-import navigation from './pl/navigation.json';
-import notifications from './pl/notifications.json';
-import onboarding from './pl/onboarding.json';
-import paywall from './pl/paywall.json';
-import place from './pl/place.json';
-import placeDetail from './pl/placeDetail.json';
-import profile from './pl/profile.json';
-import regions from './pl/regions.json';
-import report from './pl/report.json';
-import review from './pl/review.json';
-import saved from './pl/saved.json';
-import search from './pl/search.json';
-import sharedPlace from './pl/sharedPlace.json';
-import submissions from './pl/submissions.json';
-import submit from './pl/submit.json';
-import tours from './pl/tours.json';
-import viewer from './pl/viewer.json';
-
-export const pl = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './pl/achievements.json';
+export { default as auth } from './pl/auth.json';
+export { default as comments } from './pl/comments.json';
+export { default as common } from './pl/common.json';
+export { default as discover } from './pl/discover.json';
+export { default as feed } from './pl/feed.json';
+export { default as legal } from './pl/legal.json';
+export { default as map } from './pl/map.json';
+export { default as navigation } from './pl/navigation.json';
+export { default as notifications } from './pl/notifications.json';
+export { default as onboarding } from './pl/onboarding.json';
+export { default as paywall } from './pl/paywall.json';
+export { default as place } from './pl/place.json';
+export { default as placeDetail } from './pl/placeDetail.json';
+export { default as profile } from './pl/profile.json';
+export { default as regions } from './pl/regions.json';
+export { default as report } from './pl/report.json';
+export { default as review } from './pl/review.json';
+export { default as saved } from './pl/saved.json';
+export { default as search } from './pl/search.json';
+export { default as sharedPlace } from './pl/sharedPlace.json';
+export { default as submissions } from './pl/submissions.json';
+export { default as submit } from './pl/submit.json';
+export { default as tours } from './pl/tours.json';
+export { default as viewer } from './pl/viewer.json';

@@ -1,53 +1,25 @@
-import achievements from './pt/achievements.json';
-import auth from './pt/auth.json';
-import comments from './pt/comments.json';
-import common from './pt/common.json';
-import discover from './pt/discover.json';
-import feed from './pt/feed.json';
-import legal from './pt/legal.json';
-import map from './pt/map.json';
-import navigation from './pt/navigation.json';
-import notifications from './pt/notifications.json';
-import onboarding from './pt/onboarding.json';
-import paywall from './pt/paywall.json';
-import place from './pt/place.json';
-import placeDetail from './pt/placeDetail.json';
-import profile from './pt/profile.json';
-import regions from './pt/regions.json';
-import report from './pt/report.json';
-import review from './pt/review.json';
-import saved from './pt/saved.json';
-import search from './pt/search.json';
-import sharedPlace from './pt/sharedPlace.json';
-import submissions from './pt/submissions.json';
-import submit from './pt/submit.json';
-import tours from './pt/tours.json';
-import viewer from './pt/viewer.json';
-
-export const pt = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './pt/achievements.json';
+export { default as auth } from './pt/auth.json';
+export { default as comments } from './pt/comments.json';
+export { default as common } from './pt/common.json';
+export { default as discover } from './pt/discover.json';
+export { default as feed } from './pt/feed.json';
+export { default as legal } from './pt/legal.json';
+export { default as map } from './pt/map.json';
+export { default as navigation } from './pt/navigation.json';
+export { default as notifications } from './pt/notifications.json';
+export { default as onboarding } from './pt/onboarding.json';
+export { default as paywall } from './pt/paywall.json';
+export { default as place } from './pt/place.json';
+export { default as placeDetail } from './pt/placeDetail.json';
+export { default as profile } from './pt/profile.json';
+export { default as regions } from './pt/regions.json';
+export { default as report } from './pt/report.json';
+export { default as review } from './pt/review.json';
+export { default as saved } from './pt/saved.json';
+export { default as search } from './pt/search.json';
+export { default as sharedPlace } from './pt/sharedPlace.json';
+export { default as submissions } from './pt/submissions.json';
+export { default as submit } from './pt/submit.json';
+export { default as tours } from './pt/tours.json';
+export { default as viewer } from './pt/viewer.json';

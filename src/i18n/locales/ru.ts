@@ -1,53 +1,25 @@
-import achievements from './ru/achievements.json';
-import auth from './ru/auth.json';
-import comments from './ru/comments.json';
-import common from './ru/common.json';
-import discover from './ru/discover.json';
-import feed from './ru/feed.json';
-import legal from './ru/legal.json';
-import map from './ru/map.json';
-import navigation from './ru/navigation.json';
-import notifications from './ru/notifications.json';
-import onboarding from './ru/onboarding.json';
-import paywall from './ru/paywall.json';
-import place from './ru/place.json';
-import placeDetail from './ru/placeDetail.json';
-import profile from './ru/profile.json';
-import regions from './ru/regions.json';
-import report from './ru/report.json';
-import review from './ru/review.json';
-import saved from './ru/saved.json';
-import search from './ru/search.json';
-import sharedPlace from './ru/sharedPlace.json';
-import submissions from './ru/submissions.json';
-import submit from './ru/submit.json';
-import tours from './ru/tours.json';
-import viewer from './ru/viewer.json';
-
-export const ru = {
-  achievements,
-  auth,
-  comments,
-  common,
-  discover,
-  feed,
-  legal,
-  map,
-  navigation,
-  notifications,
-  onboarding,
-  paywall,
-  place,
-  placeDetail,
-  profile,
-  regions,
-  report,
-  review,
-  saved,
-  search,
-  sharedPlace,
-  submissions,
-  submit,
-  tours,
-  viewer,
-};
+export { default as achievements } from './ru/achievements.json';
+export { default as auth } from './ru/auth.json';
+export { default as comments } from './ru/comments.json';
+export { default as common } from './ru/common.json';
+export { default as discover } from './ru/discover.json';
+export { default as feed } from './ru/feed.json';
+export { default as legal } from './ru/legal.json';
+export { default as map } from './ru/map.json';
+export { default as navigation } from './ru/navigation.json';
+export { default as notifications } from './ru/notifications.json';
+export { default as onboarding } from './ru/onboarding.json';
+export { default as paywall } from './ru/paywall.json';
+export { default as place } from './ru/place.json';
+export { default as placeDetail } from './ru/placeDetail.json';
+export { default as profile } from './ru/profile.json';
+export { default as regions } from './ru/regions.json';
+export { default as report } from './ru/report.json';
+export { default as review } from './ru/review.json';
+export { default as saved } from './ru/saved.json';
+export { default as search } from './ru/search.json';
+export { default as sharedPlace } from './ru/sharedPlace.json';
+export { default as submissions } from './ru/submissions.json';
+export { default as submit } from './ru/submit.json';
+export { default as tours } from './ru/tours.json';
+export { default as viewer } from './ru/viewer.json';

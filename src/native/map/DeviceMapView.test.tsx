@@ -74,8 +74,6 @@ function moveToZoom(zoom: number): void {
   fireEvent(screen.getByTestId('map'), 'regionChangeComplete', toMapKitRegion({ ...CAMERA, zoom }, WIDTH));
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('camera', () => {
   it('reports the viewport after the first layout', () => {
     const onViewportChange = jest.fn();

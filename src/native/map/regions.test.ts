@@ -4,8 +4,6 @@ import { getRegionCamera, toMapKitRegion } from './regions';
 
 const SIZE = { width: 390, height: 844 };
 
-afterEach(() => jest.restoreAllMocks());
-
 it('converts a camera to a MapKit region and back', () => {
   setPlatform('ios');
 

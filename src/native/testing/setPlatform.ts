@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-/** `jest.restoreAllMocks` reverts it. */
+/** Lasts until the end of the current test. */
 export function setPlatform(platform: 'ios' | 'android'): void {
   jest.replaceProperty(Platform, 'OS', platform);
 }

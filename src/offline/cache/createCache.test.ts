@@ -38,6 +38,8 @@ it('keeps accounts apart', async () => {
 
 it('evicts the oldest items to stay within MAX_CACHE_BYTES', async () => {
   const cache = openCache();
+  let now = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => ++now);
   const itemLength = MAX_CACHE_BYTES / 5 - 1_000;
   for (const key of ['1', '2', '3', '4', '5', '1', '6']) {
     await cache.setItem(key, 'x'.repeat(itemLength));

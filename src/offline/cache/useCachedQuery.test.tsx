@@ -41,7 +41,7 @@ it('returns the saved result with its time when the server is unreachable', asyn
 });
 
 it('returns the saved result while a slow request is running', async () => {
-  api.delayMs = 600_000;
+  api.isStalled = true;
 
   await renderWithProviders(<PlaceName />, { api, services });
 

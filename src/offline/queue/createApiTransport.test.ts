@@ -1,5 +1,5 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { createStore } from '../../store/createStore';
+import { createTestApp } from '../../../dev/testing/startStore';
 import { UPLOAD_TIMEOUT_MS } from '../photos/uploadPhoto';
 import { createApiTransport } from './createApiTransport';
 
@@ -9,20 +9,19 @@ async function uploadPhoto(
   respond: (request: Request) => Promise<Response>,
   path = photo.path,
 ): Promise<string> {
-  const services = createFakeServices({ apiUrl: 'http://api.test' });
+  const { services, store } = await createTestApp({
+    services: createFakeServices({ apiUrl: 'http://api.test' }),
+  });
   jest.spyOn(globalThis, 'fetch').mockImplementation(request => respond(request as Request));
   await services.files.writeText(photo.path, 'pixels');
-  const transport = createApiTransport(createStore(services).dispatch, services.files);
+  const transport = createApiTransport(store.dispatch, services.files);
   return transport.uploadPhoto(
     { ...photo, path },
     { idempotencyKey: 'key', signal: new AbortController().signal },
   );
 }
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.useRealTimers());
 
 it.each([
   [400, 'validation', 'refused'],

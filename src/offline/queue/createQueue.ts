@@ -13,6 +13,8 @@ export interface QueueActions {
   discardEntry(entryId: string): Promise<void>;
   /** Keeps the entry from being sent, for editing, until the returned function is called. */
   holdEntry(entryId: string): () => void;
+  /** Keeps the entry from being sent before `time`. Unlike `notBefore`, it does not survive a restart. */
+  postponeEntry(entryId: string, time: number): void;
   /** Replaces the write and keeps finished uploads. Rejects if the entry is unconfirmed or already sent. */
   replaceWrite(entryId: string, write: QueuedWrite): Promise<void>;
 }
@@ -35,28 +37,29 @@ export interface QueueOptions extends Pick<SenderOptions, 'transport' | 'canSend
 export function createQueue({ accountId, services, onEntriesChange, ...senderOptions }: QueueOptions): Queue {
   const { crashReporter, createUuid, files, storage } = services;
   const entryStore = createEntryStore(storage, accountId, onEntriesChange);
-  const heldEntryIds = new Set<string>();
+  const holdEndsById = new Map<string, number>();
   const sender = createSender({
     ...senderOptions,
     entryStore,
     createUuid,
     completeEntry,
-    isEntryHeld: entryId => heldEntryIds.has(entryId),
+    getHoldEnd: entryId => holdEndsById.get(entryId) ?? 0,
     reportError: error => crashReporter.reportError(error),
   });
 
   async function removeEntry(entry: QueueEntry): Promise<void> {
     await entryStore.removeEntry(entry.id);
+    holdEndsById.delete(entry.id);
     await Promise.all(getLocalPaths(getWritePhotos(entry.write)).map(path => files.removePath(path)));
   }
 
   function releaseEntry(entryId: string): void {
-    heldEntryIds.delete(entryId);
+    holdEndsById.delete(entryId);
     sender.sendNextEntry();
   }
 
   async function runWhileHeld(entryId: string, task: () => Promise<unknown>): Promise<void> {
-    heldEntryIds.add(entryId);
+    holdEndsById.set(entryId, Infinity);
     try {
       await sender.abortEntry(entryId);
       await task();
@@ -113,9 +116,13 @@ export function createQueue({ accountId, services, onEntriesChange, ...senderOpt
     discardEntry,
 
     holdEntry(entryId) {
-      heldEntryIds.add(entryId);
+      holdEndsById.set(entryId, Infinity);
       sender.abortEntry(entryId);
       return () => releaseEntry(entryId);
+    },
+
+    postponeEntry(entryId, time) {
+      holdEndsById.set(entryId, time);
     },
 
     replaceWrite: (entryId, write) =>

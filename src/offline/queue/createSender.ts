@@ -10,7 +10,8 @@ export const MAX_TEMPORARY_ERROR_COUNT = 5;
 export interface SenderOptions extends Omit<SendContext, 'signal'> {
   /** `false` while the device is offline or the session is not this account's. */
   canSend(): boolean;
-  isEntryHeld(entryId: string): boolean;
+  /** The time until which the entry is skipped: 0 without a hold, and `Infinity` until it is released. */
+  getHoldEnd(entryId: string): number;
   completeEntry(entry: QueueEntry): Promise<void>;
   onActiveEntryChange(entryId: string | null): void;
   reportError(error: unknown): void;
@@ -92,8 +93,9 @@ export function createSender(options: SenderOptions): Sender {
       return;
     }
     const now = Date.now();
-    const getStartTime = (entry: QueueEntry): number => Math.max(entry.notBefore, pausedUntil);
-    const entries = entryStore.getEntries().filter(entry => !entry.error && !options.isEntryHeld(entry.id));
+    const getStartTime = (entry: QueueEntry): number =>
+      Math.max(entry.notBefore, options.getHoldEnd(entry.id), pausedUntil);
+    const entries = entryStore.getEntries().filter(entry => !entry.error);
     const dueEntry = entries.find(entry => getStartTime(entry) <= now);
     const nextStartTime = Math.min(...entries.map(getStartTime));
     if (dueEntry) {

@@ -13,8 +13,6 @@ beforeEach(async () => {
   api.overrides.post('/auth/code', (_request, response) => response.status(204).end());
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 function stubVerification(status: number, body: object): void {
   api.overrides.post('/auth/verify', (_request, response) => response.status(status).json(body));
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { InMemoryApi } from '../../../dev/api/startInMemoryApi';
 import { createPlace, createSession } from '../../../dev/testing/factories';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/startTestApi';
 
@@ -8,10 +9,6 @@ let api: InMemoryApi;
 
 function typeComment(text: string): void {
   fireEvent.changeText(screen.getByLabelText('Add a comment'), text);
-}
-
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 beforeEach(async () => {
@@ -30,7 +27,7 @@ beforeEach(async () => {
 it('posts a question', async () => {
   typeComment('When did it close?');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Post as a question' }));
-  pressButton('Send');
+  await pressButton('Send');
   await screen.findByRole('heading', { name: '1 comment' });
 
   expect([...api.comments.values()]).toMatchObject([{ kind: 'question', body: 'When did it close?' }]);
@@ -45,7 +42,7 @@ it('names the limit and disables Send for a text that is too long', () => {
 
 it('asks the author to reconsider entry instructions', async () => {
   typeComment('There is a hole in the fence.');
-  pressButton('Send');
+  await pressButton('Send');
 
   expect(await screen.findByText(/“hole in the fence”/)).toBeOnTheScreen();
   expect(api.comments.size).toBe(0);
@@ -56,7 +53,7 @@ it('returns the text of a refused comment to the composer', async () => {
     response.status(403).json({ error: { code: 'forbidden', message: 'account: is suspended' } }),
   );
   typeComment('The roof is gone.');
-  pressButton('Send');
+  await pressButton('Send');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
   await screen.findByText('No comments yet');

@@ -25,8 +25,6 @@ beforeEach(async () => {
   );
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 it('reports the error', () => {
   expect(crashReporter.reportError).toHaveBeenCalledWith(renderError);
 });

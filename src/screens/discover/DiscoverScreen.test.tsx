@@ -4,7 +4,7 @@ import type { InMemoryApi } from '../../../dev/api/startInMemoryApi';
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/createFakeServices';
 import { SIMULATED_POSITION } from '../../../dev/fakes/FakeLocation';
 import { createPhoto, createPlace, createSession } from '../../../dev/testing/factories';
-import { pressButton } from '../../../dev/testing/mapScreen';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderWithProviders, type RenderedApp } from '../../../dev/testing/renderWithProviders';
 import type { StoreOptions } from '../../../dev/testing/startStore';
 import { startTestApi } from '../../../dev/testing/startTestApi';

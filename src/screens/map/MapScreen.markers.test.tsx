@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { fakeMap } from '../../../dev/fakes/fakeMap';
 import { createMapMarkers, createPin } from '../../../dev/testing/mapFixtures';
-import { panMap, pressButton, START_CAMERA, startMapApi } from '../../../dev/testing/mapScreen';
+import { panMap, START_CAMERA, startMapApi } from '../../../dev/testing/mapScreen';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/startTestApi';
 import { api as generatedApi } from '../../api/generatedApi';
@@ -18,7 +19,7 @@ const depot = createPin({ name: 'Tram Depot', lng: 13.5 });
 async function createServicesWithCachedMill(): Promise<RenderedApp['services']> {
   const { services, store } = await renderApp({ api: await startMapApi([mill]), settings });
   await screen.findByLabelText(/Old Mill/);
-  await store.dispatch(getOfflineAccount()).cache.getKeys('markers/');
+  await act(() => store.dispatch(getOfflineAccount()).cache.getKeys('markers/'));
   screen.unmount();
   return services;
 }

@@ -9,6 +9,7 @@ import { navigationRef } from '../../navigation/navigationRef';
 import { selectQueueEntries } from '../../offline/queue/queueSlice';
 import { userRefreshed } from '../../store/actions';
 import * as actorAvatarModule from './components/ActorAvatar';
+import { UNDO_PERIOD_MS } from './createUndoBatch';
 
 async function renderList(notifications: Notification[]) {
   const { api, session } = await startNotificationApi(notifications);
@@ -32,8 +33,6 @@ function dismissRow(label: RegExp): void {
 function waitUntilGone(label: RegExp): Promise<void> {
   return waitFor(() => expect(screen.queryAllByLabelText(label).length).toBe(0));
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('rows', () => {
   it.each<[Partial<Notification>, RegExp, (notification: Notification) => object]>([
@@ -138,6 +137,7 @@ describe('dismissal', () => {
     dismissRow(/Room 1\./);
     await screen.findByText('Notification dismissed');
     screen.unmount();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + UNDO_PERIOD_MS);
     services.network.setOnline(true);
     api.overrides.get('/notifications', (_request, response) => void response.type('json').send(staleList));
 

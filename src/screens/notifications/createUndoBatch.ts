@@ -12,31 +12,25 @@ export interface UndoBatch {
 }
 
 export function createUndoBatch(
-  queue: Pick<QueueActions, 'enqueueWrite' | 'holdEntry' | 'discardEntry'>,
+  queue: Pick<QueueActions, 'enqueueWrite' | 'postponeEntry' | 'discardEntry'>,
 ): UndoBatch {
-  const heldEntries: { entryId: string; releaseEntry(): void }[] = [];
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function releaseEntries(): void {
-    heldEntries.splice(0).forEach(entry => entry.releaseEntry());
-  }
+  let entryIds: string[] = [];
+  let expiresAt = 0;
 
   return {
     async addChange(change) {
-      // A hold is only in memory, so after a termination the next launch sends the change.
       const entryId = await queue.enqueueWrite(
         { type: 'notificationChange', change },
         { notBefore: Date.now() + UNDO_PERIOD_MS },
       );
-      heldEntries.push({ entryId, releaseEntry: queue.holdEntry(entryId) });
-      clearTimeout(timer);
-      timer = setTimeout(releaseEntries, UNDO_PERIOD_MS);
-      return heldEntries.length;
+      entryIds = Date.now() < expiresAt ? [...entryIds, entryId] : [entryId];
+      expiresAt = Date.now() + UNDO_PERIOD_MS;
+      entryIds.forEach(id => queue.postponeEntry(id, expiresAt));
+      return entryIds.length;
     },
 
     async undoChanges() {
-      clearTimeout(timer);
-      await Promise.all(heldEntries.splice(0).map(entry => queue.discardEntry(entry.entryId)));
+      await Promise.all(entryIds.splice(0).map(entryId => queue.discardEntry(entryId)));
     },
   };
 }

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
 import type { RenderedApp } from '../../../dev/testing/renderWithProviders';
 import { navigationRef } from '../../navigation/navigationRef';
 import { STORAGE_KEY_PREFIX } from '../../store/createStore';
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openSafetyStep(): Promise<RenderedApp> {
   const app = await renderApp({ settings: { isOnboarded: false } });

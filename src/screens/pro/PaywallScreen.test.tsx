@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { BillingOutcome } from '../../../dev/FakeBilling';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createProSession, createSession } from '../../../dev/testing/factories';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
 import { startBillingApi } from '../../../dev/testing/startBillingApi';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -17,10 +18,6 @@ async function openPaywall(outcome: BillingOutcome = 'purchased') {
   await renderApp({ api, services, session: createSession() });
   navigateTo('Paywall', { trigger: 'tours' });
   return { api, billing: services.billing };
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('states the renewal terms of the selected plan', async () => {

@@ -3,7 +3,7 @@ import type { InMemoryApi } from '../../../dev/api/startInMemoryApi';
 import { createPickedPhoto } from '../../../dev/fakes/FakePhotoPicker';
 import { createExifGpsSegment, createJpeg, createXmpGpsSegment } from '../../../dev/testing/createJpeg';
 import { createSession } from '../../../dev/testing/factories';
-import { pressButton } from '../../../dev/testing/mapScreen';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/startTestApi';
 

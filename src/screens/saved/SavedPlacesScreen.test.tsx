@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSession } from '../../../dev/testing/factories';
 import { createPlaceSummary } from '../../../dev/testing/mapFixtures';
-import { pressButton, startMapApi } from '../../../dev/testing/mapScreen';
+import { startMapApi } from '../../../dev/testing/mapScreen';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
 
 const place = createPlaceSummary({ name: 'Old Mill' });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPlaceSummary } from '../../../dev/testing/mapFixtures';
-import { getMapCamera, pressButton, startMapApi, type MapApi } from '../../../dev/testing/mapScreen';
+import { getMapCamera, startMapApi, type MapApi } from '../../../dev/testing/mapScreen';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
 
 const place = createPlaceSummary({ name: 'Halvorn Power Plant' });

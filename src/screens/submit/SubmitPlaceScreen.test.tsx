@@ -3,6 +3,7 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createViewport } from '../../../dev/fakes/fakeMap';
 import { createPickedPhoto } from '../../../dev/fakes/FakePhotoPicker';
 import { createSession } from '../../../dev/testing/factories';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
 import type { RenderedApp } from '../../../dev/testing/renderWithProviders';
 import { getMarkerScope, saveMarkerTiles } from '../../components/map/markers/markerCache';
@@ -14,10 +15,6 @@ import { getTileAt } from '../../utils/geo/tiles';
 
 const session = createSession();
 let app: RenderedApp;
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function confirmCoordinates(text = '52.52, 13.405'): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Coordinates'), text);
@@ -161,7 +158,6 @@ describe('details', () => {
 
   it('restores the draft after a restart', async () => {
     await fillDetails();
-    await app.store.dispatch(getOfflineAccount()).drafts.close();
     screen.unmount();
 
     await renderApp({ session, services: app.services });

@@ -3,7 +3,7 @@ import { RequestError } from '../../../dev/api/requestRules';
 import type { InMemoryApi } from '../../../dev/api/startInMemoryApi';
 import { createProSession, createSession, createTour, createUser } from '../../../dev/testing/factories';
 import { createPlaceSummary } from '../../../dev/testing/mapFixtures';
-import { pressButton } from '../../../dev/testing/mapScreen';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
 import type { RenderedApp } from '../../../dev/testing/renderWithProviders';
 import { startTestApi } from '../../../dev/testing/startTestApi';
