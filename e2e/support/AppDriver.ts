@@ -127,10 +127,12 @@ export class AppDriver {
     await fileChooser.setFiles(filePaths);
   }
 
-  /** Keeps the snackbar's timer from expiring on a slow machine. */
+  /** Keeps the snackbar's timer and the queue's delay from expiring on a slow machine, until a restart. */
   async extendUndoPeriod(): Promise<void> {
     await this.page.evaluate(() => {
       const { setTimeout } = window;
+      const now = Date.now();
+      Date.now = () => now;
       Object.assign(window, {
         setTimeout: (callback: () => void, delay = 0) =>
           setTimeout(callback, delay >= 5000 ? 600_000 : delay),
