@@ -52,11 +52,11 @@ export function countPlacesByYear(
   viewer: Viewer,
   area: AreaSelection,
 ): Promise<{ year: number; placeCount: number }[]> {
+  // `OFFSET 0` keeps the planner from flattening the subquery, so each range is one index scan.
   return database.queryRows(sql`
-    SELECT year, sum(place_count) AS place_count FROM ${selectRanges(area.ranges)}, LATERAL (
-      SELECT year_abandoned AS year, count(*) AS place_count FROM place
-      WHERE ${isSelected(viewer, area)} AND year_abandoned IS NOT NULL
-      GROUP BY year_abandoned
-    ) AS total
+    SELECT year, count(*) AS place_count FROM ${selectRanges(area.ranges)}, LATERAL (
+      SELECT year_abandoned AS year FROM place
+      WHERE year_abandoned IS NOT NULL AND ${isSelected(viewer, area)} OFFSET 0
+    ) AS member
     GROUP BY year`);
 }
