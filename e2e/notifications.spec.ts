@@ -96,7 +96,9 @@ test('a short swipe springs back, and a vertical one scrolls', async ({ api, app
   const row = getNotificationRow(page, 'Room 4.');
   const startBox = await row.boundingBox();
 
-  await app.touch.swipe(row, { x: -70 }, async () => expect((await row.boundingBox())?.x).toBeLessThan(0));
+  await app.touch.swipe(row, { x: -70 }, () =>
+    expect.poll(async () => (await row.boundingBox())?.x).toBeLessThan(0),
+  );
   await expectNoOffset(page, 'Room 4.');
   await app.touch.swipe(row, { x: -40, y: -200 });
 
@@ -115,6 +117,8 @@ test('an offline dismissal reaches another device when the connection returns', 
   await secondApp.navigate('Notifications');
   await expect(getNotificationRow(secondApp.page, 'The pay office.')).toBeVisible();
   await app.setOnline(false);
+  // The banner moves the rows down.
+  await expect(page.getByText('Anything you post').filter({ visible: true })).toBeVisible();
   await app.touch.swipe(getNotificationRow(page, 'The pay office.'), { x: -190 });
   await expect(getNotificationRow(page, 'The pay office.')).toBeHidden();
   await app.restart();

@@ -63,13 +63,13 @@ test('a link with a replaced code shows "Tour not found"', async ({ app, api, pa
   await expect(page.getByRole('alert')).toContainText('Tour not found');
 });
 
-test('a member of a tour opens their profile', async ({ app, api, page }) => {
+test('a member who joins appears live, and opens their profile', async ({ app, api, page }) => {
   const [owner, member] = [await api.createAccount(), await api.createAccount('member', 'Otto Falk')];
   const tour = await api.createTour(owner, 'End of the Line');
-  await api.send('POST', '/tours/join', member, { code: tour.inviteCode });
   await app.open({ session: owner });
   await app.navigate('TourDetail', { tourId: tour.id });
 
+  await api.send('POST', '/tours/join', member, { code: tour.inviteCode });
   await tapButton(page, '2 members');
   await tapButton(page, 'Otto Falk');
 

@@ -15,6 +15,7 @@ export function createNotification(overrides: Partial<Notification> = {}): Notif
     isTargetGone: false,
     place: createPlace(),
     replyExcerpt: 'The pay office.',
+    replyLang: 'en',
     tourTitle: null,
     isRead: false,
     dismissed: false,

@@ -103,7 +103,13 @@ describe('replies', () => {
     const { comment } = await createReply(user);
 
     expect(await listNotifications(user)).toMatchObject([
-      { type: 'reply', targetId: comment.id, replyExcerpt: 'The pay office.', isTargetGone: false },
+      {
+        type: 'reply',
+        targetId: comment.id,
+        replyExcerpt: 'The pay office.',
+        replyLang: 'en',
+        isTargetGone: false,
+      },
     ]);
   });
 

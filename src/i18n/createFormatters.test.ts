@@ -31,6 +31,6 @@ it('writes a relative time in the language', () => {
   );
 });
 
-it('shows a time ahead of the device clock as past', () => {
-  expect(createFormatters('en', 'en-US').formatRelativeTime(NOW + 5000, NOW)).toBe('1 second ago');
+it('shows a time ahead of the device clock as just now', () => {
+  expect(createFormatters('en', 'en-US').formatRelativeTime(NOW + 5000, NOW)).toBe('just now');
 });

@@ -1,4 +1,5 @@
 import type { Locale } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { cs } from 'date-fns/locale/cs';
 import { de } from 'date-fns/locale/de';
@@ -27,11 +28,25 @@ export interface Formatters {
   formatDistance(meters: number): string;
   /** `Jan 10, 2027` */
   formatDate(instant: Instant): string;
-  /** `5 minutes ago` */
+  /** `just now`, `5 minutes ago` */
   formatRelativeTime(instant: Instant, now?: number): string;
 }
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enUS, de, fr, es, it, pt, nl, pl, cs, ru, ja };
+const JUST_NOW: Record<Language, string> = {
+  en: 'just now',
+  de: 'gerade eben',
+  fr: 'à l’instant',
+  es: 'ahora mismo',
+  it: 'proprio ora',
+  pt: 'agora mesmo',
+  nl: 'zojuist',
+  pl: 'przed chwilą',
+  cs: 'právě teď',
+  ru: 'только что',
+  ja: 'たった今',
+};
+
 type DistanceUnit = 'm' | 'km' | 'ft' | 'mi';
 
 /** The languages that do not write the international symbols. */
@@ -79,12 +94,14 @@ export function createFormatters(language: Language, deviceLocale: string): Form
       return `${decimalFormat.format(value < 10 ? value : Math.round(value))} ${symbol}`;
     },
     formatDate: instant => dateFormat.format(new Date(instant)),
-    // A server clock that runs ahead must not give "in 2 seconds" for a past event.
+    // The first branch also covers a server clock that runs ahead of the device's.
     formatRelativeTime: (instant, now = Date.now()) =>
-      formatDistanceStrict(Math.min(new Date(instant).getTime(), now - 1000), now, {
-        addSuffix: true,
-        roundingMethod: 'floor',
-        locale: DATE_LOCALES[language],
-      }),
+      differenceInMinutes(now, instant) < 1
+        ? JUST_NOW[language]
+        : formatDistanceStrict(instant, now, {
+            addSuffix: true,
+            roundingMethod: 'floor',
+            locale: DATE_LOCALES[language],
+          }),
   };
 }

@@ -53,7 +53,9 @@ export function BadgeArtwork({
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0.4" y2="1">
             <Stop offset="0" stopColor={colors.onOverlay} stopOpacity={0.26} />
-            <Stop offset="0.7" stopColor={colors.onOverlay} stopOpacity={0} />
+            <Stop offset="0.5" stopColor={colors.onOverlay} stopOpacity={0} />
+            <Stop offset="0.5" stopColor={colors.scrim} stopOpacity={0} />
+            <Stop offset="1" stopColor={colors.scrim} stopOpacity={0.2} />
           </LinearGradient>
         </Defs>
         <Path d={OUTER_ARCH} fill={fill} />

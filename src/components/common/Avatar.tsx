@@ -13,10 +13,11 @@ interface AvatarProps {
   /** `null` stands for a visitor or a deleted account. */
   user: AvatarUser | null;
   size?: number;
+  initialCount?: 1 | 2;
 }
 
-function getInitials(displayName: string): string {
-  const words = displayName.trim().split(/\s+/).slice(0, 2);
+function getInitials(displayName: string, count: number): string {
+  const words = displayName.trim().split(/\s+/).slice(0, count);
   // Array.from splits by code point, which keeps a surrogate pair intact.
   return words
     .map(word => Array.from(word)[0])
@@ -29,7 +30,7 @@ function getTint(userId: string): (typeof avatarTints)[number] {
   return avatarTints[checksum % avatarTints.length];
 }
 
-export function Avatar({ user, size = 44 }: AvatarProps): React.JSX.Element {
+export function Avatar({ user, size = 44, initialCount = 2 }: AvatarProps): React.JSX.Element {
   const { colors } = useTheme();
   const tint = user
     ? getTint(user.id)
@@ -47,7 +48,7 @@ export function Avatar({ user, size = 44 }: AvatarProps): React.JSX.Element {
           allowFontScaling={false}
           style={[styles.initials, { fontSize: size * 0.36, color: tint.foreground }]}
         >
-          {getInitials(user.displayName)}
+          {getInitials(user.displayName, initialCount)}
         </Text>
       ) : (
         <Icon name="person-outline" size={size * 0.48} tint={tint.foreground} />

@@ -1,6 +1,6 @@
 import React, { type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TOUCH_SIZE, type TextVariant } from '../../styles';
+import { MIN_TOUCH_SIZE, useIsLargeText, type TextVariant } from '../../styles';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
 
@@ -9,6 +9,7 @@ export interface ChoiceProps {
   label: string;
   description?: string;
   labelVariant?: TextVariant;
+  /** Decorative: large text takes its room. */
   leading?: ReactNode;
   markPosition?: 'start' | 'end';
   isDisabled?: boolean;
@@ -35,6 +36,7 @@ export function ChoiceRow({
   onPress,
   mark,
 }: ChoiceRowProps): React.JSX.Element {
+  const isLargeText = useIsLargeText();
   return (
     <PressableScale
       role={role}
@@ -45,7 +47,7 @@ export function ChoiceRow({
       style={[styles.row, isDisabled && styles.disabled, style]}
     >
       {markPosition === 'start' && mark}
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         <AppText variant={labelVariant}>{label}</AppText>
         {description !== undefined && (

@@ -47,7 +47,7 @@ export function EmptyState({
         )}
       </View>
       {children}
-      <View>
+      <View style={styles.actions}>
         {action && <Button {...action} />}
         {secondaryAction && <Button variant="text" {...secondaryAction} />}
       </View>
@@ -58,4 +58,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 22, padding: 24 },
   text: { maxWidth: 300, gap: 8 },
+  actions: { minWidth: 160 },
 });

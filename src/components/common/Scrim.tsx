@@ -1,5 +1,5 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type DimensionValue } from 'react-native';
 import { useTheme } from '../../styles';
 import { Gradient } from './Gradient';
 
@@ -7,7 +7,7 @@ const OPACITIES = { bottom: [0, 0.59, 0.82], top: [0.6, 0.3, 0] };
 
 interface ScrimProps {
   edge?: 'top' | 'bottom';
-  height?: number;
+  height?: DimensionValue;
 }
 
 /** Darkens one edge of the parent photo so that white text stays legible. */

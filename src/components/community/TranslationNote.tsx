@@ -24,7 +24,7 @@ export function TranslationNote({
             {message}
           </AppText>
         )}
-        {action && <TextLink {...action} variant="caption" />}
+        {action && <TextLink {...action} variant="labelSmall" />}
       </View>
     </View>
   );

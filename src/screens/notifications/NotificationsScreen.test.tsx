@@ -71,6 +71,21 @@ describe('rows', () => {
     expect(navigationRef.getCurrentRoute()).toMatchObject(getExpectedRoute(notification));
   });
 
+  it("shows a reply in the viewer's language", async () => {
+    const notification = createNotification({ replyExcerpt: 'Das Lohnbüro.', replyLang: 'de' });
+    const { api, session } = await startNotificationApi([notification]);
+    api.overrides.get('/translations/batch', (_request, response) =>
+      response.json({
+        items: [{ sourceId: notification.targetId, isTranslated: true, text: 'The pay office.' }],
+      }),
+    );
+    await renderApp({ api, session });
+
+    navigateTo('Notifications');
+
+    expect(await screen.findByLabelText(/replied: “The pay office.”/)).toBeOnTheScreen();
+  });
+
   it('shows a notice for a target that is gone', async () => {
     await renderList([createNotification({ isTargetGone: true, replyExcerpt: null, isRead: true })]);
 

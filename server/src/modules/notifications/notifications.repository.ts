@@ -25,7 +25,15 @@ export interface NewNotification {
 
 export interface NotificationRow extends Pick<
   Notification,
-  'id' | 'type' | 'targetId' | 'replyExcerpt' | 'tourTitle' | 'isRead' | 'dismissed' | 'createdAt'
+  | 'id'
+  | 'type'
+  | 'targetId'
+  | 'replyExcerpt'
+  | 'replyLang'
+  | 'tourTitle'
+  | 'isRead'
+  | 'dismissed'
+  | 'createdAt'
 > {
   actor: AuthorRow | null;
   placeId: string | null;
@@ -72,6 +80,7 @@ function selectNotifications(viewer: Viewer): Sql {
       ${selectAuthorJson(sql`actor_id`)} AS actor,
       (SELECT left(body, ${EXCERPT_LENGTH}) FROM comment
         WHERE comment.id = notification.target_id AND NOT hidden AND deleted_at IS NULL) AS reply_excerpt,
+      (SELECT lang FROM comment WHERE comment.id = notification.target_id) AS reply_lang,
       (SELECT title FROM tour WHERE tour.id = notification.target_id) AS tour_title
     FROM notification
     WHERE ${isVisibleTo(viewer)}`;

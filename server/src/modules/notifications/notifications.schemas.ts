@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampInputSchema, timestampSchema } from '../../http/schemas.js';
+import { languageSchema } from '../../i18n/language.js';
 import { badgeIdSchema } from '../badges/badges.schemas.js';
 import { listedPlaceSchema } from '../places/places.schemas.js';
 import { submissionTypeSchema } from '../submissions/submissions.schemas.js';
@@ -26,6 +27,7 @@ export const notificationSchema = z
     isTargetGone: z.boolean(),
     place: listedPlaceSchema.nullable().describe('For a tour, its first place'),
     replyExcerpt: z.string().nullable(),
+    replyLang: languageSchema.nullable().describe('Null without a replyExcerpt'),
     tourTitle: z.string().nullable(),
     ...detailsSchema.shape,
     isRead: z.boolean(),

@@ -35,13 +35,15 @@ function isTargetGone(row: NotificationRow, place: ListedPlace | null): boolean 
 }
 
 function toNotification(config: Config, row: NotificationRow, place: ListedPlace | null): Notification {
+  const replyExcerpt = place?.locked === false ? row.replyExcerpt : null;
   return {
     ...row,
     ...row.details,
     actor: row.actor && toAuthor(config, row.actor),
     isTargetGone: isTargetGone(row, place),
     place,
-    replyExcerpt: place?.locked === false ? row.replyExcerpt : null,
+    replyExcerpt,
+    replyLang: replyExcerpt === null ? null : row.replyLang,
   };
 }
 

@@ -11,7 +11,7 @@ import { PlaceCover } from '../../../components/place/PlaceCover';
 import { useDistanceText } from '../../../hooks/useDistanceText';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { usePlaceName } from '../../../hooks/usePlaceName';
-import { useStyles, type Theme } from '../../../styles';
+import { themes, useStyles, type Theme } from '../../../styles';
 
 interface ChallengeTargetProps {
   target: Challenge['targets'][number];
@@ -46,7 +46,7 @@ export function ChallengeTarget({
           {isCompleted && (
             <View style={[StyleSheet.absoluteFill, styles.completed]}>
               <View style={styles.check}>
-                <Icon name="checkmark" size={20} color="success" />
+                <Icon name="checkmark" size={20} tint={themes.light.colors.success} />
               </View>
             </View>
           )}
@@ -70,7 +70,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     check: {
       padding: spacing.space6,
       borderRadius: radii.radiusFull,
-      backgroundColor: colors.cardBackground,
+      backgroundColor: colors.onOverlay,
     },
     distance: { position: 'absolute', left: spacing.space8, bottom: spacing.space8 },
   });

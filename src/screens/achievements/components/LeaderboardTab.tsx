@@ -11,7 +11,8 @@ import { QueryBoundary } from '../../../components/common/QueryBoundary';
 import { RowGroup } from '../../../components/common/RowGroup';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
 import type { SessionUser } from '../../../store/sessionSlice';
-import { OwnRank } from './OwnRank';
+import { LeaderboardSkeleton } from './LeaderboardSkeleton';
+import { LIST_OVERLAP, OwnRank } from './OwnRank';
 import { Podium, PODIUM_SIZE } from './Podium';
 import { RankRow } from './RankRow';
 
@@ -43,6 +44,7 @@ export function LeaderboardTab({ user }: { user: SessionUser }): React.JSX.Eleme
       </View>
       <QueryBoundary
         query={query}
+        skeleton={<LeaderboardSkeleton />}
         errorTitle={t('leaderboard.errorTitle')}
         isEmpty={leaderboard => leaderboard.items.length === 0}
         empty={
@@ -86,5 +88,5 @@ export function LeaderboardTab({ user }: { user: SessionUser }): React.JSX.Eleme
 
 const styles = StyleSheet.create({
   periods: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 16, paddingVertical: 8 },
-  content: { gap: 12, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 },
+  content: { gap: 12, paddingHorizontal: 16, paddingTop: 4, paddingBottom: LIST_OVERLAP + 12 },
 });

@@ -7,6 +7,9 @@ import type { AvatarUser } from '../../../components/common/Avatar';
 import { useStyles, type Theme } from '../../../styles';
 import { RankRow } from './RankRow';
 
+/** The list scrolls behind the rounded top edge of the card. */
+export const LIST_OVERLAP = 24;
+
 export function OwnRank({
   leaderboard,
   user,
@@ -49,7 +52,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     card: {
       marginHorizontal: spacing.space16,
-      marginTop: spacing.space8,
+      marginTop: -LIST_OVERLAP,
       paddingHorizontal: spacing.space16,
       borderWidth: 1.5,
       borderRadius: radii.radius24,

@@ -6,12 +6,12 @@ import { useListBadgesQuery, useListChallengesQuery } from '../../../api/generat
 import { Banner } from '../../../components/common/Banner';
 import { OfflineBanner } from '../../../components/common/OfflineBanner';
 import { QueryBoundary } from '../../../components/common/QueryBoundary';
-import { Skeleton } from '../../../components/common/Skeleton';
 import { useCachedQuery } from '../../../offline/cache/useCachedQuery';
 import type { SessionUser } from '../../../store/sessionSlice';
 import { BadgeCard, type BadgeSelection } from './BadgeCard';
 import { ChallengeCard } from './ChallengeCard';
 import { LevelCard } from './LevelCard';
+import { ProgressSkeleton } from './ProgressSkeleton';
 
 export function ProgressTab({
   user,
@@ -36,16 +36,7 @@ export function ProgressTab({
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
       <OfflineBanner savedAt={savedAt} />
       <LevelCard user={user} />
-      <QueryBoundary
-        query={query}
-        errorTitle={t('errorTitle')}
-        skeleton={
-          <>
-            <Skeleton height={190} radius={24} />
-            <Skeleton height={290} radius={24} style={styles.skeleton} />
-          </>
-        }
-      >
+      <QueryBoundary query={query} errorTitle={t('errorTitle')} skeleton={<ProgressSkeleton />}>
         {data => (
           <>
             <BadgeCard badges={data.badges} {...selection} />
@@ -69,5 +60,4 @@ export function ProgressTab({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingTop: 8 },
-  skeleton: { marginTop: 12 },
 });

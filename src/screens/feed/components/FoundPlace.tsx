@@ -28,8 +28,8 @@ export function FoundPlace({ place, onPress }: FoundPlaceProps): React.JSX.Eleme
         blurhash={place.cover?.blurhash}
         style={styles.cover}
       >
-        <Scrim height={120} />
         <View style={styles.caption}>
+          <Scrim height="100%" />
           {place.proOnly && <ProTag />}
           <AppText variant="titleLarge" color="onOverlay">
             {place.name}
@@ -45,5 +45,5 @@ export function FoundPlace({ place, onPress }: FoundPlaceProps): React.JSX.Eleme
 
 const styles = StyleSheet.create({
   cover: { minHeight: 196, justifyContent: 'flex-end', borderRadius: 16 },
-  caption: { alignItems: 'flex-start', gap: 2, padding: 14 },
+  caption: { alignItems: 'flex-start', gap: 2, padding: 14, paddingTop: 56 },
 });

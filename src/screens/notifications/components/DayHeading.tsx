@@ -35,4 +35,6 @@ export function DayHeading({
   );
 }
 
-const styles = StyleSheet.create({ heading: { minHeight: 36, paddingHorizontal: 20 } });
+const styles = StyleSheet.create({
+  heading: { minHeight: 34, alignContent: 'center', paddingHorizontal: 20, paddingVertical: 8 },
+});

@@ -8,6 +8,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useNotificationText } from '../../../hooks/useNotificationText';
 import { useIsLargeText, useStyles, type Theme } from '../../../styles';
 import { joinTextParts } from '../../../utils/fillTemplate';
+import { useTranslatedNotification } from '../hooks/useTranslatedNotification';
 import { ActorAvatar } from './ActorAvatar';
 import { SwipeableCard } from './SwipeableCard';
 import { TargetThumbnail } from './TargetThumbnail';
@@ -35,7 +36,7 @@ export const NotificationRow = memo(function MemoizedRow({
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
   const { formatNumber } = useFormatters();
-  const { sentence, reason } = useNotificationText()(notification);
+  const { sentence, reason } = useNotificationText()(useTranslatedNotification(notification));
   const { type, actor, place, badgeId, xp, isRead } = notification;
   const details = [relativeTime, xp && t('xp', { xp: formatNumber(xp) })].filter(Boolean);
 

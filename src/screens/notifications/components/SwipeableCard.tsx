@@ -10,6 +10,8 @@ import { Collapsible } from './Collapsible';
 import { SwipeAction } from './SwipeAction';
 
 const ROW_MARGIN = 16;
+/** The offset at which the shadow of a dragged row is at full strength. */
+const LIFT_OFFSET = 32;
 
 interface SwipeableCardProps {
   label: string;
@@ -33,6 +35,7 @@ export function SwipeableCard({
   const rowWidth = useWindowDimensions().width - 2 * ROW_MARGIN;
   const { gesture, offset } = useSwipeGesture({ rowWidth, isDismissed, onDismiss });
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const liftStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, Math.abs(offset.get()) / LIFT_OFFSET) }));
   // The release that ends a swipe is not a press.
   const isAtRest = (): boolean => Math.abs(offset.get()) < 1;
 
@@ -43,6 +46,7 @@ export function SwipeableCard({
           <SwipeAction phase="revealed" offset={offset} rowWidth={rowWidth} />
           <SwipeAction phase="pastThreshold" offset={offset} rowWidth={rowWidth} />
           <Animated.View style={[styles.card, offsetStyle]}>
+            <Animated.View style={[StyleSheet.absoluteFill, styles.lift, liftStyle]} />
             <PressableScale
               aria-label={label}
               disabled={isDismissed}
@@ -69,6 +73,7 @@ const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
       borderRadius: radii.radius24,
       backgroundColor: colors.cardBackground,
     },
+    lift: { ...shadows.shadowMedium, borderRadius: radii.radius24 },
     content: {
       minHeight: 84,
       flexDirection: 'row',

@@ -18,7 +18,7 @@ export function InviteCard({ inviteCode }: { inviteCode: string }): React.JSX.El
       <AppText color="foregroundSecondary">{t('invite.message')}</AppText>
       <View style={styles.row}>
         <View style={styles.link}>
-          <AppText variant="labelLarge" selectable>
+          <AppText variant="labelLarge" selectable numberOfLines={1} ellipsizeMode="middle">
             {url.replace(/^https?:\/\//, '')}
           </AppText>
         </View>

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { PlaceCover } from '../../../components/place/PlaceCover';
-import { type Theme, useStyles } from '../../../styles';
+import { type Theme, useIsLargeText, useStyles } from '../../../styles';
 
 interface CardSummaryProps {
   title: string;
@@ -28,9 +28,12 @@ export function CardSummary({
   children,
 }: CardSummaryProps): React.JSX.Element {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <PlaceCover categoryId={categoryId} uri={coverUri} blurhash={blurhash} style={styles.cover} />
+      {!isLargeText && (
+        <PlaceCover categoryId={categoryId} uri={coverUri} blurhash={blurhash} style={styles.cover} />
+      )}
       <View style={styles.text}>
         <AppText variant="titleMedium">{title}</AppText>
         <AppText variant="caption" color="foregroundSecondary">

@@ -16,7 +16,7 @@ export function AvatarStack({ members }: AvatarStackProps): React.JSX.Element {
     <View style={styles.stack}>
       {members.slice(0, MAX_AVATAR_COUNT).map(member => (
         <View key={member.id} style={styles.ring}>
-          <Avatar user={member} size={28} />
+          <Avatar user={member} size={28} initialCount={1} />
         </View>
       ))}
     </View>

@@ -6,6 +6,7 @@ import type { TourSummary } from '../../../api/generatedApi';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Tag } from '../../../components/common/Tag';
+import { useIsLargeText } from '../../../styles';
 import { AvatarStack } from './AvatarStack';
 import { TourCover } from './TourCover';
 
@@ -16,6 +17,7 @@ interface TourCardProps {
 export function TourCard({ tour }: TourCardProps): React.JSX.Element {
   const { t } = useTranslation('tours');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const [firstPlace, ...otherPlaces] = tour.firstPlaces;
   const summary = `${t('placeCount', { count: tour.placeIds.length })} · ${t('memberCount', { count: tour.memberCount })}`;
 
@@ -46,7 +48,7 @@ export function TourCard({ tour }: TourCardProps): React.JSX.Element {
             {summary}
           </AppText>
         </View>
-        <AvatarStack members={tour.firstMembers} />
+        {!isLargeText && <AvatarStack members={tour.firstMembers} />}
       </View>
     </Card>
   );

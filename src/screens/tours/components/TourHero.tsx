@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tour } from '../../../api/generatedApi';
 import { AppText } from '../../../components/common/AppText';
+import { ArcadeArtwork } from '../../../components/common/ArcadeArtwork';
 import { PressableScale } from '../../../components/common/PressableScale';
 import { Scrim } from '../../../components/common/Scrim';
 import { HEADER_HEIGHT } from '../../../components/layout/HeroHeader';
@@ -32,7 +33,11 @@ export function TourHero({ tour }: TourHeroProps): React.JSX.Element {
         { minHeight: insets.top + HEIGHT_BELOW_STATUS_BAR, paddingTop: insets.top + HEADER_HEIGHT },
       ]}
     >
-      <TourCover isLarge place={coverPlace} style={StyleSheet.absoluteFill} />
+      {coverPlace ? (
+        <TourCover isLarge place={coverPlace} style={StyleSheet.absoluteFill} />
+      ) : (
+        <ArcadeArtwork />
+      )}
       <Scrim edge="top" height={insets.top + HEADER_HEIGHT} />
       <Scrim height={230} />
       <View style={styles.titles}>
