@@ -2,8 +2,8 @@
 import { DevSettings } from 'react-native';
 import { createDeviceServices } from '../src/native/createDeviceServices';
 import { registerApp } from '../src/native/registerApp';
-import { FakeBilling, type BillingOutcome } from './FakeBilling';
-import { FakePush } from './FakePush';
+import { FakeBilling, type BillingOutcome } from './fakes/FakeBilling';
+import { FakePush } from './fakes/FakePush';
 
 const BILLING_OUTCOMES: BillingOutcome[] = ['purchased', 'pending', 'cancelled', 'refused', 'unavailable'];
 

@@ -1,9 +1,8 @@
 import type { PhotoPicker, PhotoPickerResult, PickedPhoto } from '../../src/services/photoPicker';
-
-const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0x00, 0x02, 0xff, 0xd9);
+import { createJpeg } from '../testing/createJpeg';
 
 export function createPickedPhoto(
-  bytes: Uint8Array = EMPTY_JPEG,
+  bytes: Uint8Array = createJpeg(),
   takenYear: number | null = null,
 ): PickedPhoto {
   const uri = `data:image/jpeg;base64,${Buffer.from(bytes).toString('base64')}`;

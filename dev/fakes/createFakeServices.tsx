@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 import type { Services } from '../../src/services/services';
-import { FakeBilling } from '../FakeBilling';
-import { FakePush } from '../FakePush';
+import { FakeBilling } from './FakeBilling';
+import { FakePush } from './FakePush';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocation } from './FakeLocation';

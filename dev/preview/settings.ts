@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../src/services/geo';
 import type { PermissionStatus } from '../../src/services/location';
 import { Emitter } from '../Emitter';
-import type { BillingOutcome } from '../FakeBilling';
+import type { BillingOutcome } from '../fakes/FakeBilling';
 import { SIMULATED_POSITION } from '../fakes/FakeLocation';
 import type { AppPreset } from '../presetApp';
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Photo, Place, Tour, User } from '../../src/api/generatedApi';
 import type { Session } from '../presetApp';
+import { createPlaceSummary } from './mapFixtures';
 
 export function createUser(overrides: Partial<User> = {}): User {
   return {
@@ -40,24 +41,7 @@ export function createProSession(overrides: Partial<User> = {}): Session {
 
 export function createPlace(overrides: Partial<Place> = {}): Place {
   return {
-    id: randomUUID(),
-    locked: false,
-    name: 'Brackwater Colliery',
-    categoryId: 'industrial',
-    condition: 'decaying',
-    lat: 52.39,
-    lng: 13.06,
-    countryCode: 'DE',
-    yearAbandoned: null,
-    proOnly: false,
-    status: 'approved',
-    ratingAvg: null,
-    ratingCount: 0,
-    commentCount: 0,
-    photoCount: 0,
-    firstPhotoYear: null,
-    lastPhotoYear: null,
-    cover: null,
+    ...createPlaceSummary({ name: 'Brackwater Colliery', yearAbandoned: null }),
     description: 'A coal mine that closed after the flood of 1964.',
     descriptionLang: 'en',
     history: null,

@@ -4,9 +4,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { configure, measureRenders } from 'reassure';
 import { baseApi } from '../../src/api/baseApi';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { SAFE_AREA_METRICS, type RenderedApp } from './renderWithProviders';
+import { SAFE_AREA_METRICS } from './renderWithProviders';
 import { SingleScreenApp } from './SingleScreenApp';
-import { startStore, type StoreOptions } from './startStore';
+import { startStore, type StoreOptions, type TestApp } from './startStore';
 
 configure({
   runs: 3,
@@ -17,10 +17,10 @@ configure({
 interface ScreenMeasurement extends Omit<StoreOptions, 'services'> {
   /** An accessibility label or a text that shows when the screen's data has loaded. */
   loadedContent: { label: string | RegExp } | { text: string };
-  interact?(app: RenderedApp): Promise<void> | void;
+  interact?(app: TestApp): Promise<void> | void;
 }
 
-function waitForRequests({ store }: RenderedApp): Promise<void> {
+function waitForRequests({ store }: TestApp): Promise<void> {
   return waitFor(() => expect(store.dispatch(baseApi.util.getRunningQueriesThunk())).toHaveLength(0));
 }
 
@@ -29,7 +29,7 @@ export async function measureScreen(
   element: ReactElement,
   { loadedContent, interact, ...storeOptions }: ScreenMeasurement,
 ): Promise<void> {
-  let app: RenderedApp;
+  let app: TestApp;
 
   function Providers({ children }: { children: ReactNode }): React.JSX.Element {
     return (

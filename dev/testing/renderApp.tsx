@@ -3,11 +3,11 @@ import { act } from '@testing-library/react-native';
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { RootStackParamList } from '../../src/navigation/routes';
-import { renderRoot, type RenderedApp } from './renderWithProviders';
-import type { StoreOptions } from './startStore';
+import { renderRoot } from './renderWithProviders';
+import type { StoreOptions, TestApp } from './startStore';
 
 /** Renders the whole app, past onboarding unless `settings.isOnboarded` is `false`. */
-export function renderApp(options: StoreOptions = {}): Promise<RenderedApp> {
+export function renderApp(options: StoreOptions = {}): Promise<TestApp> {
   return renderRoot(app => <App {...app} />, options);
 }
 

@@ -5,8 +5,6 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { SingleScreenApp } from './SingleScreenApp';
 import { createTestApp, type StoreOptions, type TestApp } from './startStore';
 
-export type RenderedApp = TestApp;
-
 export const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
@@ -16,7 +14,7 @@ export const SAFE_AREA_METRICS = {
 export async function renderRoot(
   createRoot: (app: TestApp) => ReactElement,
   options: StoreOptions,
-): Promise<RenderedApp> {
+): Promise<TestApp> {
   const app = await createTestApp({ ...options, settings: { isOnboarded: true, ...options.settings } });
   render(<SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>{createRoot(app)}</SafeAreaProvider>);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
@@ -26,6 +24,6 @@ export async function renderRoot(
 }
 
 /** Renders `element` as the only screen. A test that navigates uses `renderApp`. */
-export function renderWithProviders(element: ReactElement, options: StoreOptions = {}): Promise<RenderedApp> {
+export function renderWithProviders(element: ReactElement, options: StoreOptions = {}): Promise<TestApp> {
   return renderRoot(app => <SingleScreenApp {...app}>{element}</SingleScreenApp>, options);
 }

@@ -12,7 +12,7 @@ import { api as appApi } from './generatedApi';
 
 const HOUR_MS = 60 * 60 * 1000;
 const UNAUTHORIZED_BODY = { error: { code: 'unauthorized', message: 'revoked' } };
-const getMap = appApi.endpoints.getMap.initiate({ bbox: '13,52,14,53' });
+const mapQuery = appApi.endpoints.getMap.initiate({ bbox: '13,52,14,53' });
 
 let api: InMemoryApi;
 
@@ -52,7 +52,7 @@ describe('bearer token', () => {
   it('is absent from the map query of a free member', async () => {
     const { store } = await startStore({ api, session: createSession() });
 
-    await store.dispatch(getMap);
+    await store.dispatch(mapQuery);
 
     expect(getAuthorization('/places')).toBeUndefined();
   });
@@ -60,7 +60,7 @@ describe('bearer token', () => {
   it('is anonymousProToken on the map query of a Pro member', async () => {
     const { store } = await startStore({ api, session: createProSession({ anonymousProToken: 'shared' }) });
 
-    await store.dispatch(getMap);
+    await store.dispatch(mapQuery);
 
     expect(getAuthorization('/places')).toBe('Bearer shared');
   });
@@ -72,7 +72,7 @@ describe('bearer token', () => {
     api.sessions.set(session.token, { ...session.user, anonymousProToken: 'renewed' });
     jest.spyOn(Date, 'now').mockReturnValue(Date.now() + HOUR_MS);
 
-    await store.dispatch(getMap);
+    await store.dispatch(mapQuery);
 
     expect(getAuthorization('/places')).toBe('Bearer renewed');
   });

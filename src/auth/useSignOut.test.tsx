@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createSession } from '../../dev/testing/factories';
-import { type RenderedApp, renderWithProviders } from '../../dev/testing/renderWithProviders';
+import { renderWithProviders } from '../../dev/testing/renderWithProviders';
+import type { TestApp } from '../../dev/testing/startStore';
 import { ScreenOverlays } from '../components/layout/ScreenOverlays';
 import { getOfflineAccount } from '../offline/getOfflineAccount';
 import { selectIsSignedIn } from '../store/sessionSlice';
@@ -11,7 +12,7 @@ function SignOutProbe(): React.JSX.Element {
   return <Text onPress={useSignOut()}>Leave</Text>;
 }
 
-function renderProbe(): Promise<RenderedApp> {
+function renderProbe(): Promise<TestApp> {
   return renderWithProviders(
     <ScreenOverlays>
       <SignOutProbe />

@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import type { FakeLocation } from '../../dev/fakes/FakeLocation';
-import { type RenderedApp, renderWithProviders } from '../../dev/testing/renderWithProviders';
+import { renderWithProviders } from '../../dev/testing/renderWithProviders';
+import type { TestApp } from '../../dev/testing/startStore';
 import { appForegrounded } from '../store/actions';
 import { useDeviceLocation } from './useDeviceLocation';
 
@@ -11,7 +12,7 @@ function LocationProbe(): React.JSX.Element {
   return <Text onPress={requestLocation}>{`${status} ${position?.lat ?? 'without position'}`}</Text>;
 }
 
-function renderProbe(location: Partial<FakeLocation>): Promise<RenderedApp> {
+function renderProbe(location: Partial<FakeLocation>): Promise<TestApp> {
   const services = createFakeServices();
   Object.assign(services.location, { position: { lat: 52, lng: 13 }, ...location });
   return renderWithProviders(<LocationProbe />, { services });

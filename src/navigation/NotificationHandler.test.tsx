@@ -17,23 +17,36 @@ async function renderConnectedApp(notifications: Notification[]) {
   return app;
 }
 
-it('shows an alert and raises the count for a live event', async () => {
-  const notifications: Notification[] = [];
-  const { services } = await renderConnectedApp(notifications);
-  notifications.push(createNotification());
+describe('a live event', () => {
+  const notification = createNotification();
 
-  act(() => services.realtime.emitEvent({ name: 'notification:new', id: notifications[0].id }));
+  async function emitLiveEvent() {
+    const notifications: Notification[] = [];
+    const { services } = await renderConnectedApp(notifications);
+    notifications.push(notification);
+    act(() => services.realtime.emitEvent({ name: 'notification:new', id: notification.id }));
+    return services;
+  }
 
-  expect(await screen.findByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
-  await waitFor(() =>
-    expect(services.push.shownNotifications).toMatchObject([
-      {
-        notificationId: notifications[0].id,
-        title: 'New reply',
-        body: 'Jonas Weidner replied: “The pay office.”',
-      },
-    ]),
-  );
+  it('raises the unread count', async () => {
+    await emitLiveEvent();
+
+    expect(await screen.findByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
+  });
+
+  it('shows an alert', async () => {
+    const { push } = await emitLiveEvent();
+
+    await waitFor(() =>
+      expect(push.shownNotifications).toMatchObject([
+        {
+          notificationId: notification.id,
+          title: 'New reply',
+          body: 'Jonas Weidner replied: “The pay office.”',
+        },
+      ]),
+    );
+  });
 });
 
 it('alerts once for a missed notification, and not for those from before the sign-in', async () => {

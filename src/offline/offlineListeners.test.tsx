@@ -5,7 +5,8 @@ import type { InMemoryApi } from '../../dev/api/startInMemoryApi';
 import { createPickedPhoto } from '../../dev/fakes/FakePhotoPicker';
 import { createProSession, createSession } from '../../dev/testing/factories';
 import { createSubmissionWrite } from '../../dev/testing/QueueDevice';
-import { type RenderedApp, renderWithProviders } from '../../dev/testing/renderWithProviders';
+import { renderWithProviders } from '../../dev/testing/renderWithProviders';
+import type { TestApp } from '../../dev/testing/startStore';
 import { startTestApi } from '../../dev/testing/startTestApi';
 import { sendApiRequest } from '../api/baseQuery';
 import { connectivityChanged, signedIn, signedOut, userRefreshed } from '../store/actions';
@@ -20,7 +21,7 @@ import { selectQueueEntries } from './queue/queueSlice';
 const session = createSession();
 const userId = session.user.id;
 let api: InMemoryApi;
-let app: RenderedApp;
+let app: TestApp;
 let isUploadStalled: boolean;
 
 const getAccount = (): OfflineAccount => app.store.dispatch(getOfflineAccount());

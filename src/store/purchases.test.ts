@@ -8,14 +8,14 @@ import { selectIsPro } from './sessionSlice';
 
 const PLAN_ID = 'app.vestige.pro.yearly';
 
-async function startMember() {
+async function startMemberStore() {
   const api = await startBillingApi();
   const session = createSession();
   return { api, userId: session.user.id, ...(await startStore({ api, session })) };
 }
 
 async function chargeDuringOutage() {
-  const member = await startMember();
+  const member = await startMemberStore();
   member.api.isReachable = false;
   await member.services.billing.purchasePlan(PLAN_ID, member.userId);
   await member.store.dispatch(recordUnfinishedPurchases());
@@ -59,7 +59,7 @@ describe('a purchase that the store charged while the API was down', () => {
 });
 
 it('grants Pro when a pending purchase is approved', async () => {
-  const { services, store, userId } = await startMember();
+  const { services, store, userId } = await startMemberStore();
   services.billing.outcome = 'pending';
   await services.billing.purchasePlan(PLAN_ID, userId);
 
@@ -69,7 +69,7 @@ it('grants Pro when a pending purchase is approved', async () => {
 });
 
 it("leaves another account's purchase unfinished for its owner", async () => {
-  const { services, store } = await startMember();
+  const { services, store } = await startMemberStore();
   await services.billing.purchasePlan(PLAN_ID, 'another-user');
 
   await store.dispatch(recordUnfinishedPurchases());

@@ -2,8 +2,8 @@ import { createSocketRealtime } from '../../../src/realtime/createSocketRealtime
 import type { Location } from '../../../src/services/location';
 import type { Services } from '../../../src/services/services';
 import type { TokenStorage } from '../../../src/services/storage';
-import { FakeBilling } from '../../FakeBilling';
-import type { FakePush } from '../../FakePush';
+import { FakeBilling } from '../../fakes/FakeBilling';
+import type { FakePush } from '../../fakes/FakePush';
 import { FakeNetwork } from '../../fakes/FakeNetwork';
 import { createLeafletMap } from '../map/createLeafletMap';
 import { getSettings, updateSettings, watchSettings } from '../settings';

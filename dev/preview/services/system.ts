@@ -2,7 +2,7 @@ import type { Links, Sharing } from '../../../src/services/device';
 import type { FileStore } from '../../../src/services/fileStore';
 import type { LocalNotification } from '../../../src/services/push';
 import { Emitter } from '../../Emitter';
-import { FakePush } from '../../FakePush';
+import { FakePush } from '../../fakes/FakePush';
 import type { SystemAction } from '../deviceControls';
 
 export interface Banner {

@@ -5,8 +5,8 @@ import { createFakeServices, type FakeServices } from '../../../dev/fakes/create
 import { SIMULATED_POSITION } from '../../../dev/fakes/FakeLocation';
 import { createPhoto, createPlace, createSession } from '../../../dev/testing/factories';
 import { pressButton } from '../../../dev/testing/pressButton';
-import { renderWithProviders, type RenderedApp } from '../../../dev/testing/renderWithProviders';
-import type { StoreOptions } from '../../../dev/testing/startStore';
+import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
+import type { StoreOptions, TestApp } from '../../../dev/testing/startStore';
 import { startTestApi } from '../../../dev/testing/startTestApi';
 import type { Place } from '../../api/generatedApi';
 import type { PermissionStatus } from '../../services/location';
@@ -37,7 +37,7 @@ function createServices(permission: PermissionStatus): FakeServices {
 async function openDiscover(
   places: Place[],
   options: StoreOptions = {},
-): Promise<RenderedApp & { api: InMemoryApi }> {
+): Promise<TestApp & { api: InMemoryApi }> {
   const api = await startTestApi();
   places.forEach(place => api.places.set(place.id, place));
   const app = await renderWithProviders(<DiscoverScreen />, {

@@ -4,7 +4,7 @@ import { fakeMap } from '../../../dev/fakes/fakeMap';
 import { createMapMarkers, createPin } from '../../../dev/testing/mapFixtures';
 import { panMap, START_CAMERA, startMapApi } from '../../../dev/testing/mapScreen';
 import { pressButton } from '../../../dev/testing/pressButton';
-import { renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
+import { renderApp, type TestApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/startTestApi';
 import { api as generatedApi } from '../../api/generatedApi';
 import { getOfflineAccount } from '../../offline/getOfflineAccount';
@@ -16,7 +16,7 @@ const mill = createPin({ name: 'Old Mill', lng: 13.2 });
 const depot = createPin({ name: 'Tram Depot', lng: 13.5 });
 
 /** Shows the map once, so that its markers are in the cache, and then closes the app. */
-async function createServicesWithCachedMill(): Promise<RenderedApp['services']> {
+async function createServicesWithCachedMill(): Promise<TestApp['services']> {
   const { services, store } = await renderApp({ api: await startMapApi([mill]), settings });
   await screen.findByLabelText(/Old Mill/);
   await act(() => store.dispatch(getOfflineAccount()).cache.getKeys('markers/'));

@@ -30,7 +30,21 @@ function dismissRow(label: RegExp): void {
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName: 'dismiss' } });
 }
 
-function waitUntilGone(label: RegExp): Promise<void> {
+async function swipeFirstRow(): Promise<void> {
+  const { gesture } = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .filter(row => row.props.touchAction === 'pan-y')[0].props;
+  fireGestureHandler(gesture, [
+    { state: State.BEGAN, translationX: 0 },
+    { state: State.ACTIVE, translationX: -20 },
+    { translationX: -400 },
+    { translationX: -420 },
+    { state: State.END, translationX: -420 },
+  ]);
+  await screen.findByText('Notification dismissed');
+}
+
+function waitUntilRemoved(label: RegExp): Promise<void> {
   return waitFor(() => expect(screen.queryAllByLabelText(label).length).toBe(0));
 }
 
@@ -122,25 +136,22 @@ describe('rows', () => {
 });
 
 describe('dismissal', () => {
-  it('stores only the swiped row, with one haptic at the threshold', async () => {
+  it('stores only the swiped row', async () => {
     const notifications = createReplies(3);
-    const { services, store } = await renderList(notifications);
-    const { gesture } = screen
-      .UNSAFE_getAllByType(GestureDetector)
-      .filter(row => row.props.touchAction === 'pan-y')[0].props;
+    const { store } = await renderList(notifications);
 
-    fireGestureHandler(gesture, [
-      { state: State.BEGAN, translationX: 0 },
-      { state: State.ACTIVE, translationX: -20 },
-      { translationX: -400 },
-      { translationX: -420 },
-      { state: State.END, translationX: -420 },
-    ]);
+    await swipeFirstRow();
 
-    await screen.findByText('Notification dismissed');
     expect(selectQueueEntries(store.getState())).toMatchObject([
       { write: { change: { action: 'dismiss', id: notifications[0].id } } },
     ]);
+  });
+
+  it('triggers one haptic at the threshold', async () => {
+    const { services } = await renderList(createReplies(1));
+
+    await swipeFirstRow();
+
     expect(jest.mocked(services.haptics.triggerHaptic).mock.calls).toEqual([['impactMedium']]);
   });
 
@@ -199,7 +210,7 @@ describe('dismissal', () => {
     renderAvatar.mockClear();
 
     dismissRow(/Room 1\./);
-    await waitUntilGone(/Room 1\./);
+    await waitUntilRemoved(/Room 1\./);
     notifications.splice(0, 1, createNotification({ replyExcerpt: 'Refetched.' }), createNotification());
     act(() => services.realtime.emitEvent({ name: 'notification:changed', id }));
     await screen.findByLabelText(/Refetched/);

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
-import type { RenderedApp } from '../../../dev/testing/renderWithProviders';
+import type { TestApp } from '../../../dev/testing/startStore';
 import { navigationRef } from '../../navigation/navigationRef';
 import { STORAGE_KEY_PREFIX } from '../../store/createStore';
 
-async function openSafetyStep(): Promise<RenderedApp> {
+async function openSafetyStep(): Promise<TestApp> {
   const app = await renderApp({ settings: { isOnboarded: false } });
   await pressButton('Get started');
   return app;

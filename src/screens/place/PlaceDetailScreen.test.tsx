@@ -3,14 +3,11 @@ import type { InMemoryApi } from '../../../dev/api/startInMemoryApi';
 import { createPhoto, createPlace, createSession } from '../../../dev/testing/factories';
 import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
-import type { RenderedApp } from '../../../dev/testing/renderWithProviders';
+import type { TestApp } from '../../../dev/testing/startStore';
 import { startTestApi } from '../../../dev/testing/startTestApi';
 import type { Place } from '../../api/generatedApi';
 
-async function openPlace(
-  place: Place,
-  session = createSession(),
-): Promise<RenderedApp & { api: InMemoryApi }> {
+async function openPlace(place: Place, session = createSession()): Promise<TestApp & { api: InMemoryApi }> {
   const api = await startTestApi();
   api.overrides.get(`/places/${place.id}`, (_request, response) => response.json(place));
   const app = await renderApp({ api, session });

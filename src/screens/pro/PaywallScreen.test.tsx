@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { BillingOutcome } from '../../../dev/FakeBilling';
+import type { BillingOutcome } from '../../../dev/fakes/FakeBilling';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createProSession, createSession } from '../../../dev/testing/factories';
 import { pressButton } from '../../../dev/testing/pressButton';
@@ -81,7 +81,7 @@ it('says when there is nothing to restore', async () => {
 
 it('says when the purchase belongs to another account', async () => {
   const { billing } = await openPaywall();
-  await billing.purchasePlan('app.vestige.pro.yearly', 'another-user');
+  await act(() => billing.purchasePlan('app.vestige.pro.yearly', 'another-user'));
 
   await pressButton('Restore purchases');
 

@@ -4,10 +4,10 @@ import { createPickedPhoto } from '../../../dev/fakes/FakePhotoPicker';
 import { createExifGpsSegment, createJpeg, createXmpGpsSegment } from '../../../dev/testing/createJpeg';
 import { createSession } from '../../../dev/testing/factories';
 import { pressButton } from '../../../dev/testing/pressButton';
-import { navigateTo, renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
+import { navigateTo, renderApp, type TestApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/startTestApi';
 
-async function openForm(): Promise<RenderedApp & { api: InMemoryApi }> {
+async function openForm(): Promise<TestApp & { api: InMemoryApi }> {
   const api = await startTestApi();
   const session = createSession({ displayName: 'Mara', avatarUrl: 'https://vestige.test/avatar.jpg' });
   const app = await renderApp({ api, session });

@@ -3,11 +3,11 @@ import { createSession } from '../../../dev/testing/factories';
 import { createPlaceSummary } from '../../../dev/testing/mapFixtures';
 import { startMapApi } from '../../../dev/testing/mapScreen';
 import { pressButton } from '../../../dev/testing/pressButton';
-import { navigateTo, renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
+import { navigateTo, renderApp, type TestApp } from '../../../dev/testing/renderApp';
 
 const place = createPlaceSummary({ name: 'Old Mill' });
 
-async function openSavedPlaces(): Promise<RenderedApp & { savedIds: Set<string> }> {
+async function openSavedPlaces(): Promise<TestApp & { savedIds: Set<string> }> {
   const api = await startMapApi();
   const savedIds = new Set([place.id]);
   api.overrides.get('/me/marks/:type', (request, response) => {

@@ -5,7 +5,7 @@ import { createPickedPhoto } from '../../../dev/fakes/FakePhotoPicker';
 import { createSession } from '../../../dev/testing/factories';
 import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
-import type { RenderedApp } from '../../../dev/testing/renderWithProviders';
+import type { TestApp } from '../../../dev/testing/startStore';
 import { getMarkerScope, saveMarkerTiles } from '../../components/map/markers/markerCache';
 import { getOfflineAccount } from '../../offline/getOfflineAccount';
 import { selectQueueEntries } from '../../offline/queue/queueSlice';
@@ -14,7 +14,7 @@ import { signedIn, signedOut } from '../../store/actions';
 import { getTileAt } from '../../utils/geo/tiles';
 
 const session = createSession();
-let app: RenderedApp;
+let app: TestApp;
 
 async function confirmCoordinates(text = '52.52, 13.405'): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Coordinates'), text);
@@ -51,11 +51,11 @@ beforeEach(async () => {
   services.network.setOnline(false);
   app = await renderApp({ session, services });
   navigateTo('SubmitPlace');
+  await screen.findByLabelText('Coordinates');
 });
 
 describe('location', () => {
   it('wraps the longitude of a pin that was dragged past the antimeridian', async () => {
-    await screen.findByLabelText('Coordinates');
     fireEvent(
       screen.getByTestId('map-view'),
       'viewportChange',

@@ -5,7 +5,7 @@ import { createProSession, createSession, createTour, createUser } from '../../.
 import { createPlaceSummary } from '../../../dev/testing/mapFixtures';
 import { pressButton } from '../../../dev/testing/pressButton';
 import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
-import type { RenderedApp } from '../../../dev/testing/renderWithProviders';
+import type { TestApp } from '../../../dev/testing/startStore';
 import { startTestApi } from '../../../dev/testing/startTestApi';
 import type { Tour } from '../../api/generatedApi';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -16,7 +16,7 @@ const places = [
 ];
 
 async function openTour({ session = createSession(), isOwner = true } = {}): Promise<
-  RenderedApp & { api: InMemoryApi; tour: Tour }
+  TestApp & { api: InMemoryApi; tour: Tour }
 > {
   const api = await startTestApi();
   const tour = createTour(isOwner ? session.user : createUser(), { places });

@@ -1,6 +1,6 @@
-import type { PermissionStatus } from '../src/services/location';
-import type { DeviceRegistration, LocalNotification, Push, PushMessage } from '../src/services/push';
-import { Emitter } from './Emitter';
+import type { PermissionStatus } from '../../src/services/location';
+import type { DeviceRegistration, LocalNotification, Push, PushMessage } from '../../src/services/push';
+import { Emitter } from '../Emitter';
 
 /** A push service without a device token. `messages.emit` delivers a message to the app. */
 export class FakePush implements Push {

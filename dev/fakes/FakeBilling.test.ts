@@ -1,5 +1,5 @@
 import { FakeBilling } from './FakeBilling';
-import { FakeStorage } from './fakes/FakeStorage';
+import { FakeStorage } from './FakeStorage';
 
 it('reports an unfinished purchase after a restart', async () => {
   const storage = new FakeStorage();

@@ -5,9 +5,9 @@ import type {
   BillingStatus,
   PurchaseResult,
   StorePurchase,
-} from '../src/services/billing';
-import type { KeyValueStorage } from '../src/services/storage';
-import { Emitter } from './Emitter';
+} from '../../src/services/billing';
+import type { KeyValueStorage } from '../../src/services/storage';
+import { Emitter } from '../Emitter';
 
 /** `unavailable` makes the store calls reject, and `unresponsive` makes them hang. */
 export type BillingOutcome = PurchaseResult['status'] | 'unavailable' | 'unresponsive';
