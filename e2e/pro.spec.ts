@@ -17,6 +17,18 @@ test('a purchase continues to the satellite layer that opened the paywall', asyn
   await expect(page.locator('img[src*="/tiles/satellite/"]').first()).toBeAttached();
 });
 
+test('the divider of the satellite preview follows a drag', async ({ app, page }) => {
+  await app.open();
+  await app.navigate('Paywall', { trigger: 'satellite' });
+  const divider = page.getByRole('slider', { name: 'Satellite map' });
+  // The divider is at the left edge until the preview has been measured.
+  await expect.poll(async () => (await divider.boundingBox())?.x).toBeGreaterThan(100);
+
+  await app.touch.swipe(divider, { x: 140 });
+
+  await expect(divider).toHaveAttribute('aria-valuenow', '70');
+});
+
 test('a shortcut after a purchase replaces the blocked action', async ({ api, app, page }) => {
   await app.open({ session: await api.createAccount() });
   await chooseSatellite(page);

@@ -135,7 +135,7 @@ test('resubmits a rejected place with its photos', async ({ api, app, page }) =>
   await expect(page.getByText('This place isn’t abandoned.')).toBeVisible();
 
   await getButton(page, `Edit and resubmit ${name}`).tap();
-  await getButton(page, 'Save changes').tap();
+  await getButton(page, 'Submit for review').tap();
 
   await expectPending(page);
   expect(await listSubmissions(api, session)).toMatchObject([

@@ -45,6 +45,7 @@ export function EditSubmission({ placeId, draft, entry }: EditSubmissionProps): 
       initialValues={entry ? getEntryValues(entry, place) : getEditValues(place)}
       draft={draft}
       entryId={entry?.id}
+      isResubmission={place.status === 'rejected'}
       isSendDisabled={!isEditable}
     >
       {isEditable ? (

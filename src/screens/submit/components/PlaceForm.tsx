@@ -19,6 +19,8 @@ interface PlaceFormProps {
   draft?: PlaceFormValues | null;
   /** The queue entry that saving replaces. */
   entryId?: string;
+  /** Saving sends a rejected submission to review again. */
+  isResubmission?: boolean;
   isSendDisabled?: boolean;
   /** Shown above the fields. */
   children?: ReactNode;
@@ -28,6 +30,7 @@ export function PlaceForm({
   initialValues,
   draft = null,
   entryId,
+  isResubmission,
   isSendDisabled,
   children,
 }: PlaceFormProps): React.JSX.Element {
@@ -63,7 +66,7 @@ export function PlaceForm({
         header={<StepHeader title={title} step="details" onBack={() => setIsMovingPin(true)} />}
         footer={
           <SendButton
-            label={t(isNew ? 'send' : 'sendChanges')}
+            label={t(isNew || isResubmission ? 'send' : 'sendChanges')}
             hasSaveFailed={state.hasSaveFailed}
             isLoading={state.isSaving}
             isDisabled={isSendDisabled}
