@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../styles';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
-import { STAR_VALUES } from './Stars';
+
+const STAR_VALUES = [1, 2, 3, 4, 5];
 
 interface StarInputProps {
   /** The accessibility label of the group. */

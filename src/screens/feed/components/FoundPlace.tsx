@@ -28,15 +28,17 @@ export function FoundPlace({ place, onPress }: FoundPlaceProps): React.JSX.Eleme
         blurhash={place.cover?.blurhash}
         style={styles.cover}
       >
-        <View style={styles.caption}>
+        <View>
           <Scrim height="100%" />
-          {place.proOnly && <ProTag />}
-          <AppText variant="titleLarge" color="onOverlay">
-            {place.name}
-          </AppText>
-          <AppText variant="caption" color="onOverlay">
-            {t(place.yearAbandoned ? 'placeFactsWithYear' : 'placeFacts', facts)}
-          </AppText>
+          <View style={styles.caption}>
+            {place.proOnly && <ProTag />}
+            <AppText variant="titleLarge" color="onOverlay">
+              {place.name}
+            </AppText>
+            <AppText variant="caption" color="onOverlay">
+              {t(place.yearAbandoned ? 'placeFactsWithYear' : 'placeFacts', facts)}
+            </AppText>
+          </View>
         </View>
       </PlaceCover>
     </PressableScale>
