@@ -6,10 +6,11 @@ import { navigateTo, renderApp } from '../../../dev/testing/renderApp';
 
 const place = createPlaceSummary({ name: 'Halvorn Power Plant' });
 
-async function openSearch(): Promise<MapApi> {
+async function openSearch(places = [place]): Promise<MapApi> {
   const api = await startMapApi();
   api.overrides.get('/places/search', (request, response) => {
-    response.json({ items: place.name.includes(String(request.query.q)) ? [place] : [], nextCursor: null });
+    const items = places.filter(({ name }) => name.includes(String(request.query.q)));
+    response.json({ items, nextCursor: null });
   });
   api.overrides.get(`/places/${place.id}`, (_request, response) => void response.json(place));
   await renderApp({ api });
@@ -29,6 +30,14 @@ describe('SearchScreen', () => {
     await pressButton(/vorn Power Plant/);
 
     expect(await screen.findByRole('button', { name: 'Open Halvorn Power Plant' })).toBeOnTheScreen();
+  });
+
+  it('says that a full list holds only the best matches', async () => {
+    await openSearch(Array.from({ length: 20 }, (_, index) => ({ ...place, id: `place-${index}` })));
+
+    typeText('Hal');
+
+    expect(await screen.findByText('The 20 best matches')).toBeOnTheScreen();
   });
 
   it('offers a used search again', async () => {

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute.js';
-import { createPageSchema } from '../../http/pagination.js';
 import { createTextSchema } from '../../http/schemas.js';
 import { placeSummarySchema } from '../places/places.schemas.js';
 import { MAX_RESULT_COUNT, searchPlaces } from './search.service.js';
+
+const searchResultsSchema = z
+  .object({ items: z.array(placeSummarySchema).max(MAX_RESULT_COUNT), nextCursor: z.null() })
+  .meta({ id: 'SearchResults' });
 
 export const searchRoutes = [
   defineRoute({
@@ -13,7 +16,7 @@ export const searchRoutes = [
     summary: `Returns the ${MAX_RESULT_COUNT} unlocked places whose names match q best, as a single page`,
     access: 'public',
     query: z.object({ q: createTextSchema(1, 100) }),
-    response: createPageSchema(placeSummarySchema),
+    response: searchResultsSchema,
     handler: async ({ context, viewer, query }) => ({
       items: await searchPlaces(context, viewer, query.q),
       nextCursor: null,

@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PlaceSummary } from '../../../api/generatedApi';
+import { limits } from '../../../api/generatedLimits';
 import { useProGate } from '../../../auth/useProGate';
 import { useSession } from '../../../auth/useSession';
 import { AppText } from '../../../components/common/AppText';
@@ -26,7 +27,10 @@ export function SearchResults({ text, places, onPlacePress }: SearchResultsProps
   const { requirePro } = useProGate();
   const hasMatches = places.length > 0;
   const hasProRow = !isPro && !isReviewer;
-  const title = hasMatches ? t('resultCount', { count: places.length }) : t('empty.title', { text });
+  const limit = limits.SearchResults.items.maxItems;
+  const countTitle =
+    places.length === limit ? t('bestMatches', { limit }) : t('resultCount', { count: places.length });
+  const title = hasMatches ? countTitle : t('empty.title', { text });
   useAnnouncement(title);
 
   return (
