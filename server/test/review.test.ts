@@ -57,6 +57,22 @@ describe('place decisions', () => {
     });
   });
 
+  it('refuses an approval that rejects every photo', async () => {
+    const { place } = await createPendingPlace();
+
+    const response = await approvePlace(await createReviewer(), place, {
+      rejectedPhotoIds: [place.photos[0].id],
+    });
+
+    expect(response.body.error.fields).toHaveProperty('rejectedPhotoIds');
+  });
+
+  it('approves an imported place without photos', async () => {
+    const place = await createPlace({ status: 'pending' });
+
+    expect((await approvePlace(await createReviewer(), place)).body.status).toBe('approved');
+  });
+
   it('shows the owner the reason and the reviewer of a rejection', async () => {
     const { owner, place } = await createPendingPlace();
 

@@ -1,5 +1,6 @@
 import { runTransaction, type Context } from '../../context.js';
 import { publishEvent } from '../../events/publishEvent.js';
+import { createFieldError } from '../../http/apiError.js';
 import type { Member } from '../auth/viewer.js';
 import type { Place } from '../places/places.schemas.js';
 import { getPlace } from '../places/places.service.js';
@@ -35,6 +36,10 @@ export function approvePlace(
     await changePlaceFields(database, toChangeRequest(reviewer, placeId, approval));
     await updateSubmissionStatus(database, submission, 'approved', { reviewerId: reviewer.userId });
     const photoIds = await approveSubmittedPhotos(database, submission, approval.rejectedPhotoIds);
+    // An imported place has no photo to reject, and may be approved without one.
+    if (photoIds.length === 0 && approval.rejectedPhotoIds.length > 0) {
+      throw createFieldError('rejectedPhotoIds', 'names every photo; reject the place instead');
+    }
     await recordCurrentCondition(database, placeId);
     await insertAuditEntry(database, reviewer.userId, 'approvePlace', submission, approval);
     await publishEvent(transaction, {
