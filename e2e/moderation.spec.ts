@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Place, ReportTargetType } from '../src/api/generatedApi';
 import { createEmail, type ApiClient } from './support/ApiClient';
 import type { AppDriver } from './support/AppDriver';
-import { findUnusedPosition } from './support/findUnusedPosition';
 import { expect, test } from './support/fixtures';
+import { getUnusedPosition } from './support/getUnusedPosition';
 import { getButton } from './support/submitForm';
 
 async function openReport(
@@ -54,7 +54,7 @@ test('a hidden comment is restored from the audit log', async ({ api, app, page 
 });
 
 test('a hidden place returns to the map when it is restored', async ({ api, app, page }) => {
-  const position = await findUnusedPosition(api, { lat: 45.6, lng: 22.6 });
+  const position = getUnusedPosition({ lat: 45.6, lng: 22.6 });
   const { id, name } = await api.createApprovedPlace(position);
   await openReport(api, app, 'place', id);
   await hideOpenTarget(page, 'Hide place');

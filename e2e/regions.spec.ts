@@ -3,8 +3,8 @@ import type { Session } from '../dev/presetApp';
 import type { Coordinates } from '../src/services/geo';
 import type { ApiClient } from './support/ApiClient';
 import type { AppDriver } from './support/AppDriver';
-import { findUnusedPosition } from './support/findUnusedPosition';
 import { expect, test } from './support/fixtures';
+import { getUnusedPosition } from './support/getUnusedPosition';
 import { downloadRegion } from './support/regions';
 
 const ELSEWHERE = { lat: -60, lng: -120, zoom: 5 };
@@ -42,7 +42,7 @@ async function downloadPlace(
   api: ApiClient,
   start: Coordinates,
 ): Promise<{ name: string; session: Session }> {
-  const position = await findUnusedPosition(api, start);
+  const position = getUnusedPosition(start);
   const { name } = await api.createApprovedPlace({ ...position, proOnly: true });
   const session = await api.createAccount('pro');
   await downloadArea(app, session, position);
@@ -94,7 +94,7 @@ test('the list, the filter count and search use a region in airplane mode', asyn
 });
 
 test("a region's place shows the member's rating and mark in airplane mode", async ({ app, api, page }) => {
-  const position = await findUnusedPosition(api, { lat: -24.81, lng: 131.2 });
+  const position = getUnusedPosition({ lat: -24.81, lng: 131.2 });
   const { id } = await api.createApprovedPlace(position);
   const session = await api.createAccount('pro');
   await api.send('POST', `/places/${id}/ratings`, session, { stars: 4 });

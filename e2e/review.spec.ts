@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Place, Session } from '../src/api/generatedApi';
 import { createEmail, type ApiClient } from './support/ApiClient';
 import type { AppDriver } from './support/AppDriver';
-import { findUnusedPosition } from './support/findUnusedPosition';
 import { expect, test } from './support/fixtures';
+import { getUnusedPosition } from './support/getUnusedPosition';
 import {
   addPhotos,
   confirmCoordinates,
@@ -44,7 +44,7 @@ test('a new member submits a place, a reviewer approves it and a visitor opens i
   test.slow();
   const email = createEmail();
   const name = `Kiln ${email.slice(0, 6)}`;
-  const position = await findUnusedPosition(api, { lat: 46.2187, lng: 21.4402 });
+  const position = getUnusedPosition({ lat: 46.2187, lng: 21.4402 });
 
   await test.step('the member signs up and submits', async () => {
     await app.open();

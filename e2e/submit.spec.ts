@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Place, Session, Submission } from '../src/api/generatedApi';
 import type { ApiClient } from './support/ApiClient';
-import { findUnusedPosition } from './support/findUnusedPosition';
 import { expect, test } from './support/fixtures';
+import { getUnusedPosition } from './support/getUnusedPosition';
 import {
   addPhotos,
   confirmCoordinates,
@@ -157,7 +157,7 @@ test('withdraws a pending place', async ({ api, app, page }) => {
 
 test('moves the photos of a duplicate to the existing place', async ({ api, app, page }) => {
   const session = await api.createAccount();
-  const { lat, lng } = await findUnusedPosition(api, { lat: 47.5, lng: 10.5 });
+  const { lat, lng } = getUnusedPosition({ lat: 47.5, lng: 10.5 });
   const place = await api.createApprovedPlace({ lat, lng });
   await app.open({ session });
   await app.navigate('SubmitPlace');

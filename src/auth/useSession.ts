@@ -1,11 +1,19 @@
 import { useAppSelector } from '../store/hooks';
-import { selectIsPro, selectIsReviewer, selectUser, type SessionUser } from '../store/sessionSlice';
+import {
+  selectHasFullAccess,
+  selectIsPro,
+  selectIsReviewer,
+  selectUser,
+  type SessionUser,
+} from '../store/sessionSlice';
 
 interface Session {
   /** `null` for a visitor. */
   user: SessionUser | null;
   isPro: boolean;
   isReviewer: boolean;
+  /** Pro or a reviewer. */
+  hasFullAccess: boolean;
 }
 
 export function useSession(): Session {
@@ -13,5 +21,6 @@ export function useSession(): Session {
     user: useAppSelector(selectUser),
     isPro: useAppSelector(selectIsPro),
     isReviewer: useAppSelector(selectIsReviewer),
+    hasFullAccess: useAppSelector(selectHasFullAccess),
   };
 }

@@ -27,7 +27,6 @@ export function LanguageScreen({ navigation }: RootScreenProps<'Language'>): Rea
             <Radio
               key={language}
               label={LANGUAGE_NAMES[language]}
-
               isSelected={language === selectedLanguage}
               onSelect={() => chooseLanguage(language)}
             />

@@ -60,7 +60,6 @@ export function NotificationSettingsScreen(): React.JSX.Element {
 const styles = StyleSheet.create({
   content: { gap: 10, padding: 16, paddingTop: 8 },
   heading: { marginTop: 10, paddingHorizontal: 4 },
-
   row: { paddingVertical: 12 },
   footer: { paddingHorizontal: 4 },
 });

@@ -38,11 +38,11 @@ function getStatus({ currentData, error, isFetching }: MarkerQuery): MarkerStatu
 
 /** The one source of a map's markers. Keep `grid` in state: it is `null` until the map reports a viewport. */
 export function useMapMarkers(grid: MarkerGrid | null, criteria = NO_CRITERIA): MapMarkersResult {
-  const { isPro, isReviewer } = useSession();
+  const { hasFullAccess } = useSession();
   const query = useMarkerQuery(
     grid && { ...criteria, bbox: getRequestBbox(grid.tileRange), zoom: grid.zoom },
   );
-  const scope = getMarkerScope(criteria, isPro || isReviewer);
+  const scope = getMarkerScope(criteria, hasFullAccess);
   const cachedMarkers = useCachedMarkers(grid?.tileRange, scope, query.currentData);
   const { markers: cellMarkers, regions } = useRegionMarkers(
     grid,

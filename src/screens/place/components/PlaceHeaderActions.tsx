@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import React, { useState } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Place } from '../../../api/generatedApi';
 import { useSession } from '../../../auth/useSession';
-import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
+import type { SheetAction } from '../../../components/common/ActionSheet';
 import { IconButton, type IconButtonVariant } from '../../../components/common/IconButton';
+import { MenuButton } from '../../../components/common/MenuButton';
 import { useSharePlace } from '../../../hooks/useSharePlace';
 import { useLocationActions } from '../hooks/useLocationActions';
 import { usePlaceNavigation } from '../hooks/usePlaceNavigation';
@@ -18,7 +19,6 @@ export function PlaceHeaderActions({ place, variant }: PlaceHeaderActionsProps):
   const { t } = useTranslation(['placeDetail', 'common', 'review']);
   const navigation = useNavigation();
   const { user, isReviewer } = useSession();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const sharePlace = useSharePlace();
   const { copyCoordinates, openInMaps } = useLocationActions(place);
   const { openSuggestUpdate, openReport } = usePlaceNavigation(place.id);
@@ -45,18 +45,7 @@ export function PlaceHeaderActions({ place, variant }: PlaceHeaderActionsProps):
         variant={variant}
         onPress={() => sharePlace(place)}
       />
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common:actions.more')}
-        variant={variant}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <ActionSheet
-        title={place.name}
-        actions={actions}
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-      />
+      <MenuButton variant={variant} title={place.name} actions={actions} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Scrim } from '../../../components/common/Scrim';
 const COVER_HEIGHT = 156;
 const CARD_OVERLAP = 44;
 
-/**  The next sibling overlaps its lower edge. */
+/** The next sibling overlaps its lower edge. */
 export function ProfileCover({ image }: { image?: ImageSource | null }): React.JSX.Element {
   const insets = useSafeAreaInsets();
   return (

@@ -23,10 +23,10 @@ interface SearchResultsProps extends SearchResult {
 /** The Pro row gives no count of locked matches, because counts would let one spell out their names. */
 export function SearchResults({ text, places, onPlacePress }: SearchResultsProps): React.JSX.Element {
   const { t } = useTranslation('search');
-  const { isPro, isReviewer } = useSession();
+  const { hasFullAccess } = useSession();
   const { requirePro } = useProGate();
   const hasMatches = places.length > 0;
-  const hasProRow = !isPro && !isReviewer;
+  const hasProRow = !hasFullAccess;
   const limit = limits.SearchResults.items.maxItems;
   const countTitle =
     places.length === limit ? t('bestMatches', { limit }) : t('resultCount', { count: places.length });

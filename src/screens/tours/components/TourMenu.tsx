@@ -56,7 +56,6 @@ export function TourMenu({ tour, userId, buttonVariant }: TourMenuProps): React.
     <MenuButton
       variant={buttonVariant}
       title={title}
-
       actions={[
         ...(tour.places.length > 0 ? exportActions : []),
         ...(tour.ownerId === userId ? ownerActions : memberActions),

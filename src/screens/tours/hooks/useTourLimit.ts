@@ -12,11 +12,11 @@ interface TourLimit {
 }
 
 export function useTourLimit(): TourLimit {
-  const { isPro, isReviewer } = useSession();
+  const { hasFullAccess } = useSession();
   const { requirePro } = useProGate();
   const { data: counts } = useCachedQuery('tours/counts', useGetTourCountsQuery());
   const remainingCount =
-    counts && !isPro && !isReviewer ? Math.max(0, counts.freeTourLimit - counts.ownCount) : null;
+    counts && !hasFullAccess ? Math.max(0, counts.freeTourLimit - counts.ownCount) : null;
 
   return {
     counts,

@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Photo } from '../../../api/generatedApi';
 import { useSession } from '../../../auth/useSession';
 import { useSignInGate } from '../../../auth/useSignInGate';
-import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
-import { IconButton } from '../../../components/common/IconButton';
+import type { SheetAction } from '../../../components/common/ActionSheet';
+import { MenuButton } from '../../../components/common/MenuButton';
 
 interface PhotoMenuProps {
   photo: Photo;
 }
 
 export function PhotoMenu({ photo: { id, author, status } }: PhotoMenuProps): React.JSX.Element {
-  const { t } = useTranslation(['viewer', 'common']);
+  const { t } = useTranslation('viewer');
   const { navigate } = useNavigation();
   const { user } = useSession();
   const { requireSignIn } = useSignInGate();
-  const [isOpen, setIsOpen] = useState(false);
   const profileAction: SheetAction = {
     label: t('viewProfile'),
     icon: 'person-outline',
@@ -30,19 +28,10 @@ export function PhotoMenu({ photo: { id, author, status } }: PhotoMenuProps): Re
   };
   const isReportable = status === 'approved' && author.id !== user?.id;
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common:actions.more')}
-        variant="tonal"
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        title={t('menuTitle', { author: author.displayName })}
-        actions={isReportable ? [profileAction, reportAction] : [profileAction]}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      variant="tonal"
+      title={t('menuTitle', { author: author.displayName })}
+      actions={isReportable ? [profileAction, reportAction] : [profileAction]}
+    />
   );
 }
