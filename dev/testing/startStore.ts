@@ -40,6 +40,9 @@ afterEach(async () => {
   storesByServices.clear();
 });
 
+// Redux Toolkit notifies its subscribers in an animation frame, which must not outlive the environment.
+afterAll(() => new Promise(resolve => requestAnimationFrame(resolve)));
+
 /** Creates a store that begins to restore the preset state, and that stops after the current test. */
 export async function createTestApp({
   api,
