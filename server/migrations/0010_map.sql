@@ -34,6 +34,11 @@ CREATE INDEX place_obfuscated_map_key ON place (obfuscated_map_key, id)
 INCLUDE (obfuscated_lat, obfuscated_lng, pro_only, rating_avg, category_id, condition)
 WHERE status = 'approved';
 
+-- The year histogram reads fewer and narrower entries here than in place_map_key.
+CREATE INDEX place_year_map_key ON place (map_key)
+INCLUDE (lat, lng, year_abandoned, rating_avg, category_id, condition)
+WHERE status = 'approved' AND year_abandoned IS NOT NULL;
+
 -- Totals of the approved places at their obfuscated locations, for zooms 0 to 8. A place counts under
 -- its own condition and under 'any', and under each min_rating that it reaches; 0 includes unrated places.
 CREATE TABLE map_cell (

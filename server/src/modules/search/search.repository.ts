@@ -6,7 +6,7 @@ import { isPlaceUnlocked } from '../visibility/visibility.repository.js';
 /** Ranking every match of a common word would slow down as places are added. */
 const MAX_CANDIDATE_COUNT = 100;
 
-/** Matches a name that has one of the substrings or whole words. In a substring, `_` matches any character. */
+/** Matches a name that has one of the substrings or whole words. A substring is a pattern of `LIKE`. */
 export interface MatchGroup {
   substrings?: string[];
   words?: string[];

@@ -1,11 +1,11 @@
 import type { Database } from '../../database/database.js';
 import { findContainingWords, findSimilarWords, type MatchGroup } from './search.repository.js';
-import { listHalves, listTypoPatterns } from './typoPatterns.js';
+import { listGapPatterns, listTypoPatterns } from './typoPatterns.js';
 
 const MAX_TERM_COUNT = 8;
 /** A shorter term has too many neighbours for a correction to be useful. */
 const MIN_CORRECTED_LENGTH = 4;
-/** Each kana or kanji of a corrected term adds four patterns to the query. */
+/** Each kana or kanji of a corrected term adds five patterns to the query. */
 const MAX_CORRECTED_JAPANESE_LENGTH = 12;
 /** A shorter term matches only the start of a word, because it has no trigram of its own. */
 const MIN_SUBSTRING_LENGTH = 3;
@@ -57,6 +57,6 @@ export async function getCorrectedGroups(database: Database, term: string): Prom
   if (characters.length > MAX_CORRECTED_JAPANESE_LENGTH) {
     return [exactGroup];
   }
-  // Given the patterns alone, the planner expects enough matches to prefer a scan of the whole table.
-  return [{ substrings: listHalves(characters) }, { substrings: listTypoPatterns(characters) }];
+  // Given the typo patterns alone, the planner expects enough matches to prefer a scan of the whole table.
+  return [{ substrings: listGapPatterns(characters) }, { substrings: listTypoPatterns(characters) }];
 }

@@ -24,8 +24,15 @@ export function listTypoPatterns(characters: string[]): string[] {
   return variants.map(toPattern);
 }
 
-/** Returns the parts before and after the middle character. One typo leaves at least one of them intact. */
-export function listHalves(characters: string[]): string[] {
-  const middleIndex = Math.floor(characters.length / 2);
-  return [characters.slice(0, middleIndex), characters.slice(middleIndex + 1)].map(toPattern);
+/**
+ * Returns the `LIKE` patterns of `characters` without each pair of neighbours. One typo leaves at least one
+ * of them intact. They match more names than `listTypoPatterns`, with a quarter of the index scans.
+ */
+export function listGapPatterns(characters: string[]): string[] {
+  return characters.slice(1).map((_character, index) =>
+    [characters.slice(0, index), characters.slice(index + 2)]
+      .filter(part => part.length > 0)
+      .map(toPattern)
+      .join('%'),
+  );
 }
