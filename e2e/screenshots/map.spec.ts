@@ -114,7 +114,7 @@ test('search', async ({ app, page }) => {
   await tapButton(page, /Velmoor Junction.*(km|mi)/);
   await tapButton(page, 'Search places');
   await page.getByRole('searchbox').fill('Hal');
-  await expect(page.getByRole('heading', { name: /\d+ places/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'The 20 best matches' })).toBeVisible();
   await app.captureScreenshots('search-results');
 
   await page.getByRole('searchbox').fill('Qqzzxw');
