@@ -192,3 +192,20 @@ it.each([
 
   expect(onProRequired).toHaveBeenCalledTimes(expectedCount);
 });
+
+it('repeats a query that was in flight when Pro ended, without the Pro token', async () => {
+  const session = createProSession();
+  const { store } = await startStore({ api, session });
+  const interception = interceptRequest('/places');
+  store.dispatch(mapQuery);
+  const response = await interception;
+
+  const user = { ...createSession().user, id: session.user.id };
+  api.sessions.set(session.token, user);
+  store.dispatch(userRefreshed(user));
+  response.json({ clusters: [], pins: [] });
+
+  const listMapRequests = () => api.requests.filter(request => request.path === '/places');
+  await waitFor(() => expect(listMapRequests()).toHaveLength(2));
+  expect(listMapRequests()[1].get('Authorization')).toBeUndefined();
+});

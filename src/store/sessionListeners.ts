@@ -73,8 +73,14 @@ export function registerSessionListeners(startListening: StartAppListening): voi
   startListening({
     predicate: (action, state, previousState) =>
       signedIn.match(action) || hasAccessChanged(state, previousState),
-    effect: (_action, { dispatch }) => {
+    effect: async (_action, { dispatch }) => {
+      const runningQueries = dispatch(baseApi.util.getRunningQueriesThunk());
       dispatch(baseApi.internalActions.onOnline());
+      // A query that is in flight is skipped, and its response is for the previous access.
+      if (runningQueries.length > 0) {
+        await Promise.all(runningQueries);
+        dispatch(baseApi.internalActions.onOnline());
+      }
     },
   });
 
